@@ -1,0 +1,31 @@
+import {is} from '../wire';
+
+/** Money by day. Each is also totalled over the period. */
+export const dailyFigures = {
+  salesMinor: is.integer,
+  collectedMinor: is.integer,
+};
+
+/** The dashboard's other figures; zero where the module has no such thing. */
+export const periodFigures = {
+  billedMinor: is.integer,
+  activeMembers: is.integer,
+  newMembers: is.integer,
+  departedMembers: is.integer,
+  completedOrders: is.integer,
+  openIncidents: is.integer,
+  pendingSignatures: is.integer,
+};
+
+/** The steps of "Get started". */
+export const checklistSteps = ['units', 'people', 'team'] as const;
+export type ChecklistStep = (typeof checklistSteps)[number];
+
+const count = is.integer.optional();
+
+/** What tiles and "Needs you today" show; absent where the role may not read. */
+export const overviewFigures = {
+  activePeople: count,
+  units: count,
+  waitingPeople: count,
+};

@@ -1,0 +1,2 @@
+export * from './gauges';
+export * from './routes';

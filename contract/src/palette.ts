@@ -1,0 +1,20 @@
+/** Hallkeep's colours, for the app, its mails, public pages and PDFs alike. */
+export const palette = {
+  white: '#FFFFFF',
+  black: '#000000',
+  page: '#F9FAFB',
+  well: '#F3F4F6',
+  line: '#E5E7EB',
+  edge: '#D1D5DB',
+  ink: '#111827',
+  body: '#374151',
+  muted: '#4B5563',
+  hint: '#666D7A',
+  purple: '#7248B3',
+  violet: '#8663CA',
+  lavender: {DEFAULT: '#AC94F4', 10: '#F7F4FE', 20: '#EEEAFD', 30: '#E6DFFC'},
+  blue: {DEFAULT: '#1D4ED8', fill: '#DBEAFE'},
+  green: {DEFAULT: '#15803D', fill: '#DCFCE7'},
+  red: {DEFAULT: '#B91C1C', fill: '#FEE2E2'},
+  yellow: {DEFAULT: '#A16207', fill: '#FEF9C3'},
+} as const;

@@ -1,0 +1,31 @@
+import type {InferType} from 'yup';
+import {roles} from '../access';
+import {is, record} from '../wire';
+import {membershipStatuses} from '../workspaces';
+
+/** Follows the person's membership where there is one. */
+export const personStatuses = [
+  'active',
+  'waiting',
+  'suspended',
+  'left',
+] as const;
+export type PersonStatus = (typeof personStatuses)[number];
+
+export const personRecord = record({
+  workspaceId: is.id,
+  name: is.text,
+  email: is.text.nullable(),
+  phone: is.text.nullable(),
+  status: is.oneOf(personStatuses),
+  archived: is.flag,
+  joinedAt: is.day,
+  leftAt: is.day.nullable(),
+  /** The first of the person's units; `unitLabels` names them all. */
+  unitId: is.id.nullable(),
+  unitLabels: is.text.nullable(),
+  membershipId: is.id.nullable(),
+  membershipStatus: is.oneOf(membershipStatuses).nullable(),
+  role: is.oneOf(roles).nullable(),
+});
+export type Person = InferType<typeof personRecord>;

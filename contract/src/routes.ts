@@ -1,0 +1,20 @@
+import {accountRoutes} from './accounts';
+import {auditRoutes} from './audit';
+import {dashboardRoutes} from './dashboard';
+import {liveRoutes} from './live';
+import {peopleRoutes} from './people';
+import {systemRoutes} from './system';
+import {unitRoutes} from './units';
+import {workspaceRoutes} from './workspaces';
+
+/** Every route, by name. The server, the app and the OpenAPI file read this. */
+export const routes = {
+  ...accountRoutes,
+  ...auditRoutes,
+  ...dashboardRoutes,
+  ...liveRoutes,
+  ...peopleRoutes,
+  ...systemRoutes,
+  ...unitRoutes,
+  ...workspaceRoutes,
+};

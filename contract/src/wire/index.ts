@@ -1,0 +1,6 @@
+export * from './errors';
+export * from './fields';
+export * from './lists';
+export * from './records';
+export * from './route';
+export * from './validate';
