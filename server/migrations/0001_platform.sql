@@ -1,0 +1,65 @@
+create extension if not exists btree_gin;
+create extension if not exists pg_trgm;
+create extension if not exists unaccent;
+
+-- Sorts as people do: A-2 before A-10.
+create collation natural_order (provider = icu, locale = 'und-u-kn');
+
+-- Lower case by Unicode's rules, whatever the locale of the database.
+create function folded(value text) returns text
+language sql immutable parallel safe
+return lower(value collate natural_order) collate "default";
+
+-- What a search compares: no case and no accents.
+create function searchable(variadic parts text[]) returns text
+language sql immutable parallel safe
+return folded(unaccent('unaccent'::regdictionary, array_to_string(parts, ' ')));
+
+-- A version 7 UUID. It leads with the time, so new rows sit together in an index.
+create function new_id() returns uuid language plpgsql as $$
+declare
+  micros bigint := date_part('epoch', clock_timestamp()) * 1e6;
+begin
+  return encode(
+    int8send((micros / 1000 << 16) | x'7000'::int | (micros % 1000 * 4))
+      || substring(uuid_send(gen_random_uuid()) from 9),
+    'hex');
+end $$;
+
+-- The server's clock, set at the start of each write. SQL run by hand has none.
+create function write_time() returns timestamptz language sql stable
+return coalesce(
+  nullif(current_setting('hallkeep.now', true), '')::timestamptz,
+  date_trunc('milliseconds', now()));
+
+-- Always empty: tables of records begin with `like tenant_record including all`.
+create table tenant_record (
+  workspace_id uuid not null,
+  id uuid not null default new_id(),
+  version integer not null default 1,
+  created_at timestamptz not null default write_time(),
+  primary key (workspace_id, id)
+);
+
+create table counters (
+  workspace_id uuid not null,
+  name text not null,
+  last_number bigint not null,
+  primary key (workspace_id, name)
+);
+
+create table idempotent_replies (
+  workspace_id uuid not null,
+  user_id uuid not null,
+  key text not null,
+  fingerprint bytea not null,
+  reply text,
+  created_at timestamptz not null default write_time(),
+  primary key (workspace_id, user_id, key)
+);
+
+create table rate_limits (
+  key text primary key,
+  used integer not null,
+  resets_at timestamptz not null
+);

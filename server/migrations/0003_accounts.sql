@@ -1,0 +1,33 @@
+create table users (
+  -- Random, since an id that held a time would tell whether an address was known.
+  id uuid primary key default gen_random_uuid(),
+  email text not null unique,
+  display_name text,
+  push_token text
+);
+
+create table one_time_codes (
+  email text primary key,
+  code_hash bytea not null,
+  wrong_tries integer not null,
+  expires_at timestamptz not null
+);
+
+create table sessions (
+  id uuid primary key default new_id(),
+  user_id uuid not null references users,
+  device_id text,
+  ip text,
+  created_at timestamptz not null,
+  refreshed_at timestamptz not null
+);
+create index on sessions (user_id);
+
+create table session_tokens (
+  session_id uuid not null references sessions on delete cascade,
+  generation integer not null,
+  access_hash bytea not null unique,
+  refresh_hash bytea not null unique,
+  access_expires_at timestamptz not null,
+  primary key (session_id, generation)
+);

@@ -1,0 +1,34 @@
+import type {Generated} from 'kysely';
+import type {Timestamp} from '../platform/database/tables';
+
+declare module '../platform/database/tables' {
+  interface Tables {
+    users: {
+      id: Generated<string>;
+      email: string;
+      displayName: string | null;
+      pushToken: string | null;
+    };
+    oneTimeCodes: {
+      email: string;
+      codeHash: Buffer;
+      wrongTries: number;
+      expiresAt: Timestamp;
+    };
+    sessions: {
+      id: Generated<string>;
+      userId: string;
+      deviceId: string | null;
+      ip: string | null;
+      createdAt: Timestamp;
+      refreshedAt: Timestamp;
+    };
+    sessionTokens: {
+      sessionId: string;
+      generation: number;
+      accessHash: Buffer;
+      refreshHash: Buffer;
+      accessExpiresAt: Timestamp;
+    };
+  }
+}

@@ -1,0 +1,32 @@
+import {sql} from 'kysely';
+import {routes} from '@hallkeep/contract';
+import {duringDays, equals, matches} from '../platform/database/filters';
+import {readPage} from '../platform/database/paging';
+import type {Domain} from '../platform/Domain';
+import {handle} from '../platform/http/handle';
+import {loggedEntities, selectAuditEntries} from './queries';
+import {withNames} from './withNames';
+
+export const auditDomain: Domain = {
+  handlers: [
+    handle(routes.listAudit, async (scope, {query}) => {
+      const page = await readPage(
+        selectAuditEntries(scope)
+          .where(equals('actorId', query.actorId))
+          .where(equals('entity', query.entity))
+          .where(equals('entityId', query.entityId))
+          .where(equals('action', query.action))
+          .where(duringDays(scope, 'at', query))
+          .where(matches(query.q, sql`coalesce(after, before)::text`)),
+        query,
+        {at: 'at', id: 'auditEntries.id'},
+        'desc',
+      );
+      return {...page, items: await withNames(scope, page.items)};
+    }),
+
+    handle(routes.listAuditEntities, async scope => ({
+      entities: await loggedEntities(scope),
+    })),
+  ],
+};

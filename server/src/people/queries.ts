@@ -1,0 +1,72 @@
+import {sql} from 'kysely';
+import type {QueryOf, routes} from '@hallkeep/contract';
+import {equals, matches, ownedByCaller} from '../platform/database/filters';
+import {readPage} from '../platform/database/paging';
+import {recordsIn} from '../platform/database/records';
+import type {WorkspaceScope} from '../platform/scopes';
+
+const ofTheirUnits = (aggregate: string) => sql<string | null>`(
+  select ${sql.raw(aggregate)}
+  from residencies r
+  join units u on u.workspace_id = r.workspace_id and u.id = r.unit_id
+  where r.workspace_id = people.workspace_id and r.person_id = people.id)`;
+
+export const people = recordsIn('people', 'person', scope =>
+  scope.db
+    .selectFrom('people')
+    .leftJoin('memberships', join =>
+      join
+        .onRef('memberships.workspaceId', '=', 'people.workspaceId')
+        .onRef('memberships.personId', '=', 'people.id'),
+    )
+    .selectAll('people')
+    .select([
+      'memberships.id as membershipId',
+      'memberships.status as membershipStatus',
+      'memberships.role',
+      ofTheirUnits('(array_agg(u.id order by r.id))[1]').as('unitId'),
+      ofTheirUnits("string_agg(u.label, ', ' order by u.label)").as(
+        'unitLabels',
+      ),
+    ])
+    .where('people.workspaceId', '=', scope.workspace.id)
+    .where(ownedByCaller(scope, 'people.id')),
+);
+
+/** The name of the person whose id is in a column. */
+export const personName = ({workspace}: WorkspaceScope, personColumn: string) =>
+  sql<string>`(select p.name from people p
+    where p.workspace_id = ${workspace.id} and p.id = ${sql.ref(personColumn)})`;
+
+/** Finds by name, address, or phone number however it is spaced. */
+export const personMatches = (search?: string) =>
+  matches(
+    search,
+    'people.name',
+    'people.email',
+    'people.phone',
+    sql`regexp_replace(people.phone, '\\D', '', 'g')`,
+  );
+
+export const listPeople = (
+  scope: WorkspaceScope,
+  query: QueryOf<typeof routes.listPeople>,
+) =>
+  readPage(
+    people
+      .select(scope)
+      .where(equals('archived', query.archived ?? false))
+      .where(equals('people.status', query.status))
+      .where(personMatches(query.q))
+      .$if(query.unitId !== undefined, all =>
+        all.where('people.id', 'in', eb =>
+          eb
+            .selectFrom('residencies')
+            .select('residencies.personId')
+            .where('residencies.workspaceId', '=', scope.workspace.id)
+            .where(equals('residencies.unitId', query.unitId)),
+        ),
+      ),
+    query,
+    {name: 'people.name', id: 'people.id'},
+  );

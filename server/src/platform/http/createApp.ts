@@ -1,0 +1,65 @@
+import multipart from '@fastify/multipart';
+import Fastify, {LogController} from 'fastify';
+import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
+import {AppError, invalid, notFound, tooLarge} from '../AppError';
+import {refusalOfDatabase} from '../database/faults';
+import type {ConstraintRefusals} from '../database/faults';
+import type {Settings} from '../settings';
+
+const MAX_BODY_BYTES = 2 ** 20;
+
+function refusalOfRequest({statusCode = 500}: FastifyError) {
+  if (statusCode === 413) {
+    return tooLarge('This request is larger than 1 MB.');
+  }
+  return statusCode < 500
+    ? invalid({}, 'This request could not be read. Send it as JSON.')
+    : undefined;
+}
+
+export function createApp(settings: Settings, constraints: ConstraintRefusals) {
+  function sendError(
+    error: FastifyError | AppError,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ) {
+    let refusal =
+      error instanceof AppError
+        ? error
+        : (refusalOfDatabase(error, constraints) ?? refusalOfRequest(error));
+    if (!refusal) {
+      request.log.error({err: error, route: request.routeOptions.url});
+      refusal = new AppError({
+        code: 'internal',
+        message: 'Something went wrong on our side. Please try again.',
+      });
+    }
+    if (refusal.reply.retryAfterSeconds) {
+      reply.header('retry-after', refusal.reply.retryAfterSeconds);
+    }
+    reply.code(refusal.status).type('application/json').send(refusal.reply);
+  }
+
+  const app = Fastify({
+    bodyLimit: MAX_BODY_BYTES,
+    trustProxy: settings.TRUSTED_PROXIES ?? false,
+    logger: {level: settings.LOG_LEVEL},
+    // Its lines hold the URL, which may carry a signing link or a searched name.
+    logController: new LogController({disableRequestLogging: true}),
+    frameworkErrors: sendError,
+  });
+  app.register(multipart);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler((request, reply) =>
+    sendError(notFound('route'), request, reply),
+  );
+
+  // Many clients label a POST as JSON even when it has no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    {parseAs: 'string'},
+    (request, body, done) => parseJson(request, body || '{}', done),
+  );
+  return app;
+}

@@ -1,0 +1,44 @@
+import type {
+  BodyOf,
+  ParamsOf,
+  QueryOf,
+  ReplyOf,
+  Route,
+} from '@hallkeep/contract';
+import type {Actor, CallerScope, CallerWrite, Scope, Session} from '../scopes';
+import type {RawReply} from './rawReply';
+import type {Upload} from './readInput';
+
+export type PublicScope = Scope & {actor: Actor};
+export type SignedInScope = PublicScope & {session: Session};
+
+type ScopeOf<R extends Route> = R['access'] extends 'public'
+  ? PublicScope
+  : R['access'] extends 'signedIn'
+    ? SignedInScope
+    : R['method'] extends 'GET'
+      ? CallerScope & {actor: Actor}
+      : CallerWrite;
+
+export type RequestOf<R extends Route> = ParamsOf<R> & {
+  query: QueryOf<R>;
+  body: BodyOf<R>;
+  file: R extends {upload: object} ? Upload : undefined;
+};
+
+export interface Handler {
+  route: Route;
+  answer(scope: unknown, request: unknown): Promise<unknown>;
+}
+
+/**
+ * Answers a route. The caller is already admitted and the request validated;
+ * a write in a workspace is already inside its transaction.
+ */
+export const handle = <R extends Route>(
+  route: R,
+  answer: (
+    scope: ScopeOf<R>,
+    request: RequestOf<R>,
+  ) => Promise<NoInfer<ReplyOf<R, RawReply>>>,
+): Handler => ({route, answer});

@@ -1,0 +1,18 @@
+export interface Attachment {
+  filename: string;
+  contentType: string;
+  content: Buffer;
+}
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+  attachments?: Attachment[];
+}
+
+export interface Mailer {
+  /** Resolves once the mail server has taken the message. */
+  send(mail: Mail): Promise<void>;
+}

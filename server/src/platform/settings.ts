@@ -1,0 +1,74 @@
+import {number, object, string} from 'yup';
+import type {InferType} from 'yup';
+import {check} from '@hallkeep/contract';
+
+const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
+
+const required = string().required('is not set');
+
+const address = (rule: string, allows: (url: URL) => boolean) =>
+  required.test(
+    'address',
+    rule,
+    value => !value || (URL.canParse(value) && allows(new URL(value))),
+  );
+
+const count = (fallback: number, max = 1e9) => {
+  const rule = `must be a whole number from 1 to ${max}`;
+  return number()
+    .typeError(rule)
+    .integer(rule)
+    .min(1, rule)
+    .max(max, rule)
+    .default(fallback);
+};
+
+const schema = object({
+  DATABASE_URL: required.matches(
+    /^postgres(ql)?:\/\//,
+    'must begin with postgres://',
+  ),
+  DATABASE_POOL_SIZE: count(16, 1000),
+  APP_SECRET: required.min(32, 'must have 32 characters or more'),
+  PUBLIC_URL: address(
+    'must be an https:// address, unless its host is loopback',
+    ({protocol, hostname}) =>
+      protocol === 'https:' ||
+      (protocol === 'http:' && LOOPBACK.test(hostname)),
+  ).transform((url: string) => url.replace(/\/$/, '')),
+  SMTP_URL: address(
+    'must be smtps://, or smtp:// with ?requireTLS=true, unless its host is loopback',
+    ({protocol, hostname, searchParams}) =>
+      protocol === 'smtps:' ||
+      (protocol === 'smtp:' &&
+        (LOOPBACK.test(hostname) || searchParams.get('requireTLS') === 'true')),
+  ),
+  MAIL_FROM: required.matches(/.@./, 'must hold an e-mail address'),
+  MAIL_DAILY_CAP_PER_WORKSPACE: count(20_000),
+  MAIL_DAILY_CAP_PER_CREATOR: count(50_000),
+  HOST: string().default('127.0.0.1'),
+  PORT: count(3000, 65_535),
+  TRUSTED_PROXIES: string(),
+  LOG_LEVEL: string()
+    .oneOf(
+      ['silent', 'error', 'warn', 'info'],
+      'must be silent, error, warn or info',
+    )
+    .default('info'),
+});
+
+export type Settings = InferType<typeof schema>;
+
+/** Reads the settings from environment variables, naming every fault at once. */
+export function readSettings(env: Record<string, string | undefined>) {
+  const given = Object.keys(schema.fields).map(name => [
+    name,
+    env[name] || undefined,
+  ]);
+  const {value, fields} = check(schema, Object.fromEntries(given));
+  if (fields) {
+    const faults = Object.entries(fields).map(fault => `${fault.join(' ')}.`);
+    throw new Error(faults.join('\n'));
+  }
+  return value;
+}

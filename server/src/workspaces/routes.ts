@@ -1,0 +1,94 @@
+import {sql} from 'kysely';
+import {can, routes} from '@hallkeep/contract';
+import {equals, matches} from '../platform/database/filters';
+import {readPage} from '../platform/database/paging';
+import type {Domain} from '../platform/Domain';
+import {handle} from '../platform/http/handle';
+import {answerInvitation, takeUpInvitations} from './answerInvitation';
+import {
+  changeMembership,
+  leaveWorkspace,
+  requireManagerOf,
+} from './changeMembership';
+import {createWorkspace} from './createWorkspace';
+import {invitationLetter, invite} from './invite';
+import {
+  getWorkspace,
+  holderName,
+  memberships,
+  withUtcOffset,
+  workspacesOf,
+} from './queries';
+import {updateWorkspace} from './updateWorkspace';
+
+export const workspacesDomain: Domain = {
+  jobs: [invitationLetter],
+  constraints: {
+    one_membership_per_person: {
+      field: 'personId',
+      message: 'This person is already linked to another account.',
+    },
+  },
+  handlers: [
+    handle(routes.listWorkspaces, async (scope, {query}) => {
+      const {userId} = scope.session;
+      await takeUpInvitations(scope, {...scope.actor, userId});
+      const page = await readPage(
+        workspacesOf(scope, userId)
+          .where('status', '!=', 'left')
+          .where(matches(query.q, 'name')),
+        query,
+        {name: 'name', id: 'workspaces.id'},
+      );
+      return {...page, items: page.items.map(row => withUtcOffset(scope, row))};
+    }),
+
+    handle(routes.createWorkspace, (scope, {body}) =>
+      createWorkspace(scope, body),
+    ),
+
+    handle(routes.getWorkspace, scope =>
+      getWorkspace(scope, scope.caller.userId, scope.workspace.id),
+    ),
+
+    handle(routes.updateWorkspace, (tx, {body}) => updateWorkspace(tx, body)),
+
+    handle(routes.listTimeZones, async () => ({
+      names: [...Intl.supportedValuesOf('timeZone'), 'UTC'],
+    })),
+
+    handle(routes.answerInvitation, (scope, {workspaceId, body}) =>
+      answerInvitation(scope, workspaceId, body.accept),
+    ),
+
+    handle(routes.leaveWorkspace, leaveWorkspace),
+
+    handle(routes.listMemberships, (scope, {query}) =>
+      readPage(
+        memberships
+          .select(scope)
+          .where(equals('role', query.role))
+          .where(equals('memberships.status', query.status))
+          .where(equals('needsApproval', query.needsApproval))
+          .where(equals(sql`role <> 'member'`, query.team))
+          .where(matches(query.q, 'users.email', holderName, 'people.name')),
+        query,
+        {email: 'users.email'},
+      ),
+    ),
+
+    handle(routes.getMembership, async (scope, {id}) => {
+      const membership = await memberships.get(scope, id);
+      if (!can(scope.caller, 'team:read')) {
+        requireManagerOf(scope, membership.role);
+      }
+      return membership;
+    }),
+
+    handle(routes.invite, (tx, {body}) => invite(tx, body)),
+
+    handle(routes.updateMembership, (tx, {id, body}) =>
+      changeMembership(tx, id, body),
+    ),
+  ],
+};

@@ -1,0 +1,8 @@
+// One valid request for each route in a workspace, by the route's name. A
+// sample is `async (office, caller) => ({...path params, query, body, file})`.
+// It makes what the request needs, as `office.owner`, so that the request
+// succeeds for any caller whom the route admits. Every caller has a `personId`,
+// and in a property a `unitId`.
+export * from './people';
+export * from './units';
+export * from './workspaces';

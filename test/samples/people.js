@@ -1,0 +1,12 @@
+export const listPeople = () => ({query: {q: 'a'}});
+
+export const getPerson = (_, caller) => ({id: caller.personId});
+
+export const createPerson = (_, {unitId}) => ({
+  body: {name: 'Mira Tan', phone: '012-345 6789', unitId},
+});
+
+export async function updatePerson({owner}) {
+  const {id, version} = await owner.post('/people', {name: 'Mira Tan'});
+  return {id, body: {version, name: 'Mira Tan-Lee', email: 'mira@example.com'}};
+}

@@ -1,0 +1,29 @@
+import {defineConfig} from 'vitest/config';
+
+const project = (name, options) => ({
+  test: {name, include: [`test/${name}/**/*.test.js`], ...options},
+});
+
+// Each file has a database and a server of its own, so modules can be shared.
+const onPostgres = {isolate: false, testTimeout: 60_000, hookTimeout: 60_000};
+
+export default defineConfig({
+  test: {
+    maxWorkers: 2,
+    projects: [
+      project('contract', {testTimeout: 30_000}),
+      project('server', {
+        ...onPostgres,
+        globalSetup: ['test/support/templateDatabase.js'],
+      }),
+      project('browser', {
+        ...onPostgres,
+        testTimeout: 120_000,
+        globalSetup: [
+          'test/support/templateDatabase.js',
+          'test/support/buildPreview.js',
+        ],
+      }),
+    ],
+  },
+});
