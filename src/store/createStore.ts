@@ -1,0 +1,52 @@
+import {
+  combineReducers,
+  configureStore,
+  createListenerMiddleware,
+} from '@reduxjs/toolkit';
+import type {Reducer} from '@reduxjs/toolkit';
+import {persistReducer, persistStore} from 'redux-persist';
+import type {Api} from '../api/Api';
+import type {Storage} from '../device/Device';
+import {serverQueries} from './queries/serverQueries';
+import {connectionSlice} from './slices/connectionSlice';
+import {sessionSlice} from './slices/sessionSlice';
+import {forgetsCache, snapshotSlice} from './slices/snapshotSlice';
+
+export function createStore(api: Api, storage: Storage) {
+  // Each under a key of its own, so that a full cache can cost no other its data.
+  const persisted = <S>(slice: {name: string; reducer: Reducer<S>}) =>
+    persistReducer(
+      {key: slice.name, version: 1, storage, timeout: 0},
+      slice.reducer,
+    );
+
+  const listener = createListenerMiddleware();
+  listener.startListening({
+    matcher: forgetsCache,
+    effect(_, {dispatch}) {
+      dispatch(serverQueries.util.resetApiState());
+    },
+  });
+
+  const reducer = combineReducers({
+    session: persisted(sessionSlice),
+    snapshots: persisted(snapshotSlice),
+    connection: connectionSlice.reducer,
+    queries: serverQueries.reducer,
+  });
+  const store = configureStore({
+    reducer,
+    middleware: defaults =>
+      defaults({
+        thunk: {extraArgument: api},
+        // Both walk the whole cache on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(listener.middleware, serverQueries.middleware),
+  });
+  return {store, persistor: persistStore(store)};
+}
+
+type Store = ReturnType<typeof createStore>['store'];
+export type RootState = ReturnType<Store['getState']>;
+export type AppDispatch = Store['dispatch'];

@@ -1,0 +1,10 @@
+import {useDispatch, useSelector} from 'react-redux';
+import type {AppDispatch, RootState} from './createStore';
+
+export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
+export const useAppSelector = useSelector.withTypes<RootState>();
+
+export const useIsOffline = () =>
+  useAppSelector(state => state.connection.isOffline);
+
+export const useUser = () => useAppSelector(state => state.session.user);

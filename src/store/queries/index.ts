@@ -1,0 +1,6 @@
+export type {RouteInput} from './routeInput';
+export * from './useDownload';
+export * from './useList';
+export * from './useRead';
+export * from './useSave';
+export * from './useWrite';

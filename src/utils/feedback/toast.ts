@@ -1,0 +1,8 @@
+import Toast from 'react-native-toast-message';
+
+export const toast = {
+  done: (text1: string) =>
+    Toast.show({type: 'success', text1, visibilityTime: 2500}),
+  failed: (text1: string) =>
+    Toast.show({type: 'error', text1, visibilityTime: 6000}),
+};

@@ -1,0 +1,18 @@
+const {palette} = require('./contract/src/palette');
+const {fonts, radii, shadow} = require('./src/constants/tokens');
+
+module.exports = {
+  content: ['./App.tsx', './src/**/*.{ts,tsx}'],
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  // Each weight is a font file of its own, so `font-bold` names a family.
+  corePlugins: {fontWeight: false},
+  theme: {
+    colors: {transparent: 'transparent', ...palette},
+    extend: {
+      fontFamily: fonts,
+      borderRadius: radii,
+      boxShadow: {card: shadow},
+    },
+  },
+};
