@@ -1,0 +1,33 @@
+import {ScrollView} from 'react-native';
+import {Button} from './Button';
+import {Sheet} from './Sheet';
+import {Text} from './Text';
+
+interface Props {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  danger?: boolean;
+  onConfirm(): void;
+  onClose(): void;
+}
+
+export function ConfirmSheet(props: Props) {
+  const {title, message, confirmLabel, danger, onConfirm, onClose} = props;
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <ScrollView contentContainerClassName="gap-3 p-4 pt-1">
+        <Text tone="muted">{message}</Text>
+        <Button
+          label={confirmLabel}
+          look={danger ? 'danger' : 'primary'}
+          onPress={() => {
+            onClose();
+            onConfirm();
+          }}
+        />
+        <Button label="Not now" look="link" onPress={onClose} />
+      </ScrollView>
+    </Sheet>
+  );
+}

@@ -1,0 +1,25 @@
+import {View} from 'react-native';
+
+export function ProgressBar({
+  label,
+  fraction,
+}: {
+  label: string;
+  fraction: number;
+}) {
+  const percent = Math.round(Math.min(Math.max(fraction || 0, 0), 1) * 100);
+  return (
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      className="h-2 overflow-hidden rounded-full bg-line">
+      <View
+        className="h-full rounded-full bg-purple"
+        style={{width: `${percent}%`}}
+      />
+    </View>
+  );
+}

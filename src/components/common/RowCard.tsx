@@ -1,0 +1,70 @@
+import {Children} from 'react';
+import type {PropsWithChildren, ReactNode} from 'react';
+import {View} from 'react-native';
+import type {Tone} from '../../constants/theme';
+import {Card} from './Card';
+import {Icon} from './Icon';
+import type {IconName} from './Icon';
+import {IconDisc} from './IconDisc';
+import {StatusPill} from './StatusPill';
+import type {Status} from './StatusPill';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+interface Props extends PropsWithChildren {
+  title: string;
+  /** Joined by dots, leaving out what is empty. */
+  details?: (string | false | null | undefined)[];
+  icon?: IconName;
+  tone?: Tone;
+  /** Stands where the icon would: an avatar or a picture. */
+  leading?: ReactNode;
+  /** Money or a count, at the right. */
+  figure?: string;
+  status?: Status;
+  /** A control of its own, at the right. */
+  trailing?: ReactNode;
+  onPress?(): void;
+}
+
+/** The card of a list. Children, such as buttons, go beneath the row. */
+export function RowCard(props: Props) {
+  const {title, icon, figure, status, trailing, onPress, children} = props;
+  const details = props.details?.filter(Boolean).join(' · ');
+  const Row = onPress ? Touchable : View;
+  return (
+    <Card className="">
+      <View className="flex-row items-center">
+        <Row
+          {...(onPress && {onPress: () => onPress()})}
+          className="flex-1 flex-row items-center gap-3 px-4 py-3.5">
+          {icon ? <IconDisc icon={icon} tone={props.tone} /> : props.leading}
+          <View className="flex-1">
+            <Text weight="bold" numberOfLines={3}>
+              {title}
+            </Text>
+            {!!details && (
+              <Text size={14} tone="muted" numberOfLines={3}>
+                {details}
+              </Text>
+            )}
+          </View>
+          {figure || status ? (
+            <View className="items-end gap-1">
+              {!!figure && <Text weight="figures">{figure}</Text>}
+              {status && <StatusPill {...status} />}
+            </View>
+          ) : (
+            onPress && !trailing && <Icon name="chevron-right" />
+          )}
+        </Row>
+        {!!trailing && (
+          <View className="flex-row items-center pr-2">{trailing}</View>
+        )}
+      </View>
+      {Children.toArray(children).length > 0 && (
+        <View className="gap-3 px-4 pb-4">{children}</View>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,61 @@
+import {useEffect, useEffectEvent, useState} from 'react';
+import type {PropsWithChildren} from 'react';
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import type {NavigationAction} from '@react-navigation/native';
+import type {AnyObjectSchema} from 'yup';
+import {useForm} from '../../utils/forms/useForm';
+import type {FormOptions} from '../../utils/forms/useForm';
+import {FormProvider} from '../fields/FormProvider';
+import {SubmitButton} from '../fields/SubmitButton';
+import {DiscardSheet} from './DiscardSheet';
+import type {PageHeaderProps} from './PageHeader';
+import {ScrollPage} from './ScrollPage';
+
+interface Props<Schema extends AnyObjectSchema, Result>
+  extends FormOptions<Schema, Result>, PageHeaderProps, PropsWithChildren {
+  submitLabel?: string;
+}
+
+/** A screen that is one form. Once saved it goes back, unless `onSaved` leads elsewhere. */
+export function FormPage<Schema extends AnyObjectSchema, Result>({
+  title,
+  actions,
+  submitLabel = 'Save',
+  children,
+  ...options
+}: Props<Schema, Result>) {
+  const navigation = useNavigation();
+  const [saved, setSaved] = useState<{result: Result}>();
+  const [leaving, setLeaving] = useState<NavigationAction>();
+  const form = useForm({...options, onSaved: result => setSaved({result})});
+  usePreventRemove(form.formik.dirty && !saved, ({data}) =>
+    setLeaving(data.action),
+  );
+
+  // Leaves only after the render that lifts the guard above.
+  const leave = useEffectEvent((result: Result) =>
+    options.onSaved ? options.onSaved(result) : navigation.goBack(),
+  );
+  useEffect(() => {
+    if (saved) {
+      leave(saved.result);
+    }
+  }, [saved]);
+
+  return (
+    <FormProvider form={form}>
+      <ScrollPage
+        title={title}
+        actions={actions}
+        footer={<SubmitButton label={submitLabel} />}>
+        {children}
+      </ScrollPage>
+      {leaving && (
+        <DiscardSheet
+          onConfirm={() => navigation.dispatch(leaving)}
+          onClose={() => setLeaving(undefined)}
+        />
+      )}
+    </FormProvider>
+  );
+}

@@ -1,0 +1,85 @@
+import {useState} from 'react';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import type {QueryOf} from '@hallkeep/contract';
+import {useIsOffline} from '../../store/hooks';
+import {useList} from '../../store/queries';
+import type {ItemOf, ListRoute, RouteInput} from '../../store/queries';
+import {isSameData} from '../../utils/data/isSameData';
+import {Chips, IconButton, SearchBox} from '../common';
+import type {EmptyStateProps} from '../common';
+import {Page} from './Page';
+import {PagedList} from './PagedList';
+import type {CardOf} from './PagedList';
+import {noMatches, useSearch} from './useSearch';
+
+export interface ListFilter<R extends ListRoute> {
+  label: string;
+  query?: QueryOf<R>;
+}
+
+interface Props<R extends ListRoute> {
+  title: string;
+  route: R;
+  /** Path parameters, and filters that always apply. */
+  input?: RouteInput<R> & {query?: object};
+  filters?: ListFilter<R>[];
+  /** The query of the chip to start on, if not the first. */
+  startOn?: QueryOf<R>;
+  searchHint: string;
+  Card: CardOf<ItemOf<R>>;
+  empty: EmptyStateProps;
+  /** The create action. Pass false where the role may not create. */
+  add?: {label: string; onPress(): void} | false;
+  /** Header buttons, given the filters in force. */
+  renderActions?(query: QueryOf<R>): ReactNode;
+  summary?: ReactNode;
+}
+
+/** A whole list screen: search, chips, paging, and every state. */
+export function ListPage<R extends ListRoute>(props: Props<R>) {
+  const {title, route, input, filters, searchHint, Card, empty, add} = props;
+  const isOffline = useIsOffline();
+  const {q, ...search} = useSearch();
+  const [chip, setChip] = useState(() =>
+    Math.max(
+      filters?.findIndex(
+        ({query}) => props.startOn && isSameData(query, props.startOn),
+      ) ?? 0,
+      0,
+    ),
+  );
+  const chosen: object | undefined = filters?.[chip]?.query;
+  const query = {...input?.query, ...chosen, q};
+  const listing = useList(route, {...input!, query});
+  const action = add && {...add, disabled: isOffline};
+
+  return (
+    <Page
+      title={title}
+      actions={props.renderActions?.(query as QueryOf<R>)}
+      reading={listing}>
+      <View className="gap-2 px-4 pb-1.5">
+        <View className="flex-row gap-2">
+          <SearchBox hint={searchHint} {...search} />
+          {action && <IconButton filled icon="plus" {...action} />}
+        </View>
+        {filters && (
+          <Chips
+            label="Filter"
+            options={filters.map(({label}, value) => ({label, value}))}
+            value={chip}
+            onPick={setChip}
+          />
+        )}
+      </View>
+      <PagedList
+        key={JSON.stringify(query)}
+        listing={listing}
+        Card={Card}
+        summary={props.summary}
+        empty={q || chip > 0 ? noMatches : {action, ...empty}}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,72 @@
+import {memo, useCallback, useEffect, useMemo, useRef} from 'react';
+import type {ComponentType, ReactNode} from 'react';
+import {FlatList, View} from 'react-native';
+import type {ViewToken} from 'react-native';
+import type {Listing} from '../../store/queries';
+import {isSameData} from '../../utils/data/isSameData';
+import {EmptyState, Skeleton} from '../common';
+import type {EmptyStateProps} from '../common';
+import {Pending} from './Pending';
+import {usePullToRefresh} from './usePullToRefresh';
+
+export type CardOf<Item> = ComponentType<{item: Item}>;
+
+interface Props<Item> {
+  listing: Listing<Item>;
+  /** Declared outside any component, so that a row renders only when its item changes. */
+  Card: CardOf<Item>;
+  empty: EmptyStateProps;
+  /** Scrolls away above the rows. */
+  summary?: ReactNode;
+}
+
+const idOf = ({id}: {id: string}) => id;
+
+export function PagedList<Item extends {id: string}>(props: Props<Item>) {
+  const {listing, Card, empty, summary} = props;
+  const renderItem = useMemo(() => {
+    const Row = memo(Card, (old, next) => isSameData(old.item, next.item));
+    return ({item}: {item: Item}) => (
+      <View className="pb-2">
+        <Row item={item} />
+      </View>
+    );
+  }, [Card]);
+
+  // FlatList refuses a new callback for this after its first render.
+  const latest = useRef(listing);
+  useEffect(() => {
+    latest.current = listing;
+  });
+  const onRowsInView = useCallback(
+    ({viewableItems}: {viewableItems: ViewToken[]}) => {
+      const rows = viewableItems.map(({index}) => index ?? 0);
+      if (rows.length > 0) {
+        latest.current.showRows?.(Math.min(...rows), Math.max(...rows));
+      }
+    },
+    [],
+  );
+
+  return (
+    <FlatList
+      data={listing.data}
+      keyExtractor={idOf}
+      renderItem={renderItem}
+      windowSize={7}
+      onViewableItemsChanged={onRowsInView}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={usePullToRefresh(listing)}
+      contentContainerClassName="grow px-4 pb-2 pt-1"
+      ListHeaderComponent={
+        summary ? <View className="gap-2 pb-3">{summary}</View> : null
+      }
+      ListEmptyComponent={
+        listing.data ? <EmptyState {...empty} /> : <Pending reading={listing} />
+      }
+      ListFooterComponent={
+        listing.hasMore && !listing.failure ? <Skeleton rows={1} /> : null
+      }
+    />
+  );
+}

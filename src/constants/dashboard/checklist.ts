@@ -1,0 +1,11 @@
+import {personNouns} from '@hallkeep/contract';
+import type {ChecklistStep, Module} from '@hallkeep/contract';
+import type {Destination} from '../../navigator/navigation';
+
+export const checklistOf = (
+  module: Module,
+): Record<ChecklistStep, {label: string; to: Destination}> => ({
+  units: {label: 'Add your units', to: ['UnitList']},
+  people: {label: `Add your ${personNouns[module]}s`, to: ['PersonList']},
+  team: {label: 'Invite your team', to: ['Team']},
+});

@@ -1,0 +1,30 @@
+import {countOf} from '@hallkeep/contract';
+import type {Overview, Permission} from '@hallkeep/contract';
+import type {IconName} from '../../components/common';
+import type {Destination} from '../../navigator/navigation';
+import type {OpenWorkspace} from '../../providers/workspaceContext';
+import type {Tone} from '../theme';
+
+interface Need {
+  /** The row shows while this figure is above zero. */
+  count: keyof Overview;
+  permission: Permission;
+  icon: IconName;
+  tone: Tone;
+  title(count: number): string;
+  detail(overview: Overview, workspace: OpenWorkspace): string;
+  to: Destination;
+}
+
+/** The rows of "Needs you today", most pressing first. */
+export const needs: Need[] = [
+  {
+    count: 'waitingPeople',
+    permission: 'people:work',
+    icon: 'account-clock',
+    tone: 'yellow',
+    title: count => `${countOf(count, 'person', 'people')} waiting`,
+    detail: () => 'Approve or decline',
+    to: ['PersonList', {status: 'waiting'}],
+  },
+];

@@ -1,0 +1,17 @@
+import {countOf} from '@hallkeep/contract';
+import {peopleTile} from './sharedTiles';
+import type {TileGroups} from './Tile';
+
+export const propertyTiles: TileGroups = {
+  'Day to day': [
+    {
+      label: 'Units',
+      icon: 'home-city',
+      colour: 'blue',
+      permission: 'units:read',
+      to: ['UnitList'],
+      caption: ({units = 0}) => countOf(units, 'unit'),
+    },
+  ],
+  Residents: [peopleTile('Residents')],
+};
