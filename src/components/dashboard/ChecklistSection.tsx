@@ -1,0 +1,45 @@
+import {View} from 'react-native';
+import type {Dashboard} from '@hallkeep/contract';
+import {checklistOf} from '../../constants/dashboard/checklist';
+import {useOpen} from '../../navigator/navigation';
+import {useWorkspace} from '../../providers/workspaceContext';
+import {Card, Icon, ProgressBar, Text, Touchable} from '../common';
+
+export function ChecklistSection({checklist}: Pick<Dashboard, 'checklist'>) {
+  const open = useOpen();
+  const {module, can} = useWorkspace();
+  const steps = checklistOf(module);
+  const doneCount = checklist.filter(({done}) => done).length;
+  if (doneCount === checklist.length || !can('settings:read')) {
+    return null;
+  }
+  return (
+    <Card className="gap-2 p-4 pb-2">
+      <Text role="heading" size={18} weight="bold">
+        Get started
+      </Text>
+      <ProgressBar label="Steps done" fraction={doneCount / checklist.length} />
+      <View>
+        {checklist.map(({step, done}) => (
+          <Touchable
+            key={step}
+            aria-label={`${steps[step].label}, ${done ? 'done' : 'to do'}`}
+            onPress={() => open(steps[step].to)}
+            className="min-h-11 flex-row items-center gap-3">
+            <Icon
+              name={done ? 'check-circle' : 'circle-outline'}
+              tone={done ? 'green' : 'purple'}
+            />
+            <Text
+              weight="semibold"
+              tone={done ? 'muted' : 'ink'}
+              className="flex-1">
+              {steps[step].label}
+            </Text>
+            <Icon name="chevron-right" tone="muted" />
+          </Touchable>
+        ))}
+      </View>
+    </Card>
+  );
+}

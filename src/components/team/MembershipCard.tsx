@@ -1,0 +1,22 @@
+import {inWords} from '@hallkeep/contract';
+import type {Membership} from '@hallkeep/contract';
+import {membershipPills} from '../../constants/memberships';
+import {useStack} from '../../navigator/navigation';
+import {Avatar, RowCard} from '../common';
+
+export const holderOf = ({displayName, personName, email}: Membership) =>
+  displayName ?? personName ?? email;
+
+export function MembershipCard({item}: {item: Membership}) {
+  const stack = useStack();
+  const name = holderOf(item);
+  return (
+    <RowCard
+      leading={<Avatar name={name} />}
+      title={name}
+      details={[inWords(item.role), name !== item.email && item.email]}
+      status={membershipPills[item.status]}
+      onPress={() => stack.navigate('Membership', {id: item.id})}
+    />
+  );
+}

@@ -1,0 +1,13 @@
+import {inWords, rolesManagedBy} from '@hallkeep/contract';
+import {rolePurposes} from '../../constants/memberships';
+import {useWorkspace} from '../../providers/workspaceContext';
+import {ChoiceField} from '../fields';
+
+export function RoleField() {
+  const options = rolesManagedBy(useWorkspace()).map(role => ({
+    value: role,
+    label: inWords(role),
+    hint: rolePurposes[role],
+  }));
+  return <ChoiceField name="role" label="Role" options={options} />;
+}

@@ -1,0 +1,7 @@
+// The screens of an open workspace. Each folder exports its own under their route names.
+export * from '../screens/auditScreens';
+export * from '../screens/peopleScreens';
+export * from '../screens/teamScreens';
+export * from '../screens/unitScreens';
+export * from '../screens/workspaceScreens';
+export {MoreScreen as More} from '../tabs/MoreScreen';

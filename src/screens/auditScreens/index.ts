@@ -1,0 +1,2 @@
+export {AuditEntryScreen as AuditEntry} from './AuditEntryScreen';
+export {AuditLogScreen as AuditLog} from './AuditLogScreen';

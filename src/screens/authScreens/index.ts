@@ -1,0 +1,2 @@
+export {CodeScreen as Code} from './CodeScreen';
+export {SignInScreen as SignIn} from './SignInScreen';

@@ -1,0 +1,59 @@
+import {personNouns, relations, routes} from '@hallkeep/contract';
+import type {Person} from '@hallkeep/contract';
+import {Card, optionsOf} from '../../components/common';
+import {
+  ChoiceField,
+  DateField,
+  RecordField,
+  SelectField,
+  TextField,
+  unitSource,
+} from '../../components/fields';
+import {FormPage} from '../../components/pages';
+import type {ScreenProps} from '../../navigator/navigation';
+import {useWorkspace} from '../../providers/workspaceContext';
+import {useSave} from '../../store/queries';
+
+const standings = optionsOf(['active', 'suspended', 'left']);
+
+type Params = {person?: Person; unit?: {id: string; label: string}};
+
+export function PersonFormScreen({route}: ScreenProps<Params | undefined>) {
+  const {person, unit} = route.params ?? {};
+  const {module, today} = useWorkspace();
+  const save = useSave(routes.createPerson, routes.updatePerson, person);
+  return (
+    <FormPage
+      title={`${person ? 'Edit' : 'New'} ${personNouns[module]}`}
+      schema={routes.createPerson.body}
+      initial={person ?? {joinedAt: today, unitId: unit?.id, relation: 'owner'}}
+      onSubmit={save}
+      done="Saved">
+      <Card>
+        <TextField name="name" label="Name" kind="name" autoFocus={!person} />
+        <TextField name="phone" label="Phone" kind="phone" />
+        <TextField name="email" label="E-mail" kind="email" />
+        <DateField name="joinedAt" label="Joined" />
+        {person && person.status !== 'waiting' && (
+          <SelectField name="status" label="Status" options={standings} />
+        )}
+      </Card>
+      {module === 'property' && !person && (
+        <Card>
+          <RecordField
+            optional
+            name="unitId"
+            label="Unit"
+            source={unitSource}
+            initialTitle={unit?.label}
+          />
+          <ChoiceField
+            name="relation"
+            label="Owner or tenant"
+            options={optionsOf(relations)}
+          />
+        </Card>
+      )}
+    </FormPage>
+  );
+}

@@ -1,0 +1,56 @@
+import {capitalise, mayApprove, personNouns, routes} from '@hallkeep/contract';
+import {ArchiveButton, Avatar, Facts, RowCard} from '../../components/common';
+import {RecordPage} from '../../components/pages';
+import {AccessSection} from '../../components/people/AccessSection';
+import {ApprovalButtons} from '../../components/people/ApprovalButtons';
+import {personPill} from '../../components/people/PersonCard';
+import {ResidenciesSection} from '../../components/units/ResidenciesSection';
+import {useStack} from '../../navigator/navigation';
+import type {ScreenProps} from '../../navigator/navigation';
+import {useWorkspace} from '../../providers/workspaceContext';
+import {useRead, useWrite} from '../../store/queries';
+
+export function PersonScreen({route}: ScreenProps<{id: string}>) {
+  const stack = useStack();
+  const workspace = useWorkspace();
+  const {module, can, day} = workspace;
+  const update = useWrite(routes.updatePerson);
+  return (
+    <RecordPage
+      title={capitalise(personNouns[module])}
+      reading={useRead(routes.getPerson, route.params)}
+      onEdit={
+        can('people:work') && (person => stack.navigate('PersonForm', {person}))
+      }>
+      {person => (
+        <>
+          <RowCard
+            leading={<Avatar name={person.name} />}
+            title={person.name}
+            status={personPill(person)}>
+            <Facts
+              of={{
+                Phone: person.phone,
+                'E-mail': person.email,
+                Joined: day(person.joinedAt),
+                Left: person.leftAt && day(person.leftAt),
+              }}
+            />
+            {person.status === 'waiting' && mayApprove(workspace) && (
+              <ApprovalButtons person={person} />
+            )}
+          </RowCard>
+          {module === 'property' && <ResidenciesSection personId={person.id} />}
+          <AccessSection person={person} />
+          {can('people:work') && (
+            <ArchiveButton
+              record={person}
+              update={update}
+              effect="They leave your lists, any unit, and their access as a member. Their records stay."
+            />
+          )}
+        </>
+      )}
+    </RecordPage>
+  );
+}

@@ -1,0 +1,3 @@
+export {InviteScreen as Invite} from './InviteScreen';
+export {MembershipScreen as Membership} from './MembershipScreen';
+export {TeamScreen as Team} from './TeamScreen';
