@@ -1,0 +1,51 @@
+import {subDays} from 'date-fns/subDays';
+import {roles, routes} from '@hallkeep/contract';
+import {Client} from '../server/Client';
+import type {DevServer} from '../server/startDevServer';
+import {openDemoOffice} from './DemoOffice';
+import type {Cast} from './DemoOffice';
+import {testLogins} from './logins';
+import {demoWorkspaces} from './workspaces';
+
+const HISTORY_DAYS = 120;
+
+/** Fills a database with the demo workspaces, through the API and a moving clock. */
+export async function seedDemo(server: DevServer) {
+  const {clock, mailbox, services} = server;
+  const founded = subDays(Date.now(), HISTORY_DAYS);
+  const cast = {} as Cast;
+  clock.set(founded);
+  for (const role of roles) {
+    const {email, name: displayName} = testLogins[role];
+    cast[role] = new Client(server, email);
+    await cast[role].call(routes.updateMe, {body: {displayName}});
+  }
+
+  const offices = [];
+  for (const {name, module, seeds} of demoWorkspaces) {
+    const office = await openDemoOffice(cast, name, module);
+    for (const seed of seeds) {
+      await seed(office);
+      clock.set(founded);
+    }
+    offices.push(office);
+  }
+
+  clock.release();
+  await server.drainJobs();
+  mailbox.mails.length = 0;
+  // The test logins have only just asked for codes, and must not have to wait.
+  await services.db.deleteFrom('rateLimits').execute();
+  return {cast, offices};
+}
+
+export async function seedDemoOnce(server: DevServer) {
+  const anyone = await server.services.db
+    .selectFrom('users')
+    .select('id')
+    .executeTakeFirst();
+  if (!anyone) {
+    console.log('Making the demo workspaces…');
+    await seedDemo(server);
+  }
+}

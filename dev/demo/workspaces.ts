@@ -1,0 +1,16 @@
+import type {Module} from '@hallkeep/contract';
+import type {DemoOffice} from './DemoOffice';
+import {seedPeople, seedUnits} from './people';
+
+interface DemoWorkspace {
+  name: string;
+  module: Module;
+  /** Run in order, each starting on the day that the workspace was founded. */
+  seeds: ((office: DemoOffice) => Promise<void>)[];
+}
+
+export const demoWorkspaces: DemoWorkspace[] = [
+  {name: 'Maple Court', module: 'property', seeds: [seedUnits, seedPeople]},
+  {name: 'Juniper Café', module: 'business', seeds: [seedPeople]},
+  {name: 'Riverside Rowing Club', module: 'org', seeds: [seedPeople]},
+];
