@@ -1,9 +1,26 @@
+import {randomUUID} from 'node:crypto';
+import {on} from 'node:events';
 import {createParser} from 'eventsource-parser';
 import {expect, onTestFinished} from 'vitest';
+
+/** Resolves once `subscriber` has received every change that `publisher` has queued. */
+async function drainChangeFeed(publisher, subscriber) {
+  const markerId = randomUUID();
+  publisher.publish([{workspaceId: markerId, topic: 'workspace'}]);
+  for await (const [change] of on(subscriber, 'change')) {
+    if (change.workspaceId === markerId) {
+      return;
+    }
+  }
+}
 
 /** Listens to a workspace as a user until the test ends. */
 export async function listenAs(user, office, server = office.server) {
   const {tokens} = await user.client.signIn();
+  await drainChangeFeed(
+    office.server.services.changes,
+    server.services.changes,
+  );
   const stop = new AbortController();
   onTestFinished(() => stop.abort());
   const response = await fetch(

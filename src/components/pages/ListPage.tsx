@@ -49,8 +49,8 @@ export function ListPage<R extends ListRoute>(props: Props<R>) {
       0,
     ),
   );
-  const chosen: object | undefined = filters?.[chip]?.query;
-  const query = {...input?.query, ...chosen, q};
+  const filterQuery: object = filters?.[chip]?.query ?? {};
+  const query = {...input?.query, ...filterQuery, q};
   const listing = useList(route, {...input!, query});
   const action = add && {...add, disabled: isOffline};
 
