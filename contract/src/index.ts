@@ -4,6 +4,7 @@ export * from './alerts';
 export * from './audit';
 export * from './dashboard';
 export * from './dates';
+export * from './images';
 export * from './live';
 export * from './money';
 export * from './outbox';

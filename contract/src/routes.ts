@@ -1,6 +1,7 @@
 import {accountRoutes} from './accounts';
 import {auditRoutes} from './audit';
 import {dashboardRoutes} from './dashboard';
+import {imageRoutes} from './images';
 import {liveRoutes} from './live';
 import {peopleRoutes} from './people';
 import {systemRoutes} from './system';
@@ -12,6 +13,7 @@ export const routes = {
   ...accountRoutes,
   ...auditRoutes,
   ...dashboardRoutes,
+  ...imageRoutes,
   ...liveRoutes,
   ...peopleRoutes,
   ...systemRoutes,

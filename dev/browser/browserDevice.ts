@@ -1,7 +1,9 @@
 import type {Device, Storage} from '../../src/device/Device';
+import {AuthorizedImage} from './AuthorizedImage';
 import {DatePicker} from './DatePicker';
-import {pickFile, saveDownload} from './files';
+import {pickFile, pickImages, saveDownload} from './files';
 import {Gradient, GradientText} from './gradients';
+import {MapPin, getCurrentLocation} from './location';
 
 const storage: Storage = {
   getItem: async key => localStorage.getItem(key),
@@ -31,8 +33,12 @@ export const browserDevice: Device = {
     return () => stop.abort();
   },
   pickFile,
+  pickImages,
+  getCurrentLocation,
   saveDownload,
   Gradient,
   GradientText,
   DatePicker,
+  AuthorizedImage,
+  MapPin,
 };

@@ -23,6 +23,11 @@ export const chooseFile = (accept: string) =>
 export const pickFile: Device['pickFile'] = kind =>
   chooseFile(extensions[kind]);
 
+export const pickImages: Device['pickImages'] = async () => {
+  const file = await chooseFile('image/*');
+  return file ? [file] : [];
+};
+
 export const saveDownload: Device['saveDownload'] = async ({
   url,
   headers,

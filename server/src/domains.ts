@@ -1,6 +1,7 @@
 export {accountsDomain} from './accounts/routes';
 export {auditDomain} from './audit/routes';
 export {dashboardDomain} from './dashboard/routes';
+export {imagesDomain} from './images/routes';
 export {liveDomain} from './live/routes';
 export {peopleDomain} from './people/routes';
 export {systemDomain} from './system/routes';

@@ -1,5 +1,5 @@
 import type {InputOf, ReplyOf, Route, Topic, User} from '@hallkeep/contract';
-import type {OnProgress, PickedFile} from '../device/Device';
+import type {AuthorizedSource, OnProgress, PickedFile} from '../device/Device';
 
 export interface CallOptions {
   idempotencyKey?: string;
@@ -25,6 +25,11 @@ export interface Api {
     input: InputOf<R> & CallOptions,
     fileName: string,
   ): Promise<boolean>;
+  /** For a native view that fetches `path`. `verifyToken` first refreshes an expired token. */
+  getAuthorizedSource(
+    path: string,
+    options: {verifyToken: boolean},
+  ): Promise<AuthorizedSource>;
   /** Opens one event stream, and gives the way to close it. */
   listen(workspaceId: string, listener: StreamListener): () => void;
   signIn(email: string, code: string): Promise<User>;

@@ -71,6 +71,14 @@ export function createHttpApi(baseURL: string, device: Device): Api {
         return !cancelled;
       }),
 
+    getAuthorizedSource: (path, {verifyToken}) =>
+      keeper.authorised(async token => {
+        if (verifyToken) {
+          await sendOnce(routes.getMe, {}, token);
+        }
+        return {uri: baseURL + path, headers: await headersFor(device, token)};
+      }),
+
     listen(workspaceId, listener) {
       const stop = new AbortController();
       const url = baseURL + pathOf(routes.streamEvents, {workspaceId});

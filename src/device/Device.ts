@@ -29,6 +29,25 @@ export interface PickedFile {
 
 export type FileKind = 'pdf' | 'spreadsheet';
 
+export type ImageOrigin = 'camera' | 'library';
+
+/** A server URL with the headers that authenticate a request for it. */
+export interface AuthorizedSource {
+  uri: string;
+  headers: Record<string, string>;
+}
+
+export interface AuthorizedImageProps {
+  source: AuthorizedSource;
+  resizeMode: 'cover' | 'contain';
+  onError(): void;
+}
+
+export interface Coordinates {
+  lat: number;
+  lng: number;
+}
+
 /** From 0 to 1. */
 export type OnProgress = (fraction: number) => void;
 
@@ -77,10 +96,18 @@ export interface Device {
   watchNetwork(onChange: (isUp: boolean) => void): () => void;
   /** Null when the user cancels. */
   pickFile(kind: FileKind): Promise<PickedFile | null>;
+  /** Scaled down for upload. Empty when the user cancels. */
+  pickImages(origin: ImageOrigin, maxCount: number): Promise<PickedFile[]>;
+  /** Requests permission. Null when it is denied; rejects when there is no fix. */
+  getCurrentLocation(): Promise<Coordinates | null>;
   /** Fetches a file to a place where the user can open it. */
   saveDownload(download: Download): Promise<DownloadOutcome>;
   /** Fills its parent, behind the parent's other children. */
   Gradient: ComponentType<GradientProps>;
   GradientText: ComponentType<GradientTextProps>;
   DatePicker: ComponentType<DatePickerProps>;
+  /** Fills its parent. */
+  AuthorizedImage: ComponentType<AuthorizedImageProps>;
+  /** A view-only map that fills its parent. Undefined in a build with no maps key. */
+  MapPin?: ComponentType<Coordinates>;
 }

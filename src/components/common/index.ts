@@ -25,6 +25,7 @@ export * from './Sheet';
 export * from './SheetButton';
 export * from './Skeleton';
 export * from './StatusPill';
+export * from './StoredImage';
 export * from './Text';
 export * from './TileCard';
 export * from './Touchable';

@@ -6,6 +6,7 @@ export * from './DateInput';
 export * from './DecimalField';
 export * from './FieldFrame';
 export * from './FormProvider';
+export * from './ImageField';
 export * from './InstantField';
 export * from './LongChoiceField';
 export * from './MoneyField';

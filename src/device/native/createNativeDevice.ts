@@ -1,17 +1,23 @@
+import {Platform} from 'react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {getUniqueId} from 'react-native-device-info';
 import type {Device} from '../Device';
+import {AuthorizedImage} from './AuthorizedImage';
 import {createCrashReports} from './createCrashReports';
 import {createNetworkWatcher} from './createNetworkWatcher';
 import {DatePicker} from './DatePicker';
+import {getCurrentLocation} from './getCurrentLocation';
 import {Gradient} from './Gradient';
 import {GradientText} from './GradientText';
 import {keychain} from './keychain';
+import {MapPin} from './MapPin';
 import type {PhoneSettings} from './parseSettings';
 import {pickFile} from './pickFile';
+import {pickImages} from './pickImages';
 import {saveDownload} from './saveDownload';
 
 export function createNativeDevice(settings: PhoneSettings): Device {
+  const canShowMaps = Platform.OS === 'ios' || settings.hasGoogleMapsKey;
   return {
     crashReports: createCrashReports(settings.sentryDsn),
     deviceId: getUniqueId,
@@ -20,9 +26,13 @@ export function createNativeDevice(settings: PhoneSettings): Device {
     storage: AsyncStorage,
     watchNetwork: createNetworkWatcher(settings.apiUrl),
     pickFile,
+    pickImages,
+    getCurrentLocation,
     saveDownload,
     Gradient,
     GradientText,
     DatePicker,
+    AuthorizedImage,
+    MapPin: canShowMaps ? MapPin : undefined,
   };
 }

@@ -1,4 +1,5 @@
 export type {RouteInput} from './routeInput';
+export * from './useAuthorizedSource';
 export * from './useDownload';
 export * from './useList';
 export * from './useRead';

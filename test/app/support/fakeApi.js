@@ -44,6 +44,7 @@ export function createFakeApi() {
         : fields;
     },
     download: (route, input) => api.call(route, input).then(() => true),
+    getAuthorizedSource: jest.fn(async uri => ({uri, headers: {}})),
     listen(_, listener) {
       listeners.add(listener);
       listener.onReady();

@@ -24,9 +24,13 @@ export function createFakeDevice() {
     },
     watchNetwork: () => () => {},
     pickFile: jest.fn(async () => null),
+    pickImages: jest.fn(async () => []),
+    getCurrentLocation: jest.fn(async () => null),
     saveDownload: jest.fn(async () => ({status: 200})),
     Gradient: () => null,
     GradientText: ({children}) => children,
+    AuthorizedImage: props => <View testID="image" {...props} />,
+    MapPin: props => <View testID="map pin" {...props} />,
     DatePicker: props => <View testID="date picker" {...props} />,
   };
 }

@@ -1,0 +1,3 @@
+import type {ImageReference} from './ImageReference';
+
+export const imageReferences: ImageReference[] = [];
