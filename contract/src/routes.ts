@@ -1,4 +1,5 @@
 import {accountRoutes} from './accounts';
+import {alertRoutes} from './alerts';
 import {auditRoutes} from './audit';
 import {dashboardRoutes} from './dashboard';
 import {imageRoutes} from './images';
@@ -11,6 +12,7 @@ import {workspaceRoutes} from './workspaces';
 /** Every route, by name. The server, the app and the OpenAPI file read this. */
 export const routes = {
   ...accountRoutes,
+  ...alertRoutes,
   ...auditRoutes,
   ...dashboardRoutes,
   ...imageRoutes,

@@ -1,4 +1,5 @@
 export {accountsDomain} from './accounts/routes';
+export {alertsDomain} from './alerts/routes';
 export {auditDomain} from './audit/routes';
 export {dashboardDomain} from './dashboard/routes';
 export {imagesDomain} from './images/routes';

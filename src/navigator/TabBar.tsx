@@ -10,7 +10,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
       role="tablist"
       className="flex-row border-t border-line bg-white"
       style={{paddingBottom: insets.bottom}}>
-      {tabsFor(useWorkspace()).map(({name, label, icon}, index) => {
+      {tabsFor(useWorkspace()).map(({name, label, icon, Badge}, index) => {
         const isOpen = index === state.index;
         const tone = isOpen ? 'purple' : 'ink';
         return (
@@ -28,6 +28,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
               maxFontSizeMultiplier={1.1}>
               {label}
             </Text>
+            {Badge && <Badge />}
           </Touchable>
         );
       })}

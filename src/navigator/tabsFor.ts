@@ -1,8 +1,11 @@
-import {moduleNames} from '@hallkeep/contract';
-import type {Seat} from '@hallkeep/contract';
+import type {ComponentType, ReactNode} from 'react';
+import {moduleNames, modules, roles} from '@hallkeep/contract';
+import type {Module, Role, Seat} from '@hallkeep/contract';
+import {UnreadBadge} from '../components/alerts/UnreadBadge';
 import type {IconName} from '../components/common';
 import {moduleIcons} from '../constants/modules';
 import {DashboardScreen} from '../tabs/DashboardScreen';
+import {InboxScreen} from '../tabs/InboxScreen';
 import {ModuleScreen} from '../tabs/ModuleScreen';
 import {MoreScreen} from '../tabs/MoreScreen';
 
@@ -10,33 +13,50 @@ export interface Tab {
   name: `${string}Tab`;
   label: string;
   icon: IconName;
-  screen: (props: {route: {params: undefined}}) => React.ReactNode;
+  screen: (props: {route: {params: undefined}}) => ReactNode;
+  roles: readonly Role[];
+  /** Restricts the tab to one module. */
+  module?: Module;
+  Badge?: ComponentType;
 }
 
-const more: Tab = {
-  name: 'MoreTab',
-  label: 'More',
-  icon: 'dots-horizontal',
-  screen: MoreScreen,
-};
+const officeRoles: Role[] = ['owner', 'manager', 'staff', 'committee'];
 
-export function tabsFor({module, role}: Seat): Tab[] {
-  if (role === 'guard' || role === 'member') {
-    return [more];
-  }
-  return [
-    {
-      name: 'DashboardTab',
-      label: 'Dashboard',
-      icon: 'view-dashboard',
-      screen: DashboardScreen,
-    },
-    {
-      name: 'ModuleTab',
-      label: moduleNames[module],
-      icon: moduleIcons[module],
-      screen: ModuleScreen,
-    },
-    more,
-  ];
-}
+/** Every tab, in display order. A role's first tab is its start screen. */
+const tabs: Tab[] = [
+  {
+    name: 'DashboardTab',
+    label: 'Dashboard',
+    icon: 'view-dashboard',
+    screen: DashboardScreen,
+    roles: officeRoles,
+  },
+  ...modules.map((module): Tab => ({
+    name: 'ModuleTab',
+    label: moduleNames[module],
+    icon: moduleIcons[module],
+    screen: ModuleScreen,
+    roles: officeRoles,
+    module,
+  })),
+  {
+    name: 'InboxTab',
+    label: 'Inbox',
+    icon: 'inbox',
+    screen: InboxScreen,
+    roles,
+    Badge: UnreadBadge,
+  },
+  {
+    name: 'MoreTab',
+    label: 'More',
+    icon: 'dots-horizontal',
+    screen: MoreScreen,
+    roles: officeRoles,
+  },
+];
+
+export const tabsFor = ({module, role}: Seat): Tab[] =>
+  tabs.filter(
+    tab => tab.roles.includes(role) && (!tab.module || tab.module === module),
+  );

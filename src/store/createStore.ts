@@ -8,6 +8,7 @@ import {persistReducer, persistStore} from 'redux-persist';
 import type {Api} from '../api/Api';
 import type {Storage} from '../device/Device';
 import {serverQueries} from './queries/serverQueries';
+import {alertSlice} from './slices/alertSlice';
 import {connectionSlice} from './slices/connectionSlice';
 import {sessionSlice} from './slices/sessionSlice';
 import {forgetsCache, snapshotSlice} from './slices/snapshotSlice';
@@ -31,6 +32,7 @@ export function createStore(api: Api, storage: Storage) {
   const reducer = combineReducers({
     session: persisted(sessionSlice),
     snapshots: persisted(snapshotSlice),
+    alert: alertSlice.reducer,
     connection: connectionSlice.reducer,
     queries: serverQueries.reducer,
   });
