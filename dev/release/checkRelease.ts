@@ -1,0 +1,31 @@
+import {readFileSync} from 'node:fs';
+import {dirname, relative, resolve} from 'node:path';
+import {androidBundle, iosBundle} from './bundles';
+import {findReleaseViolations} from './findReleaseViolations';
+
+const serverBundle = {
+  entryFile: 'server/src/main.ts',
+  path: 'server/dist/main.js',
+};
+
+function readModulePaths(mapPath: string) {
+  const {sources} = JSON.parse(readFileSync(mapPath, 'utf8')) as {
+    sources: string[];
+  };
+  return sources.map(source =>
+    relative('.', resolve(dirname(mapPath), source)),
+  );
+}
+
+for (const {entryFile, path} of [androidBundle, iosBundle, serverBundle]) {
+  const modulePaths = readModulePaths(`${path}.map`);
+  const code = readFileSync(path, 'utf8');
+  const violations = findReleaseViolations({code, modulePaths, entryFile});
+  console.log(
+    `${path}: ${modulePaths.length} modules, ${violations.length} violations`,
+  );
+  for (const violation of violations) {
+    console.error(`${path} ${violation}`);
+    process.exitCode = 1;
+  }
+}
