@@ -1,10 +1,13 @@
 import {accountRoutes} from './accounts';
+import {activityRoutes} from './activities';
 import {alertRoutes} from './alerts';
 import {auditRoutes} from './audit';
 import {dashboardRoutes} from './dashboard';
 import {imageRoutes} from './images';
 import {liveRoutes} from './live';
+import {messageRoutes} from './messages';
 import {peopleRoutes} from './people';
+import {postRoutes} from './posts';
 import {systemRoutes} from './system';
 import {unitRoutes} from './units';
 import {workspaceRoutes} from './workspaces';
@@ -12,12 +15,15 @@ import {workspaceRoutes} from './workspaces';
 /** Every route, by name. The server, the app and the OpenAPI file read this. */
 export const routes = {
   ...accountRoutes,
+  ...activityRoutes,
   ...alertRoutes,
   ...auditRoutes,
   ...dashboardRoutes,
   ...imageRoutes,
   ...liveRoutes,
+  ...messageRoutes,
   ...peopleRoutes,
+  ...postRoutes,
   ...systemRoutes,
   ...unitRoutes,
   ...workspaceRoutes,

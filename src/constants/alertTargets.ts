@@ -9,8 +9,12 @@ interface AlertTarget {
 }
 
 const alertTargets: Record<AlertKind, AlertTarget> = {
+  activity_cancelled: {icon: 'calendar-remove', to: () => ['ActivityList']},
+  activity_changed: {icon: 'calendar-edit', to: id => ['Post', {id}]},
+  announcement: {icon: 'bullhorn', to: id => ['Post', {id}]},
   mail_held: {icon: 'email-alert', to: () => ['WorkspaceSettings']},
   member_waiting: {icon: 'account-clock', to: id => ['Membership', {id}]},
+  message: {icon: 'forum', to: id => ['Thread', {id}]},
 };
 
 /** Undefined for a kind that a newer server sends to an older app. */

@@ -4,10 +4,12 @@ import type {Module, Role, Seat} from '@hallkeep/contract';
 import {UnreadBadge} from '../components/alerts/UnreadBadge';
 import type {IconName} from '../components/common';
 import {moduleIcons} from '../constants/modules';
+import {ActivityListScreen} from '../screens/activityScreens/ActivityListScreen';
 import {DashboardScreen} from '../tabs/DashboardScreen';
 import {InboxScreen} from '../tabs/InboxScreen';
 import {ModuleScreen} from '../tabs/ModuleScreen';
 import {MoreScreen} from '../tabs/MoreScreen';
+import {WallScreen} from '../tabs/WallScreen';
 
 export interface Tab {
   name: `${string}Tab`;
@@ -24,6 +26,21 @@ const officeRoles: Role[] = ['owner', 'manager', 'staff', 'committee'];
 
 /** Every tab, in display order. A role's first tab is its start screen. */
 const tabs: Tab[] = [
+  {
+    name: 'WallTab',
+    label: 'Wall',
+    icon: 'bulletin-board',
+    screen: WallScreen,
+    roles: ['member'],
+  },
+  {
+    name: 'ActivitiesTab',
+    label: 'Activities',
+    icon: 'calendar-star',
+    screen: ActivityListScreen,
+    roles: ['member'],
+    module: 'org',
+  },
   {
     name: 'DashboardTab',
     label: 'Dashboard',

@@ -4,6 +4,8 @@
 // succeeds for any caller whom the route admits. Every caller has a `personId`,
 // and in a property a `unitId`.
 export * from './images';
+export * from './messages';
 export * from './people';
+export * from './posts';
 export * from './units';
 export * from './workspaces';

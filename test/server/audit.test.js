@@ -18,6 +18,7 @@ const unaudited = {
   session_tokens: 'secrets',
   sessions: 'accounts',
   tenant_record: 'an empty template',
+  threads: 'bookkeeping',
   users: 'accounts',
 };
 

@@ -11,7 +11,7 @@ export const topicAudiences = {
   alerts: 'addressees',
   memberships: 'people:read',
   audit: 'audit:read',
-  mail: 'settings:read',
+  mail: 'dashboard:read',
   people: 'people:read',
   units: 'units:read',
   invoices: 'invoices:read',
@@ -21,6 +21,8 @@ export const topicAudiences = {
   facilities: 'facilities:readOwn',
   bookings: 'bookings:read',
   posts: 'posts:read',
+  // Changes to published posts, which members also receive.
+  wall: 'posts:readOwn',
   messages: 'messages:read',
   catalogue: 'catalogue:read',
   orders: 'orders:read',

@@ -2,8 +2,12 @@ import type {Permission} from '../access';
 
 /** Each kind of alert, and what its reader must still be allowed to see. */
 export const alertPermissions = {
+  activity_cancelled: 'activities:readOwn',
+  activity_changed: 'activities:readOwn',
+  announcement: 'posts:readOwn',
   mail_held: 'settings:read',
   member_waiting: 'people:work',
+  message: 'messages:readOwn',
 } as const satisfies Record<string, Permission | 'anyRole'>;
 
 export type AlertKind = keyof typeof alertPermissions;

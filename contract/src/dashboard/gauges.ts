@@ -18,7 +18,13 @@ export const periodFigures = {
 };
 
 /** The steps of "Get started". */
-export const checklistSteps = ['units', 'people', 'team'] as const;
+export const checklistSteps = [
+  'units',
+  'people',
+  'wall',
+  'activities',
+  'team',
+] as const;
 export type ChecklistStep = (typeof checklistSteps)[number];
 
 const count = is.integer.optional();
@@ -26,6 +32,10 @@ const count = is.integer.optional();
 /** What tiles and "Needs you today" show; absent where the role may not read. */
 export const overviewFigures = {
   activePeople: count,
+  draftPosts: count,
+  latestPostTitle: is.text.optional(),
   units: count,
+  unreadThreads: count,
+  upcomingEvents: count,
   waitingPeople: count,
 };

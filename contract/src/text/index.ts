@@ -17,3 +17,11 @@ export const inWords = (name: string): string =>
       .replace(/[_-]/g, ' ')
       .toLowerCase(),
   );
+
+/** "A-1, A-2, A-3 and 5 more". */
+export function formatNameList(names: string[], maxCount = 3): string {
+  const listed = names.slice(0, maxCount).join(', ');
+  return names.length > maxCount
+    ? `${listed} and ${formatNumber(names.length - maxCount)} more`
+    : listed;
+}

@@ -1,3 +1,4 @@
+import {postImageReference} from '../posts/imageReference';
 import type {ImageReference} from './ImageReference';
 
-export const imageReferences: ImageReference[] = [];
+export const imageReferences: ImageReference[] = [postImageReference];

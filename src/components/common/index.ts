@@ -4,6 +4,7 @@ export * from './Avatar';
 export * from './Button';
 export * from './ButtonRow';
 export * from './Card';
+export * from './CheckRow';
 export * from './Chips';
 export * from './ConfirmSheet';
 export * from './EmptyState';

@@ -40,7 +40,7 @@ interface Props {
   onClose(): void;
 }
 
-const nothingYet = {
+export const nothingYet = {
   icon: 'tray-remove',
   title: 'Nothing to choose from',
   message: 'None have been added yet.',

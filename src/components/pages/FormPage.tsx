@@ -1,19 +1,18 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import type {PropsWithChildren} from 'react';
-import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import type {NavigationAction} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import type {AnyObjectSchema} from 'yup';
 import {useForm} from '../../utils/forms/useForm';
 import type {FormOptions} from '../../utils/forms/useForm';
 import {FormProvider} from '../fields/FormProvider';
 import {SubmitButton} from '../fields/SubmitButton';
-import {DiscardSheet} from './DiscardSheet';
+import {DiscardGuard} from './DiscardGuard';
 import type {PageHeaderProps} from './PageHeader';
 import {ScrollPage} from './ScrollPage';
 
 interface Props<Schema extends AnyObjectSchema, Result>
   extends FormOptions<Schema, Result>, PageHeaderProps, PropsWithChildren {
-  submitLabel?: string;
+  submitLabel?: string | ((values: Record<string, unknown>) => string);
 }
 
 /** A screen that is one form. Once saved it goes back, unless `onSaved` leads elsewhere. */
@@ -26,13 +25,13 @@ export function FormPage<Schema extends AnyObjectSchema, Result>({
 }: Props<Schema, Result>) {
   const navigation = useNavigation();
   const [saved, setSaved] = useState<{result: Result}>();
-  const [leaving, setLeaving] = useState<NavigationAction>();
   const form = useForm({...options, onSaved: result => setSaved({result})});
-  usePreventRemove(form.formik.dirty && !saved, ({data}) =>
-    setLeaving(data.action),
-  );
+  const label =
+    typeof submitLabel === 'function'
+      ? submitLabel(form.formik.values)
+      : submitLabel;
 
-  // Leaves only after the render that lifts the guard above.
+  // Leaves only after the render that disables DiscardGuard.
   const leave = useEffectEvent((result: Result) =>
     options.onSaved ? options.onSaved(result) : navigation.goBack(),
   );
@@ -47,15 +46,10 @@ export function FormPage<Schema extends AnyObjectSchema, Result>({
       <ScrollPage
         title={title}
         actions={actions}
-        footer={<SubmitButton label={submitLabel} />}>
+        footer={<SubmitButton label={label} />}>
         {children}
       </ScrollPage>
-      {leaving && (
-        <DiscardSheet
-          onConfirm={() => navigation.dispatch(leaving)}
-          onClose={() => setLeaving(undefined)}
-        />
-      )}
+      <DiscardGuard isDirty={form.formik.dirty && !saved} />
     </FormProvider>
   );
 }

@@ -18,12 +18,14 @@ interface Props<Item> {
   empty: EmptyStateProps;
   /** Scrolls away above the rows. */
   summary?: ReactNode;
+  /** Puts the first row at the bottom, and disables pull to refresh. */
+  inverted?: boolean;
 }
 
 const idOf = ({id}: {id: string}) => id;
 
 export function PagedList<Item extends {id: string}>(props: Props<Item>) {
-  const {listing, Card, empty, summary} = props;
+  const {listing, Card, empty, summary, inverted} = props;
   const renderItem = useMemo(() => {
     const Row = memo(Card, (old, next) => isSameData(old.item, next.item));
     return ({item}: {item: Item}) => (
@@ -56,7 +58,9 @@ export function PagedList<Item extends {id: string}>(props: Props<Item>) {
       windowSize={7}
       onViewableItemsChanged={onRowsInView}
       keyboardShouldPersistTaps="handled"
-      refreshControl={usePullToRefresh(listing)}
+      // An inverted FlatList would also flip the empty state.
+      inverted={inverted && Boolean(listing.data?.length)}
+      refreshControl={usePullToRefresh(inverted ? undefined : listing)}
       contentContainerClassName="grow px-4 pb-2 pt-1"
       ListHeaderComponent={
         summary ? <View className="gap-2 pb-3">{summary}</View> : null

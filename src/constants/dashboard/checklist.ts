@@ -7,5 +7,7 @@ export const checklistOf = (
 ): Record<ChecklistStep, {label: string; to: Destination}> => ({
   units: {label: 'Add your units', to: ['UnitList']},
   people: {label: `Add your ${personNouns[module]}s`, to: ['PersonList']},
+  wall: {label: 'Post on the wall', to: ['PostList']},
+  activities: {label: 'Plan an activity', to: ['ActivityList']},
   team: {label: 'Invite your team', to: ['Team']},
 });

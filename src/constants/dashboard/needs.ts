@@ -27,4 +27,13 @@ export const needs: Need[] = [
     detail: () => 'Approve or decline',
     to: ['PersonList', {status: 'waiting'}],
   },
+  {
+    count: 'unreadThreads',
+    permission: 'messages:work',
+    icon: 'forum',
+    tone: 'blue',
+    title: count => countOf(count, 'unread conversation'),
+    detail: () => 'Read and reply',
+    to: ['ThreadList', {unread: true}],
+  },
 ];

@@ -1,4 +1,5 @@
 import {countOf} from '@hallkeep/contract';
+import {createPostsTile, messagesTile} from './postTiles';
 import {peopleTile} from './sharedTiles';
 import type {TileGroups} from './Tile';
 
@@ -13,5 +14,9 @@ export const propertyTiles: TileGroups = {
       caption: ({units = 0}) => countOf(units, 'unit'),
     },
   ],
-  Residents: [peopleTile('Residents')],
+  Residents: [
+    peopleTile('Residents'),
+    messagesTile,
+    createPostsTile('property'),
+  ],
 };

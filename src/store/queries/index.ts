@@ -1,6 +1,7 @@
 export type {RouteInput} from './routeInput';
 export * from './useAuthorizedSource';
 export * from './useDownload';
+export * from './useFetchAll';
 export * from './useList';
 export * from './useRead';
 export * from './useSave';

@@ -1,0 +1,51 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+import {nanoid} from '@reduxjs/toolkit';
+import {MAX_MESSAGE_LENGTH, routes} from '@hallkeep/contract';
+import {useIsOffline} from '../../store/hooks';
+import {useWrite} from '../../store/queries';
+import {useTask} from '../../utils/feedback/useTask';
+import {IconButton, Input} from '../common';
+import {DiscardGuard} from '../pages/DiscardGuard';
+
+// The key changes with the text, so that only an unchanged retry is deduplicated.
+const createDraft = (text = '') => ({text, idempotencyKey: nanoid()});
+
+export function MessageComposer({personId}: {personId: string}) {
+  const isOffline = useIsOffline();
+  const {run, isBusy} = useTask();
+  const sendMessage = useWrite(routes.sendMessage);
+  const [draft, setDraft] = useState(createDraft);
+  const {text, idempotencyKey} = draft;
+  const hasText = text.trim() !== '';
+
+  async function sendDraft() {
+    await sendMessage({id: personId, body: {text}, idempotencyKey});
+    // Keeps anything typed while the request was in flight.
+    setDraft(current => createDraft(current.text.replace(text, '')));
+  }
+
+  return (
+    <View className="flex-row items-end gap-2 px-4 pb-3 pt-2">
+      <View className="min-h-12 flex-1 flex-row rounded-input border border-edge bg-white">
+        <Input
+          multiline
+          aria-label="Message"
+          placeholder="Write a message"
+          maxLength={MAX_MESSAGE_LENGTH}
+          value={text}
+          onChangeText={nextText => setDraft(createDraft(nextText))}
+          className="max-h-32"
+        />
+      </View>
+      <IconButton
+        filled
+        icon="send"
+        label="Send"
+        disabled={!hasText || isBusy || isOffline}
+        onPress={() => run(sendDraft)}
+      />
+      <DiscardGuard isDirty={hasText} />
+    </View>
+  );
+}

@@ -1,0 +1,2 @@
+export {ThreadListScreen as ThreadList} from './ThreadListScreen';
+export {ThreadScreen as Thread} from './ThreadScreen';
