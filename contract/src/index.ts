@@ -12,6 +12,7 @@ export * from './money';
 export * from './outbox';
 export * from './palette';
 export * from './people';
+export * from './polls';
 export * from './posts';
 export * from './routes';
 export * from './text';

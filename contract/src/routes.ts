@@ -7,6 +7,7 @@ import {imageRoutes} from './images';
 import {liveRoutes} from './live';
 import {messageRoutes} from './messages';
 import {peopleRoutes} from './people';
+import {pollRoutes} from './polls';
 import {postRoutes} from './posts';
 import {systemRoutes} from './system';
 import {unitRoutes} from './units';
@@ -23,6 +24,7 @@ export const routes = {
   ...liveRoutes,
   ...messageRoutes,
   ...peopleRoutes,
+  ...pollRoutes,
   ...postRoutes,
   ...systemRoutes,
   ...unitRoutes,

@@ -7,6 +7,7 @@ export {imagesDomain} from './images/routes';
 export {liveDomain} from './live/routes';
 export {messagesDomain} from './messages/routes';
 export {peopleDomain} from './people/routes';
+export {pollsDomain} from './polls/routes';
 export {postsDomain} from './posts/routes';
 export {systemDomain} from './system/routes';
 export {unitsDomain} from './units/routes';

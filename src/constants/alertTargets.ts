@@ -14,6 +14,8 @@ const alertTargets: Record<AlertKind, AlertTarget> = {
   announcement: {icon: 'bullhorn', to: id => ['Post', {id}]},
   mail_held: {icon: 'email-alert', to: () => ['WorkspaceSettings']},
   member_waiting: {icon: 'account-clock', to: id => ['Membership', {id}]},
+  poll_closed: {icon: 'poll', to: id => ['Poll', {id}]},
+  poll_opened: {icon: 'vote', to: id => ['Poll', {id}]},
   message: {icon: 'forum', to: id => ['Thread', {id}]},
 };
 

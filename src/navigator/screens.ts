@@ -3,6 +3,7 @@ export * from '../screens/activityScreens';
 export * from '../screens/auditScreens';
 export * from '../screens/messageScreens';
 export * from '../screens/peopleScreens';
+export * from '../screens/pollScreens';
 export * from '../screens/postScreens';
 export * from '../screens/teamScreens';
 export * from '../screens/unitScreens';

@@ -5,6 +5,7 @@ import {UnreadBadge} from '../components/alerts/UnreadBadge';
 import type {IconName} from '../components/common';
 import {moduleIcons} from '../constants/modules';
 import {ActivityListScreen} from '../screens/activityScreens/ActivityListScreen';
+import {PollListScreen} from '../screens/pollScreens/PollListScreen';
 import {DashboardScreen} from '../tabs/DashboardScreen';
 import {InboxScreen} from '../tabs/InboxScreen';
 import {ModuleScreen} from '../tabs/ModuleScreen';
@@ -56,6 +57,14 @@ const tabs: Tab[] = [
     roles: officeRoles,
     module,
   })),
+  {
+    name: 'PollsTab',
+    label: 'Polls',
+    icon: 'vote',
+    screen: PollListScreen,
+    roles: ['member'],
+    module: 'org',
+  },
   {
     name: 'InboxTab',
     label: 'Inbox',

@@ -6,6 +6,7 @@
 export * from './images';
 export * from './messages';
 export * from './people';
+export * from './polls';
 export * from './posts';
 export * from './units';
 export * from './workspaces';

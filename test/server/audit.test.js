@@ -7,6 +7,7 @@ const behindProxy = await startTestServer({TRUSTED_PROXIES: '127.0.0.1'});
 const unaudited = {
   alerts: 'bookkeeping',
   audit_entries: 'the log itself',
+  ballots: 'logged by castBallot, without the receipt or the choice',
   counters: 'bookkeeping',
   file_chunks: 'file bytes',
   idempotent_replies: 'bookkeeping',
@@ -14,6 +15,9 @@ const unaudited = {
   kysely_migration_lock: 'bookkeeping',
   mails: 'bookkeeping',
   one_time_codes: 'secrets',
+  poll_secrets: 'secrets',
+  poll_tallies: 'anonymous tallies',
+  poll_voters: 'an append-only snapshot of audited memberships',
   rate_limits: 'bookkeeping',
   session_tokens: 'secrets',
   sessions: 'accounts',

@@ -8,6 +8,8 @@ export const alertPermissions = {
   mail_held: 'settings:read',
   member_waiting: 'people:work',
   message: 'messages:readOwn',
+  poll_closed: 'polls:readOwn',
+  poll_opened: 'polls:readOwn',
 } as const satisfies Record<string, Permission | 'anyRole'>;
 
 export type AlertKind = keyof typeof alertPermissions;

@@ -23,6 +23,7 @@ export const checklistSteps = [
   'people',
   'wall',
   'activities',
+  'poll',
   'team',
 ] as const;
 export type ChecklistStep = (typeof checklistSteps)[number];
@@ -34,6 +35,8 @@ export const overviewFigures = {
   activePeople: count,
   draftPosts: count,
   latestPostTitle: is.text.optional(),
+  openPolls: count,
+  pollsAwaitingVote: count,
   units: count,
   unreadThreads: count,
   upcomingEvents: count,

@@ -1,6 +1,7 @@
 export {activityGauges} from '../activities/gauges';
 export {messageGauges} from '../messages/gauges';
 export {peopleGauges} from '../people/gauges';
+export {pollGauges} from '../polls/gauges';
 export {postGauges} from '../posts/gauges';
 export {unitGauges} from '../units/gauges';
 export {teamGauges} from '../workspaces/gauges';

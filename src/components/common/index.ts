@@ -17,6 +17,7 @@ export * from './KpiCard';
 export * from './LineChart';
 export * from './MenuRow';
 export * from './Notice';
+export * from './NumberedList';
 export * from './ProgressBar';
 export * from './ProgressSteps';
 export * from './RowCard';

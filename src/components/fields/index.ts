@@ -19,4 +19,5 @@ export * from './SelectField';
 export * from './SelectionList';
 export * from './SubmitButton';
 export * from './TextField';
+export * from './TextListField';
 export * from './UploadWell';

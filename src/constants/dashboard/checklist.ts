@@ -9,5 +9,6 @@ export const checklistOf = (
   people: {label: `Add your ${personNouns[module]}s`, to: ['PersonList']},
   wall: {label: 'Post on the wall', to: ['PostList']},
   activities: {label: 'Plan an activity', to: ['ActivityList']},
+  poll: {label: 'Draft your first poll', to: ['PollList']},
   team: {label: 'Invite your team', to: ['Team']},
 });

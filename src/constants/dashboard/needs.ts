@@ -36,4 +36,13 @@ export const needs: Need[] = [
     detail: () => 'Read and reply',
     to: ['ThreadList', {unread: true}],
   },
+  {
+    count: 'pollsAwaitingVote',
+    permission: 'polls:read',
+    icon: 'vote',
+    tone: 'purple',
+    title: count => `${countOf(count, 'poll')} to vote in`,
+    detail: () => 'Cast your ballot before the close',
+    to: ['PollList', {status: 'open'}],
+  },
 ];

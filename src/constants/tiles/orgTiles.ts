@@ -1,5 +1,6 @@
 import {createEventsTile, createPostsTile, messagesTile} from './postTiles';
 import {peopleTile} from './sharedTiles';
+import {governanceTiles} from './governanceTiles';
 import type {TileGroups} from './Tile';
 
 export const orgTiles: TileGroups = {
@@ -9,4 +10,5 @@ export const orgTiles: TileGroups = {
     createPostsTile('org'),
     messagesTile,
   ],
+  Governance: governanceTiles,
 };

@@ -5,7 +5,14 @@ import type {
   ReplyOf,
   Route,
 } from '@hallkeep/contract';
-import type {Actor, CallerScope, CallerWrite, Scope, Session} from '../scopes';
+import type {
+  Actor,
+  CallerScope,
+  CallerWrite,
+  Scope,
+  Session,
+  WorkspaceScope,
+} from '../scopes';
 import type {RawReply} from './rawReply';
 import type {Upload} from './readInput';
 
@@ -28,6 +35,8 @@ export type RequestOf<R extends Route> = ParamsOf<R> & {
 
 export interface Handler {
   route: Route;
+  /** For a workspace route: runs after validation and before the transaction opens. */
+  beforeAnswer?(scope: WorkspaceScope): Promise<void>;
   answer(scope: unknown, request: unknown): Promise<unknown>;
 }
 

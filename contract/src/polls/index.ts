@@ -1,0 +1,3 @@
+export * from './outcomes';
+export * from './records';
+export * from './routes';

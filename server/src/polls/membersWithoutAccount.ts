@@ -1,0 +1,43 @@
+import {sql} from 'kysely';
+import type {Poll, QueryOf, routes} from '@hallkeep/contract';
+import {people, personMatches} from '../people/queries';
+import {equals} from '../platform/database/filters';
+import {readPage} from '../platform/database/paging';
+import type {WorkspaceScope} from '../platform/scopes';
+
+const isInvited = sql<boolean>`memberships.status is not distinct from 'invited'`;
+
+/** The role that the person would hold after signing in. */
+const prospectiveRole = sql`case when ${isInvited} then memberships.role else 'member' end`;
+
+const selectMembersWithoutAccount = (scope: WorkspaceScope, poll: Poll) =>
+  people
+    .select(scope)
+    .clearSelect()
+    .where(equals('people.archived', false))
+    .where('people.status', '=', 'active')
+    .where('memberships.status', 'is distinct from', 'active')
+    .where(sql<boolean>`${prospectiveRole} = any(${poll.eligibleRoles})`);
+
+export async function countMembersWithoutAccount(
+  scope: WorkspaceScope,
+  poll: Poll,
+) {
+  const {count} = await selectMembersWithoutAccount(scope, poll)
+    .select(({fn}) => fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+export const listMembersWithoutAccount = (
+  scope: WorkspaceScope,
+  poll: Poll,
+  query: QueryOf<typeof routes.listMembersWithoutAccount>,
+) =>
+  readPage(
+    selectMembersWithoutAccount(scope, poll)
+      .select(['people.id', 'people.name', isInvited.as('isInvited')])
+      .where(personMatches(query.q)),
+    query,
+    {name: 'people.name', id: 'people.id'},
+  );

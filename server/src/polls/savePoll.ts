@@ -1,0 +1,47 @@
+import {randomUUID} from 'node:crypto';
+import {check, routes} from '@hallkeep/contract';
+import type {BodyOf, Poll} from '@hallkeep/contract';
+import {invalid, refused} from '../platform/AppError';
+import type {Write} from '../platform/scopes';
+import {polls} from './queries';
+
+type PollBody = BodyOf<typeof routes.createPoll>;
+
+const serialiseOptions = (options: PollBody['options']) =>
+  JSON.stringify(options.map(({label}) => ({id: randomUUID(), label})));
+
+function requireDraft({status}: Poll) {
+  if (status !== 'draft') {
+    throw refused(`This poll is ${status}, and only a draft can be changed.`);
+  }
+}
+
+export function createPoll(tx: Write, body: PollBody) {
+  return polls.insert(tx, {...body, options: serialiseOptions(body.options)});
+}
+
+export async function updatePoll(
+  tx: Write,
+  id: string,
+  {version, archived, ...content}: BodyOf<typeof routes.updatePoll>,
+) {
+  const poll = await polls.lock(tx, id, version);
+  if (Object.keys(content).length > 0) {
+    requireDraft(poll);
+    // Cross-field rules apply to the merged poll, not only to the fields sent.
+    const {fields} = check(routes.createPoll.body, {...poll, ...content});
+    if (fields) {
+      throw invalid(fields);
+    }
+  }
+  return polls.update(tx, id, {
+    ...content,
+    archived,
+    options: content.options && serialiseOptions(content.options),
+  });
+}
+
+export async function deletePoll(tx: Write, id: string) {
+  requireDraft(await polls.lock(tx, id));
+  await polls.remove(tx, id);
+}

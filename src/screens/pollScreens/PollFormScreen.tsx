@@ -1,0 +1,91 @@
+import {addWeeks} from 'date-fns/addWeeks';
+import {startOfMinute} from 'date-fns/startOfMinute';
+import {rolesIn, routes} from '@hallkeep/contract';
+import type {Poll} from '@hallkeep/contract';
+import {Card, optionsOf} from '../../components/common';
+import {
+  CheckField,
+  ChoiceField,
+  InstantField,
+  NumberField,
+  TextField,
+} from '../../components/fields';
+import {FormPage} from '../../components/pages';
+import {PollOptionsField} from '../../components/polls/PollOptionsField';
+import {useStack} from '../../navigator/navigation';
+import type {ScreenProps} from '../../navigator/navigation';
+import {useSave} from '../../store/queries';
+
+function buildDefaultValues() {
+  const opensAt = startOfMinute(new Date());
+  return {
+    options: [{label: ''}, {label: ''}],
+    seats: 1,
+    opensAt: opensAt.toISOString(),
+    closesAt: addWeeks(opensAt, 1).toISOString(),
+    anonymous: true,
+    eligibleRoles: rolesIn.org.filter(role => role !== 'staff'),
+  };
+}
+
+export function PollFormScreen({
+  route,
+}: ScreenProps<{poll?: Poll} | undefined>) {
+  const stack = useStack();
+  const {poll} = route.params ?? {};
+  const save = useSave(routes.createPoll, routes.updatePoll, poll);
+  return (
+    <FormPage
+      title={poll ? 'Edit poll' : 'New poll'}
+      schema={routes.createPoll.body}
+      initial={poll ?? buildDefaultValues()}
+      submitLabel="Save draft"
+      onSubmit={save}
+      onSaved={poll ? undefined : ({id}) => stack.replace('Poll', {id})}
+      done="Draft saved">
+      <Card>
+        <TextField
+          name="question"
+          label="Question"
+          placeholder="Who should join the committee?"
+          autoFocus={!poll}
+        />
+        <TextField multiline name="description" label="Background (optional)" />
+      </Card>
+      <Card>
+        <PollOptionsField />
+        <NumberField
+          name="seats"
+          label="Seats"
+          hint="How many options win. Each voter may choose up to this many."
+        />
+      </Card>
+      <Card>
+        <InstantField name="opensAt" label="Opens" />
+        <InstantField name="closesAt" label="Closes" />
+      </Card>
+      <Card>
+        <ChoiceField
+          name="eligibleRoles"
+          label="Who can vote"
+          options={optionsOf(rolesIn.org)}
+        />
+        <CheckField
+          name="paidUpOnly"
+          label="Paid-up members only"
+          hint="Leaves out anyone with an overdue fee when voting opens."
+        />
+        <CheckField
+          name="anonymous"
+          label="Anonymous"
+          hint="Only the counts are kept. Not even an owner can see who chose what."
+        />
+        <NumberField
+          name="quorumPercent"
+          label="Quorum in % (optional)"
+          hint="The share of the roll that must vote or abstain."
+        />
+      </Card>
+    </FormPage>
+  );
+}

@@ -1,0 +1,56 @@
+import {routes} from '@hallkeep/contract';
+import {Notice} from '../../components/common';
+import {RecordPage} from '../../components/pages';
+import {BallotSection} from '../../components/polls/BallotSection';
+import {PollActionButton} from '../../components/polls/PollActionButton';
+import {PollRulesSection} from '../../components/polls/PollRulesSection';
+import {canVote, hasOpened} from '../../components/polls/pollStatus';
+import {PollSummaryCard} from '../../components/polls/PollSummaryCard';
+import {ReceiptCard} from '../../components/polls/ReceiptCard';
+import {ResultCheckSection} from '../../components/polls/ResultCheckSection';
+import {ResultsSection} from '../../components/polls/ResultsSection';
+import {RollPreviewSection} from '../../components/polls/RollPreviewSection';
+import {SchedulePollButton} from '../../components/polls/SchedulePollButton';
+import {TurnoutSection} from '../../components/polls/TurnoutSection';
+import {useStack} from '../../navigator/navigation';
+import type {ScreenProps} from '../../navigator/navigation';
+import {useWorkspace} from '../../providers/workspaceContext';
+import {useRead} from '../../store/queries';
+
+export function PollScreen({route}: ScreenProps<{id: string}>) {
+  const stack = useStack();
+  const {can} = useWorkspace();
+  const reading = useRead(routes.getPoll, route.params);
+  const editableDraft =
+    can('polls:full') && reading.data?.status === 'draft' && reading.data;
+  return (
+    <RecordPage
+      title="Poll"
+      reading={reading}
+      onEdit={editableDraft && (poll => stack.navigate('PollForm', {poll}))}
+      footer={editableDraft && <SchedulePollButton poll={editableDraft} />}>
+      {poll => (
+        <>
+          <PollSummaryCard poll={poll} />
+          {canVote(poll) && <BallotSection key={poll.id} poll={poll} />}
+          {poll.status === 'open' && !poll.isOnRoll && (
+            <Notice message="You are not on the roll, which was fixed when voting opened." />
+          )}
+          {poll.ownBallot && (
+            <ReceiptCard poll={poll} ballot={poll.ownBallot} />
+          )}
+          {poll.status === 'closed' && <ResultsSection poll={poll} />}
+          {hasOpened(poll) && <TurnoutSection poll={poll} />}
+          {!!poll.resultHash && (
+            <ResultCheckSection poll={poll} resultHash={poll.resultHash} />
+          )}
+          <PollRulesSection poll={poll} />
+          {!hasOpened(poll) && can('polls:read') && (
+            <RollPreviewSection poll={poll} />
+          )}
+          {can('polls:full') && <PollActionButton poll={poll} />}
+        </>
+      )}
+    </RecordPage>
+  );
+}
