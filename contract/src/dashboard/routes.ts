@@ -1,6 +1,7 @@
 import {object} from 'yup';
 import type {InferType} from 'yup';
-import {W, filter, is} from '../wire';
+import {personRecord} from '../people';
+import {W, filter, is, listQuery, pageOf} from '../wire';
 import type {RouteTable} from '../wire';
 import {
   checklistSteps,
@@ -60,6 +61,15 @@ export const dashboardRoutes = {
       period: filter.oneOf(Object.keys(periodDays) as DashboardPeriod[]),
     }),
     reply: dashboard,
+  },
+  listEngagedPeople: {
+    method: 'GET',
+    path: `${W}/dashboard/engaged-people`,
+    summary: 'List the people who took part; `from` and `to` default to today',
+    access: 'dashboard:read',
+    topics: summarisedTopics,
+    query: listQuery({from: filter.day, to: filter.day}),
+    reply: pageOf(personRecord),
   },
   getOverview: {
     method: 'GET',

@@ -26,6 +26,13 @@ export const personRecord = record({
   unitLabels: is.text.nullable(),
   membershipId: is.id.nullable(),
   membershipStatus: is.oneOf(membershipStatuses).nullable(),
+  membershipVersion: is.integer.nullable(),
+  membershipNeedsApproval: is.flag.nullable(),
   role: is.oneOf(roles).nullable(),
 });
 export type Person = InferType<typeof personRecord>;
+
+/** True if the person, or only their membership, is waiting for approval. */
+export const needsApproval = (person: Person): boolean =>
+  !person.archived &&
+  (person.status === 'waiting' || person.membershipNeedsApproval === true);

@@ -1,7 +1,10 @@
+import {roles} from '../access';
 import {relations} from '../units';
-import {W, changesTo, field, filter, listQuery, pageOf} from '../wire';
+import {W, changesTo, field, filter, is, listQuery, pageOf} from '../wire';
 import type {RouteTable} from '../wire';
 import {personRecord, personStatuses} from './records';
+
+const MAX_APPROVALS = 20_000;
 
 export const personFields = {
   name: field.text(120),
@@ -27,6 +30,15 @@ export const peopleRoutes = {
       status: filter.oneOf(personStatuses),
       unitId: filter.id,
       archived: filter.flag,
+      role: filter.oneOf(roles),
+      hasEmail: filter.flag,
+      /** The person is waiting, or their membership is. */
+      needsApproval: filter.flag,
+      joinedFrom: filter.day,
+      joinedTo: filter.day,
+      /** Includes archived people unless `archived` is set. */
+      leftFrom: filter.day,
+      leftTo: filter.day,
     }),
     reply: pageOf(personRecord),
   },
@@ -41,10 +53,13 @@ export const peopleRoutes = {
   createPerson: {
     method: 'POST',
     path: `${W}/people`,
-    summary: 'Add a person; `unitId` moves them in from `joinedAt`',
+    summary: 'Add a person; `unitId` moves them in, `inviteAs` invites them',
     access: 'people:work',
-    topics: ['people', 'units'],
-    body: field.shape(personFields),
+    topics: ['people', 'units', 'memberships'],
+    body: field.shape({
+      ...personFields,
+      inviteAs: field.oneOf(roles).notRequired(),
+    }),
     reply: personRecord,
   },
   updatePerson: {
@@ -55,5 +70,14 @@ export const peopleRoutes = {
     topics: ['people', 'units', 'memberships'],
     body: changesTo({...personFields, archived: field.flag}),
     reply: personRecord,
+  },
+  approvePeople: {
+    method: 'POST',
+    path: `${W}/people/approvals`,
+    summary: 'Approve waiting people; those who are not waiting are skipped',
+    access: 'people:work',
+    topics: ['people', 'memberships'],
+    body: field.shape({personIds: field.listOf(field.id, MAX_APPROVALS)}),
+    reply: is.shape({approvedCount: is.integer}),
   },
 } as const satisfies RouteTable;

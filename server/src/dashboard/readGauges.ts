@@ -34,9 +34,14 @@ const asAmountsByDay = (select: Select, name: string) => sql`(
 const asStep = (select: Select, name: string) =>
   sql`exists (${select}) as ${sql.id(`${name}Done`)}`;
 
-const countPeople = (selects: Select[]) => sql`
-  select count(distinct id)
-  from (${sql.join([sql`select null::uuid`, ...selects], sql` union all `)}) people (id)`;
+export function selectEngagedIds(
+  scope: CallerScope,
+  gauges: Gauges[],
+  days: {from: string; to: string},
+) {
+  const selects = gauges.flatMap(each => each.engaged?.(scope, days) ?? []);
+  return sql.join([sql`select null::uuid`, ...selects], sql` union all `);
+}
 
 async function readRow({db}: CallerScope, selected: Select[]) {
   const {rows} = await sql<Record<string, unknown>>`
@@ -59,7 +64,8 @@ export async function readDashboard(
 ): Promise<Dashboard> {
   const to = scope.today;
   const days = {from: shiftDay(to, 1 - periodDays[period]), to};
-  const engaged = gauges.flatMap(each => each.engaged?.(scope, days) ?? []);
+  const engagedCount = sql`select count(distinct id)
+    from (${selectEngagedIds(scope, gauges, days)}) people (id)`;
   const row = await readRow(scope, [
     ...columns(
       gauges.map(each => each.figures?.(scope, days)),
@@ -73,7 +79,7 @@ export async function readDashboard(
       gauges.map(each => each.steps?.(scope)),
       asStep,
     ),
-    asValue(countPeople(engaged), 'engagedPeople'),
+    asValue(engagedCount, 'engagedPeople'),
   ]);
 
   const total = (name: string, onlyDay?: string) =>

@@ -7,7 +7,7 @@ import {standingAs} from './setPersonStatus';
 
 export async function createPerson(
   tx: CallerWrite,
-  body: BodyOf<typeof routes.createPerson>,
+  body: Omit<BodyOf<typeof routes.createPerson>, 'inviteAs'>,
 ) {
   const {unitId, relation = 'owner', status = 'active', ...details} = body;
   const {id, joinedAt} = await people.insert(tx, {

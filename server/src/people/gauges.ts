@@ -2,9 +2,9 @@ import {sql} from 'kysely';
 import {countRows, rowsOf} from '../dashboard/Gauges';
 import type {Gauges} from '../dashboard/Gauges';
 import {onDays} from '../platform/database/filters';
+import {isPendingApproval} from './queries';
 
 const active = sql<boolean>`not archived and status = 'active'`;
-const waiting = sql<boolean>`not archived and status = 'waiting'`;
 
 export const peopleGauges: Gauges = {
   permission: 'people:read',
@@ -16,6 +16,11 @@ export const peopleGauges: Gauges = {
   steps: scope => ({people: rowsOf(scope, 'people')}),
   overview: scope => ({
     activePeople: countRows(scope, 'people', active),
-    waitingPeople: countRows(scope, 'people', waiting),
+    waitingPeople: countRows(
+      scope,
+      'people',
+      sql`not archived`,
+      isPendingApproval(scope),
+    ),
   }),
 };

@@ -1,6 +1,11 @@
 import {sql} from 'kysely';
 import type {QueryOf, routes} from '@hallkeep/contract';
-import {equals, matches, ownedByCaller} from '../platform/database/filters';
+import {
+  equals,
+  matches,
+  onDays,
+  ownedByCaller,
+} from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
 import {recordsIn} from '../platform/database/records';
 import type {WorkspaceScope} from '../platform/scopes';
@@ -23,6 +28,8 @@ export const people = recordsIn('people', 'person', scope =>
     .select([
       'memberships.id as membershipId',
       'memberships.status as membershipStatus',
+      'memberships.version as membershipVersion',
+      'memberships.needsApproval as membershipNeedsApproval',
       'memberships.role',
       ofTheirUnits('(array_agg(u.id order by r.id))[1]').as('unitId'),
       ofTheirUnits("string_agg(u.label, ', ' order by u.label)").as(
@@ -48,6 +55,14 @@ export const personMatches = (search?: string) =>
     sql`regexp_replace(people.phone, '\\D', '', 'g')`,
   );
 
+export const isPendingApproval = ({workspace}: WorkspaceScope) =>
+  sql<boolean>`people.id in (
+    select id from people
+    where workspace_id = ${workspace.id} and status = 'waiting' and not archived
+    union all
+    select person_id from memberships
+    where workspace_id = ${workspace.id} and needs_approval)`;
+
 export const listPeople = (
   scope: WorkspaceScope,
   query: QueryOf<typeof routes.listPeople>,
@@ -55,8 +70,18 @@ export const listPeople = (
   readPage(
     people
       .select(scope)
-      .where(equals('archived', query.archived ?? false))
+      .where(
+        equals(
+          'archived',
+          query.archived ?? (query.leftFrom ? undefined : false),
+        ),
+      )
       .where(equals('people.status', query.status))
+      .where(equals('memberships.role', query.role))
+      .where(equals(sql`people.email is not null`, query.hasEmail))
+      .where(equals(isPendingApproval(scope), query.needsApproval))
+      .where(onDays('joinedAt', {from: query.joinedFrom, to: query.joinedTo}))
+      .where(onDays('leftAt', {from: query.leftFrom, to: query.leftTo}))
       .where(personMatches(query.q))
       .$if(query.unitId !== undefined, all =>
         all.where('people.id', 'in', eb =>

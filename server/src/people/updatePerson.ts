@@ -21,7 +21,7 @@ export async function changeStanding(
   }
   const {membershipId, membershipStatus} = person;
   const onlyInvited =
-    membershipStatus === 'invited' && person.status !== 'waiting';
+    membershipStatus === 'invited' && !person.membershipNeedsApproval;
   const keepsAccess =
     membershipStatus === 'left' || (onlyInvited && status === 'active');
   if (membershipId && !keepsAccess) {

@@ -1,16 +1,22 @@
 import {routes} from '@hallkeep/contract';
-import type {Person, PersonStatus} from '@hallkeep/contract';
+import type {Person} from '@hallkeep/contract';
 import {useWrite} from '../../store/queries';
 import {ActionButton, ButtonRow} from '../common';
 
-export function ApprovalButtons({
-  person: {id, version, name},
-}: {
-  person: Person;
-}) {
-  const update = useWrite(routes.updatePerson);
-  const decide = (status: PersonStatus) => () =>
-    update({id, body: {version, status}});
+export function ApprovalButtons({person}: {person: Person}) {
+  const {id, version, name, membershipId, membershipVersion} = person;
+  const approvePeople = useWrite(routes.approvePeople);
+  const updatePerson = useWrite(routes.updatePerson);
+  const updateMembership = useWrite(routes.updateMembership);
+
+  // If only the membership is pending, declining keeps the person's status.
+  const declinePerson = () =>
+    person.status !== 'waiting' && membershipId && membershipVersion
+      ? updateMembership({
+          id: membershipId,
+          body: {version: membershipVersion, status: 'left'},
+        })
+      : updatePerson({id, body: {version, status: 'left'}});
   return (
     <ButtonRow>
       <ActionButton
@@ -21,13 +27,13 @@ export function ApprovalButtons({
           title: `Decline ${name}?`,
           message: 'They will not be let in.',
         }}
-        onPress={decide('left')}
+        onPress={declinePerson}
       />
       <ActionButton
         pill
         label="Approve"
         done="Approved"
-        onPress={decide('active')}
+        onPress={() => approvePeople({body: {personIds: [id]}})}
       />
     </ButtonRow>
   );

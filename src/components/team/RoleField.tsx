@@ -3,11 +3,11 @@ import {rolePurposes} from '../../constants/memberships';
 import {useWorkspace} from '../../providers/workspaceContext';
 import {ChoiceField} from '../fields';
 
-export function RoleField() {
+export function RoleField({name = 'role'}: {name?: string}) {
   const options = rolesManagedBy(useWorkspace()).map(role => ({
     value: role,
     label: inWords(role),
     hint: rolePurposes[role],
   }));
-  return <ChoiceField name="role" label="Role" options={options} />;
+  return <ChoiceField name={name} label="Role" options={options} />;
 }

@@ -19,4 +19,31 @@ export const kpisOf = (
     label: `Active ${personNouns[module]}s`,
     to: ['PersonList', {status: 'active'}],
   },
+  {
+    permission: 'activities:read',
+    icon: 'account-plus',
+    tone: 'green',
+    value: formatNumber(figures.newMembers),
+    label: 'New members',
+    to: [
+      'PersonList',
+      {status: 'active', joinedFrom: figures.from, joinedTo: figures.to},
+    ],
+  },
+  {
+    permission: 'activities:read',
+    icon: 'account-minus',
+    tone: 'red',
+    value: formatNumber(figures.departedMembers),
+    label: 'Departed',
+    to: ['PersonList', {leftFrom: figures.from, leftTo: figures.to}],
+  },
+  {
+    permission: 'activities:read',
+    icon: 'hand-wave',
+    tone: 'purple',
+    value: formatNumber(figures.engagedPeople),
+    label: 'Took part',
+    to: ['EngagedPersonList', {from: figures.from, to: figures.to}],
+  },
 ];

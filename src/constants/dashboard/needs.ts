@@ -1,4 +1,4 @@
-import {countOf} from '@hallkeep/contract';
+import {countOf, mayApprove} from '@hallkeep/contract';
 import type {Overview, Permission} from '@hallkeep/contract';
 import type {IconName} from '../../components/common';
 import type {Destination} from '../../navigator/navigation';
@@ -24,8 +24,9 @@ export const needs: Need[] = [
     icon: 'account-clock',
     tone: 'yellow',
     title: count => `${countOf(count, 'person', 'people')} waiting`,
-    detail: () => 'Approve or decline',
-    to: ['PersonList', {status: 'waiting'}],
+    detail: (_, workspace) =>
+      mayApprove(workspace) ? 'Approve or decline' : 'The committee decides',
+    to: ['PersonList', {needsApproval: true}],
   },
   {
     count: 'unreadThreads',

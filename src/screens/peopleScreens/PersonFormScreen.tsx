@@ -10,6 +10,7 @@ import {
   unitSource,
 } from '../../components/fields';
 import {FormPage} from '../../components/pages';
+import {InviteAsField} from '../../components/people/InviteAsField';
 import type {ScreenProps} from '../../navigator/navigation';
 import {useWorkspace} from '../../providers/workspaceContext';
 import {useSave} from '../../store/queries';
@@ -54,6 +55,7 @@ export function PersonFormScreen({route}: ScreenProps<Params | undefined>) {
           />
         </Card>
       )}
+      {!person && <InviteAsField />}
     </FormPage>
   );
 }

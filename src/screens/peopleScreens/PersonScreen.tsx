@@ -1,8 +1,16 @@
-import {capitalise, mayApprove, personNouns, routes} from '@hallkeep/contract';
+import {
+  capitalise,
+  mayApprove,
+  needsApproval,
+  personNouns,
+  routes,
+} from '@hallkeep/contract';
+import {PersonActivitiesSection} from '../../components/activities/PersonActivitiesSection';
 import {ArchiveButton, Avatar, Facts, RowCard} from '../../components/common';
 import {RecordPage} from '../../components/pages';
 import {AccessSection} from '../../components/people/AccessSection';
 import {ApprovalButtons} from '../../components/people/ApprovalButtons';
+import {PersonActions} from '../../components/people/PersonActions';
 import {personPill} from '../../components/people/PersonCard';
 import {ResidenciesSection} from '../../components/units/ResidenciesSection';
 import {useStack} from '../../navigator/navigation';
@@ -36,11 +44,15 @@ export function PersonScreen({route}: ScreenProps<{id: string}>) {
                 Left: person.leftAt && day(person.leftAt),
               }}
             />
-            {person.status === 'waiting' && mayApprove(workspace) && (
+            {needsApproval(person) && mayApprove(workspace) && (
               <ApprovalButtons person={person} />
             )}
+            {!person.archived && <PersonActions person={person} />}
           </RowCard>
           {module === 'property' && <ResidenciesSection personId={person.id} />}
+          {can('activities:read') && (
+            <PersonActivitiesSection personId={person.id} />
+          )}
           <AccessSection person={person} />
           {can('people:work') && (
             <ArchiveButton

@@ -1,4 +1,5 @@
 // How to open each screen that needs more than a property and an `id`:
 // `{module, params}`, by the screen's route name.
 export * from './audit';
+export * from './members';
 export * from './polls';
