@@ -8,7 +8,9 @@ import type {Device} from './src/device/Device';
 import {RootNavigator} from './src/navigator/RootNavigator';
 import {ConnectionProvider} from './src/providers/ConnectionProvider';
 import {CrashBoundary} from './src/providers/CrashBoundary';
+import {DecisionQueueProvider} from './src/providers/DecisionQueueProvider';
 import {DeviceContext} from './src/providers/deviceContext';
+import {PushProvider} from './src/providers/PushProvider';
 import {StoreProvider} from './src/providers/StoreProvider';
 
 export function App({api, device}: {api: Api; device: Device}) {
@@ -17,9 +19,13 @@ export function App({api, device}: {api: Api; device: Device}) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StoreProvider api={api}>
           <ConnectionProvider>
-            <CrashBoundary reports={device.crashReports}>
-              <RootNavigator />
-            </CrashBoundary>
+            <DecisionQueueProvider>
+              <PushProvider>
+                <CrashBoundary reports={device.crashReports}>
+                  <RootNavigator />
+                </CrashBoundary>
+              </PushProvider>
+            </DecisionQueueProvider>
             <ToastHost />
           </ConnectionProvider>
         </StoreProvider>

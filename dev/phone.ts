@@ -3,6 +3,7 @@ import '../global.css';
 import {createNativeDevice} from '../src/device/native/createNativeDevice';
 import {parseSettings} from '../src/device/native/parseSettings';
 import {registerApp} from '../src/registerApp';
+import {createScriptedPush} from './push/createScriptedPush';
 
 const settings = parseSettings(
   {
@@ -13,4 +14,7 @@ const settings = parseSettings(
   {allowHttp: __DEV__},
 );
 
-registerApp(settings.apiUrl, createNativeDevice(settings));
+registerApp(settings.apiUrl, {
+  ...createNativeDevice(settings),
+  push: createScriptedPush(),
+});

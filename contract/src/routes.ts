@@ -4,6 +4,7 @@ import {alertRoutes} from './alerts';
 import {auditRoutes} from './audit';
 import {dashboardRoutes} from './dashboard';
 import {imageRoutes} from './images';
+import {joiningRoutes} from './joining';
 import {liveRoutes} from './live';
 import {messageRoutes} from './messages';
 import {peopleRoutes} from './people';
@@ -11,6 +12,7 @@ import {pollRoutes} from './polls';
 import {postRoutes} from './posts';
 import {systemRoutes} from './system';
 import {unitRoutes} from './units';
+import {visitorRoutes} from './visitors';
 import {workspaceRoutes} from './workspaces';
 
 /** Every route, by name. The server, the app and the OpenAPI file read this. */
@@ -21,6 +23,7 @@ export const routes = {
   ...auditRoutes,
   ...dashboardRoutes,
   ...imageRoutes,
+  ...joiningRoutes,
   ...liveRoutes,
   ...messageRoutes,
   ...peopleRoutes,
@@ -28,5 +31,6 @@ export const routes = {
   ...postRoutes,
   ...systemRoutes,
   ...unitRoutes,
+  ...visitorRoutes,
   ...workspaceRoutes,
 };

@@ -1,6 +1,7 @@
 import type {Module} from '@hallkeep/contract';
 import type {DemoOffice} from './DemoOffice';
 import {seedPeople, seedUnits} from './people';
+import {seedVisitors} from './visitors';
 
 interface DemoWorkspace {
   name: string;
@@ -10,7 +11,11 @@ interface DemoWorkspace {
 }
 
 export const demoWorkspaces: DemoWorkspace[] = [
-  {name: 'Maple Court', module: 'property', seeds: [seedUnits, seedPeople]},
+  {
+    name: 'Maple Court',
+    module: 'property',
+    seeds: [seedUnits, seedPeople, seedVisitors],
+  },
   {name: 'Juniper Café', module: 'business', seeds: [seedPeople]},
   {name: 'Riverside Rowing Club', module: 'org', seeds: [seedPeople]},
 ];

@@ -1,6 +1,7 @@
 import {createServer} from '../../server/src/createServer';
 import {connectDatabase} from '../../server/src/platform/database/connect';
 import {migrate} from '../../server/src/platform/database/migrate';
+import type {PushSender} from '../../server/src/platform/push/PushSender';
 import {readSettings} from '../../server/src/platform/settings';
 import {Mailbox} from './Mailbox';
 import {MovableClock} from './MovableClock';
@@ -14,7 +15,10 @@ export const devSettings = {
 };
 
 /** The real server on a real database, with stand-ins for mail and time. */
-export async function startDevServer(env: Record<string, string>) {
+export async function startDevServer(
+  env: Record<string, string>,
+  push?: PushSender,
+) {
   const settings = readSettings({...devSettings, ...env});
   const database = connectDatabase(
     settings.DATABASE_URL,
@@ -28,6 +32,7 @@ export async function startDevServer(env: Record<string, string>) {
     settings,
     clock,
     mailer: mailbox,
+    push,
   });
   return {...server, database, mailbox, clock};
 }

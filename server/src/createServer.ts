@@ -13,7 +13,7 @@ import {createSecrets} from './platform/secrets';
 
 export interface ServerParts extends Pick<
   Services,
-  'clock' | 'mailer' | 'settings'
+  'clock' | 'mailer' | 'push' | 'settings'
 > {
   database: Database;
 }

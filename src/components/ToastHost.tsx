@@ -18,6 +18,7 @@ const toastIn =
 
 const config: ToastConfig = {
   success: toastIn('green', 'check-circle-outline'),
+  info: toastIn('purple', 'bell-outline'),
   error: toastIn('red'),
 };
 

@@ -17,6 +17,8 @@ const alertTargets: Record<AlertKind, AlertTarget> = {
   poll_closed: {icon: 'poll', to: id => ['Poll', {id}]},
   poll_opened: {icon: 'vote', to: id => ['Poll', {id}]},
   message: {icon: 'forum', to: id => ['Thread', {id}]},
+  visitor_arrived: {icon: 'boom-gate-up', to: id => ['Visitor', {id}]},
+  visitor_expected: {icon: 'boom-gate', to: id => ['Visitor', {id}]},
 };
 
 /** Undefined for a kind that a newer server sends to an older app. */

@@ -24,6 +24,12 @@ export const menu: MenuItem[] = [
     access: 'team:read',
     to: ['Team'],
   },
+  {
+    label: 'Join code',
+    icon: 'key-variant',
+    access: 'settings:read',
+    to: ['JoinCode'],
+  },
   {label: 'Audit log', icon: 'history', access: 'audit:read', to: ['AuditLog']},
   {
     label: 'Workspace settings',

@@ -1,4 +1,5 @@
 import type {ComponentType, ReactElement} from 'react';
+import type {PushService} from './PushService';
 
 export interface Keychain {
   read(): Promise<string | null>;
@@ -92,6 +93,7 @@ export interface Device {
   keychain: Keychain;
   storage: Storage;
   crashReports: CrashReports;
+  push?: PushService;
   /** Reports whether there is a network, now and on each change. */
   watchNetwork(onChange: (isUp: boolean) => void): () => void;
   /** Null when the user cancels. */

@@ -3,6 +3,7 @@ import type {ComponentType} from 'react';
 import {StatusBar} from 'react-native';
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {RosterSubscription} from '../components/visitors/RosterSubscription';
 import {useDevice} from '../providers/deviceContext';
 import {WorkspaceProvider} from '../providers/WorkspaceProvider';
 import {Code, SignIn} from '../screens/authScreens';
@@ -14,8 +15,15 @@ const signedOutScreens = {SignIn, Code};
 
 const workspaceScreens = {Home: HomeTabs, ...screens};
 
-const {WorkspacePicker, CreateWorkspace, More, Profile} = screens;
-const accountScreens = {WorkspacePicker, CreateWorkspace, More, Profile};
+const {WorkspacePicker, CreateWorkspace, JoinWorkspace, More, Profile} =
+  screens;
+const accountScreens = {
+  WorkspacePicker,
+  CreateWorkspace,
+  JoinWorkspace,
+  More,
+  Profile,
+};
 
 type ParamsOf<Screens> = {
   [Name in keyof Screens]: Screens[Name] extends () => unknown
@@ -71,6 +79,7 @@ export function RootNavigator() {
     <WorkspaceProvider
       key={workspace.id + workspace.role}
       workspace={workspace}>
+      <RosterSubscription />
       <ScreenStack of={workspaceScreens} />
     </WorkspaceProvider>
   );

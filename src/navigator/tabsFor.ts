@@ -7,6 +7,7 @@ import {moduleIcons} from '../constants/modules';
 import {ActivityListScreen} from '../screens/activityScreens/ActivityListScreen';
 import {PollListScreen} from '../screens/pollScreens/PollListScreen';
 import {DashboardScreen} from '../tabs/DashboardScreen';
+import {GateScreen} from '../tabs/GateScreen';
 import {InboxScreen} from '../tabs/InboxScreen';
 import {ModuleScreen} from '../tabs/ModuleScreen';
 import {MoreScreen} from '../tabs/MoreScreen';
@@ -64,6 +65,13 @@ const tabs: Tab[] = [
     screen: PollListScreen,
     roles: ['member'],
     module: 'org',
+  },
+  {
+    name: 'VisitorsTab',
+    label: 'Visitors',
+    icon: 'boom-gate',
+    screen: GateScreen,
+    roles: ['guard'],
   },
   {
     name: 'InboxTab',

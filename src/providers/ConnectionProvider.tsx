@@ -2,7 +2,7 @@ import {useEffect} from 'react';
 import type {PropsWithChildren} from 'react';
 import {AppState} from 'react-native';
 import {routes} from '@hallkeep/contract';
-import {callServer} from '../store/callServer';
+import type {Api} from '../api/Api';
 import type {AppDispatch} from '../store/createStore';
 import {useAppDispatch, useIsOffline} from '../store/hooks';
 import {refetchTopics} from '../store/queries/serverQueries';
@@ -11,8 +11,12 @@ import {useDevice} from './deviceContext';
 
 const PROBE_MS = 3000;
 
-const probe = (dispatch: AppDispatch) =>
-  dispatch(callServer(api => api.call(routes.health, {}))).catch(() => {});
+/** Probes overlap, so a late failure must not undo a newer success. */
+const probeServer = (dispatch: AppDispatch, _: unknown, api: Api) =>
+  api.call(routes.health, {}).then(
+    () => dispatch(reachabilityFound(true)),
+    () => {},
+  );
 
 /** Finds the way back online, and refetches after any time away. */
 export function ConnectionProvider({children}: PropsWithChildren) {
@@ -23,7 +27,7 @@ export function ConnectionProvider({children}: PropsWithChildren) {
   useEffect(
     () =>
       watchNetwork(isUp =>
-        isUp ? probe(dispatch) : dispatch(reachabilityFound(false)),
+        isUp ? dispatch(probeServer) : dispatch(reachabilityFound(false)),
       ),
     [dispatch, watchNetwork],
   );
@@ -32,7 +36,7 @@ export function ConnectionProvider({children}: PropsWithChildren) {
     if (!isOffline) {
       return;
     }
-    const timer = setInterval(() => probe(dispatch), PROBE_MS);
+    const timer = setInterval(() => dispatch(probeServer), PROBE_MS);
     return () => {
       clearInterval(timer);
       dispatch(refetchTopics());

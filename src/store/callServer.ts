@@ -1,4 +1,5 @@
 import type {Dispatch} from '@reduxjs/toolkit';
+import {routes} from '@hallkeep/contract';
 import type {Api} from '../api/Api';
 import {failureOf} from '../api/ApiError';
 import {reachabilityFound} from './slices/connectionSlice';
@@ -20,6 +21,11 @@ export const callServer =
       const {code} = failureOf(error);
       if (code === 'unreachable') {
         dispatch(reachabilityFound(false));
+      } else if (code === 'timeout' || code === 'unavailable') {
+        // A failed health check distinguishes an outage from one slow request.
+        api
+          .call(routes.health, {})
+          .catch(() => dispatch(reachabilityFound(false)));
       }
       const isSameUser = callerId && callerId === getState().session.user?.id;
       if (code === 'unauthenticated' && isSameUser) {

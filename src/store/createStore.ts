@@ -10,6 +10,8 @@ import type {Storage} from '../device/Device';
 import {serverQueries} from './queries/serverQueries';
 import {alertSlice} from './slices/alertSlice';
 import {connectionSlice} from './slices/connectionSlice';
+import {decisionQueueSlice} from './slices/decisionQueueSlice';
+import {rosterSlice} from './slices/rosterSlice';
 import {sessionSlice} from './slices/sessionSlice';
 import {forgetsCache, snapshotSlice} from './slices/snapshotSlice';
 
@@ -32,6 +34,8 @@ export function createStore(api: Api, storage: Storage) {
   const reducer = combineReducers({
     session: persisted(sessionSlice),
     snapshots: persisted(snapshotSlice),
+    roster: persisted(rosterSlice),
+    decisionQueue: persisted(decisionQueueSlice),
     alert: alertSlice.reducer,
     connection: connectionSlice.reducer,
     queries: serverQueries.reducer,

@@ -4,9 +4,11 @@
 // succeeds for any caller whom the route admits. Every caller has a `personId`,
 // and in a property a `unitId`.
 export * from './images';
+export * from './joining';
 export * from './messages';
 export * from './people';
 export * from './polls';
 export * from './posts';
 export * from './units';
+export * from './visitors';
 export * from './workspaces';

@@ -21,13 +21,16 @@ async function copyTemplate() {
 }
 
 /** A server on a database of its own. Await it at the top of a test file. */
-export async function startTestServer(settings = {}) {
-  const server = await startDevServer({
-    DATABASE_URL: settings.DATABASE_URL ?? (await copyTemplate()),
-    DATABASE_POOL_SIZE: '8',
-    LOG_LEVEL: 'error',
-    ...settings,
-  });
+export async function startTestServer(settings = {}, push) {
+  const server = await startDevServer(
+    {
+      DATABASE_URL: settings.DATABASE_URL ?? (await copyTemplate()),
+      DATABASE_POOL_SIZE: '8',
+      LOG_LEVEL: 'error',
+      ...settings,
+    },
+    push,
+  );
   server.clock.set(NOW);
   afterAll(() => {
     server.app.server.closeAllConnections();

@@ -10,6 +10,8 @@ export const alertPermissions = {
   message: 'messages:readOwn',
   poll_closed: 'polls:readOwn',
   poll_opened: 'polls:readOwn',
+  visitor_arrived: 'visitors:readOwn',
+  visitor_expected: 'visitors:read',
 } as const satisfies Record<string, Permission | 'anyRole'>;
 
 export type AlertKind = keyof typeof alertPermissions;

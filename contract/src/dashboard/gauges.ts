@@ -37,6 +37,7 @@ export const overviewFigures = {
   latestPostTitle: is.text.optional(),
   openPolls: count,
   pollsAwaitingVote: count,
+  expectedVisitors: count,
   units: count,
   unreadThreads: count,
   upcomingEvents: count,

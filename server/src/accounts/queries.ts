@@ -9,6 +9,13 @@ export const userFor = ({db}: Scope, email: string) =>
     .returningAll()
     .executeTakeFirstOrThrow();
 
+export const getUser = ({db}: Scope, id: string) =>
+  db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+
 /** How to name the user in a column: by display name, or else by address. */
 export const userName = (userColumn: string) =>
   sql<string | null>`(select coalesce(u.display_name, u.email)

@@ -3,8 +3,9 @@ import type {Domain} from '../platform/Domain';
 import {handle} from '../platform/http/handle';
 import {takeUpInvitations} from '../workspaces/answerInvitation';
 import {sendCode, spendCode} from './codes';
-import {userFor} from './queries';
+import {getUser, userFor} from './queries';
 import {refreshSession, signOut, startSession} from './sessions';
+import {updateUser} from './updateUser';
 
 export const accountsDomain: Domain = {
   handlers: [
@@ -25,22 +26,8 @@ export const accountsDomain: Domain = {
       signOut(scope, body.refreshToken),
     ),
 
-    handle(routes.getMe, ({db, session}) =>
-      db
-        .selectFrom('users')
-        .selectAll()
-        .where('id', '=', session.userId)
-        .executeTakeFirstOrThrow(),
-    ),
+    handle(routes.getMe, scope => getUser(scope, scope.session.userId)),
 
-    handle(routes.updateMe, ({db, session: {userId}}, {body}) =>
-      db
-        .updateTable('users')
-        // The id keeps the statement whole when the body is empty.
-        .set({...body, id: userId})
-        .where('id', '=', userId)
-        .returningAll()
-        .executeTakeFirstOrThrow(),
-    ),
+    handle(routes.updateMe, (scope, {body}) => updateUser(scope, body)),
   ],
 };

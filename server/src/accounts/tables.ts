@@ -8,6 +8,7 @@ declare module '../platform/database/tables' {
       email: string;
       displayName: string | null;
       pushToken: string | null;
+      pushSessionId: string | null;
     };
     oneTimeCodes: {
       email: string;

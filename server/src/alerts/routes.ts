@@ -1,10 +1,12 @@
 import {routes} from '@hallkeep/contract';
 import type {Domain} from '../platform/Domain';
 import {handle} from '../platform/http/handle';
+import {pushAlertsJob} from './pushAlerts';
 import {countUnreadAlerts, getAlert, listAlerts} from './queries';
 import {setAlertsRead} from './setAlertsRead';
 
 export const alertsDomain: Domain = {
+  jobs: [pushAlertsJob],
   handlers: [
     handle(routes.listAlerts, (scope, {query}) => listAlerts(scope, query)),
 

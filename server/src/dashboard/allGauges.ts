@@ -4,4 +4,5 @@ export {peopleGauges} from '../people/gauges';
 export {pollGauges} from '../polls/gauges';
 export {postGauges} from '../posts/gauges';
 export {unitGauges} from '../units/gauges';
+export {visitorGauges} from '../visitors/gauges';
 export {teamGauges} from '../workspaces/gauges';

@@ -4,6 +4,7 @@ import type {Db} from './database/tables';
 import type {Addressees, ChangeFeed} from './live/changeFeed';
 import type {EventStreams} from './live/eventStreams';
 import type {Mailer} from './mail/Mailer';
+import type {PushSender} from './push/PushSender';
 import type {Secrets} from './secrets';
 import type {Settings} from './settings';
 
@@ -15,6 +16,7 @@ export interface Services {
   db: Db;
   clock: Clock;
   mailer: Mailer;
+  push?: PushSender;
   secrets: Secrets;
   settings: Settings;
   changes: ChangeFeed;

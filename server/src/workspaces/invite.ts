@@ -1,7 +1,6 @@
 import {mayApprove} from '@hallkeep/contract';
 import type {BodyOf, routes} from '@hallkeep/contract';
 import {userFor} from '../accounts/queries';
-import {raiseAlert} from '../alerts/raiseAlert';
 import {defineLetter, queueMail} from '../outbox/letters';
 import {createPerson} from '../people/createPerson';
 import {refused} from '../platform/AppError';
@@ -9,6 +8,7 @@ import type {CallerWrite} from '../platform/scopes';
 import {requireManagerOf} from './changeMembership';
 import {lockWorkspace} from './lockWorkspace';
 import {memberships} from './queries';
+import {requestApproval} from './requestApproval';
 
 export const invitationLetter = defineLetter('invitation', async (tx, id) => {
   const {email, role, status} = await memberships.get(tx, id);
@@ -57,13 +57,7 @@ export async function invite(
 
   await queueMail(tx, invitationLetter, [{sourceId: membership.id, to: email}]);
   if (needsApproval) {
-    await raiseAlert(tx, {
-      kind: 'member_waiting',
-      entityId: membership.id,
-      title: 'A member is waiting for approval',
-      body: membership.personName ?? email,
-      to: {roles: ['owner', 'manager', 'committee']},
-    });
+    await requestApproval(tx, membership);
   }
   return membership;
 }

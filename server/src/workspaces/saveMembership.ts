@@ -1,5 +1,6 @@
 import type {Updateable} from 'kysely';
 import type {Membership, PersonStatus} from '@hallkeep/contract';
+import {deleteUserAlerts} from '../alerts/deleteUserAlerts';
 import {setPersonStatus} from '../people/setPersonStatus';
 import {refused} from '../platform/AppError';
 import type {Tables} from '../platform/database/tables';
@@ -43,6 +44,12 @@ export async function saveMembership(
   const personStatus = personStatusAfter(before, after);
   if (after.personId && personStatus) {
     await setPersonStatus(tx, after.personId, personStatus);
+  }
+  const hasSameScope =
+    before.role === after.role && before.personId === after.personId;
+  if (after.status === 'left' || (after.role === 'member' && !hasSameScope)) {
+    // Alerts raised for the previous role or Person describe other people's records.
+    await deleteUserAlerts(tx, after.userId);
   }
   tx.announce('memberships');
   tx.recheckAccess([after.userId]);

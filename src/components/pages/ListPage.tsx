@@ -1,13 +1,12 @@
 import {useState} from 'react';
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
 import type {QueryOf} from '@hallkeep/contract';
 import {useIsOffline} from '../../store/hooks';
 import {useList} from '../../store/queries';
 import type {ItemOf, ListRoute, RouteInput} from '../../store/queries';
 import {isSameData} from '../../utils/data/isSameData';
-import {Chips, IconButton, SearchBox} from '../common';
 import type {EmptyStateProps} from '../common';
+import {ListControls} from './ListControls';
 import {Page} from './Page';
 import {PagedList} from './PagedList';
 import type {CardOf} from './PagedList';
@@ -59,20 +58,13 @@ export function ListPage<R extends ListRoute>(props: Props<R>) {
       title={title}
       actions={props.renderActions?.(query as QueryOf<R>)}
       reading={listing}>
-      <View className="gap-2 px-4 pb-1.5">
-        <View className="flex-row gap-2">
-          <SearchBox hint={searchHint} {...search} />
-          {action && <IconButton filled icon="plus" {...action} />}
-        </View>
-        {filters && (
-          <Chips
-            label="Filter"
-            options={filters.map(({label}, value) => ({label, value}))}
-            value={chip}
-            onPick={setChip}
-          />
-        )}
-      </View>
+      <ListControls
+        search={{...search, hint: searchHint}}
+        action={action}
+        chipLabels={filters?.map(({label}) => label)}
+        chipIndex={chip}
+        onPickChip={setChip}
+      />
       <PagedList
         key={JSON.stringify(query)}
         listing={listing}

@@ -1,5 +1,6 @@
 export * from './FormPage';
 export * from './FormSheet';
+export * from './ListControls';
 export * from './ListPage';
 export * from './ListSection';
 export * from './Page';

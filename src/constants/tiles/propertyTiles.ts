@@ -6,6 +6,14 @@ import type {TileGroups} from './Tile';
 export const propertyTiles: TileGroups = {
   'Day to day': [
     {
+      label: 'Visitors',
+      icon: 'boom-gate',
+      colour: 'orange',
+      permission: 'visitors:read',
+      to: ['Gate'],
+      caption: ({expectedVisitors = 0}) => `${expectedVisitors} expected`,
+    },
+    {
       label: 'Units',
       icon: 'home-city',
       colour: 'blue',

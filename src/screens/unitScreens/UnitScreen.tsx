@@ -3,6 +3,7 @@ import {ArchiveButton, RowCard} from '../../components/common';
 import {RecordPage} from '../../components/pages';
 import {ResidenciesSection} from '../../components/units/ResidenciesSection';
 import {areaOf} from '../../components/units/UnitCard';
+import {UnitVisitorsSection} from '../../components/visitors/UnitVisitorsSection';
 import {useStack} from '../../navigator/navigation';
 import type {ScreenProps} from '../../navigator/navigation';
 import {useWorkspace} from '../../providers/workspaceContext';
@@ -25,6 +26,7 @@ export function UnitScreen({route}: ScreenProps<{id: string}>) {
             details={[areaOf(unit), unit.archived && 'Archived']}
           />
           <ResidenciesSection unit={unit} />
+          <UnitVisitorsSection unit={unit} />
           {mayEdit && (
             <ArchiveButton
               record={unit}

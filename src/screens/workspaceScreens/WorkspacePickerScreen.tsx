@@ -1,4 +1,5 @@
 import {routes} from '@hallkeep/contract';
+import {MenuRow} from '../../components/common';
 import {ListPage} from '../../components/pages';
 import {WorkspaceCard} from '../../components/workspaces/WorkspaceCard';
 import {useStack} from '../../navigator/navigation';
@@ -15,6 +16,13 @@ export function WorkspacePickerScreen() {
         label: 'Create workspace',
         onPress: () => stack.navigate('CreateWorkspace'),
       }}
+      summary={
+        <MenuRow
+          icon="key-variant"
+          label="Join with a code"
+          onPress={() => stack.navigate('JoinWorkspace')}
+        />
+      }
       empty={{
         icon: 'domain',
         title: 'No workspaces yet',

@@ -1,5 +1,5 @@
 import {sql} from 'kysely';
-import {dayIn} from '@hallkeep/contract';
+import {dayIn, topicAudiences} from '@hallkeep/contract';
 import type {Change} from '../live/changeFeed';
 import type {
   Actor,
@@ -43,7 +43,14 @@ export async function write<T>(
         ...scope,
         db,
         actor,
-        announce: (topic, to) => changes.push({workspaceId, topic, to}),
+        announce: (topic, to) =>
+          changes.push({
+            // Account-level topics reach a user in whichever workspace they have open.
+            workspaceId:
+              topicAudiences[topic] === 'addressees' ? null : workspaceId,
+            topic,
+            to,
+          }),
         recheckAccess: to => changes.push({workspaceId, topic: 'access', to}),
       });
     });

@@ -64,17 +64,32 @@ function openStream(listener: Listener) {
   return {body, hear};
 }
 
+type Stream = ReturnType<typeof openStream>;
+
 /** The open server-sent event streams of this process. */
 export function createEventStreams(feed: ChangeFeed) {
-  const byWorkspace = new Map<string, Set<ReturnType<typeof openStream>>>();
-  const all = () => [...byWorkspace.values()].flatMap(streams => [...streams]);
+  // Keyed by workspace id and by each address, so no change scans every stream.
+  const streamsByKey = new Map<unknown, Set<Stream>>();
+
+  function indexStream(key: unknown, stream: Stream) {
+    const streams = streamsByKey.get(key) ?? new Set();
+    streamsByKey.set(key, streams.add(stream));
+    return () => {
+      streams.delete(stream);
+      if (streams.size === 0) {
+        streamsByKey.delete(key);
+      }
+    };
+  }
 
   feed.on('change', change => {
-    const {workspaceId} = change;
-    const streams = workspaceId ? byWorkspace.get(workspaceId) : all();
-    streams?.forEach(stream => stream.hear(change));
+    for (const key of [change.workspaceId ?? change.to].flat()) {
+      streamsByKey.get(key)?.forEach(stream => stream.hear(change));
+    }
   });
-  feed.on('gap', () => all().forEach(({body}) => body.end()));
+  feed.on('gap', () =>
+    streamsByKey.forEach(streams => streams.forEach(({body}) => body.end())),
+  );
 
   return {
     open(listener: Listener) {
@@ -82,14 +97,10 @@ export function createEventStreams(feed: ChangeFeed) {
         throw unavailable();
       }
       const stream = openStream(listener);
-      const neighbours = byWorkspace.get(listener.workspaceId) ?? new Set();
-      byWorkspace.set(listener.workspaceId, neighbours.add(stream));
-      stream.body.once('close', () => {
-        neighbours.delete(stream);
-        if (neighbours.size === 0) {
-          byWorkspace.delete(listener.workspaceId);
-        }
-      });
+      const removers = [listener.workspaceId, ...listener.addresses].map(key =>
+        indexStream(key, stream),
+      );
+      stream.body.once('close', () => removers.forEach(remove => remove()));
       return stream.body;
     },
   };

@@ -1,0 +1,4 @@
+export * from './records';
+export * from './routes';
+export * from './rules';
+export * from './search';

@@ -1,0 +1,36 @@
+create table visitors (
+  like tenant_record including all,
+  unit_id uuid not null,
+  name text collate natural_order not null,
+  plate text,
+  pass_code text not null,
+  expected_date date not null,
+  walk_in boolean not null default false,
+  status text not null default 'expected'
+    check (status in ('expected', 'approved', 'rejected', 'checked_out', 'cancelled')),
+  decided_by uuid references users,
+  decided_at timestamptz,
+  checked_out_by uuid references users,
+  checked_out_at timestamptz,
+  device_time timestamptz,
+  received_at timestamptz,
+  check ((status = 'expected') = (decided_at is null)),
+  check ((status = 'checked_out') = (checked_out_at is not null)),
+  foreign key (workspace_id, unit_id) references units
+);
+create index on visitors (workspace_id, expected_date, id);
+create index on visitors (workspace_id, status, expected_date, id);
+create index on visitors (workspace_id, unit_id, expected_date, id);
+call keep_history('visitors');
+
+-- Equivalent to `removeSeparators` in the contract, which the app uses offline.
+create function remove_separators(value text) returns text
+language sql immutable parallel safe
+return translate(value, ' .,''’/_-', '');
+
+create index visitors_search on visitors using gin (
+  workspace_id,
+  searchable(remove_separators(name), remove_separators(plate), remove_separators(pass_code))
+    gin_trgm_ops);
+create index units_gate_search on units using gin (
+  workspace_id, searchable(remove_separators(label)) gin_trgm_ops);

@@ -1,0 +1,103 @@
+import {sql} from 'kysely';
+import {MAX_ROSTER_SIZE, parseSearchTerms, shiftDay} from '@hallkeep/contract';
+import type {QueryOf, routes} from '@hallkeep/contract';
+import {userName} from '../accounts/queries';
+import {equals, isMember, matches, onDays} from '../platform/database/filters';
+import {readPage} from '../platform/database/paging';
+import {recordsIn} from '../platform/database/records';
+import type {WorkspaceScope} from '../platform/scopes';
+import {inCallersUnit, unitLabel} from '../units/queries';
+
+/** A resident sees a visitor only if they had moved in by this day. */
+export const getVisibilityDate = ({workspace}: WorkspaceScope) =>
+  sql<string>`least(visitors.expected_date,
+    (visitors.created_at at time zone ${workspace.timeZone})::date)`;
+
+// Residents are not shown staff names, nor guards the name of a resident who cancelled.
+const selectStaffName = (scope: WorkspaceScope, userColumn: string) =>
+  isMember(scope)
+    ? sql<string | null>`null`
+    : sql<
+        string | null
+      >`case when status <> 'cancelled' then ${userName(userColumn)} end`;
+
+const selectVisitors = (scope: WorkspaceScope) =>
+  scope.db
+    .selectFrom('visitors')
+    .selectAll()
+    .select(unitLabel(scope, 'visitors.unitId').as('unitLabel'))
+    .where('workspaceId', '=', scope.workspace.id)
+    .where(inCallersUnit(scope, 'visitors.unitId', getVisibilityDate(scope)));
+
+export const visitors = recordsIn('visitors', 'visitor', scope =>
+  selectVisitors(scope).select([
+    selectStaffName(scope, 'visitors.decidedBy').as('decidedByName'),
+    selectStaffName(scope, 'visitors.checkedOutBy').as('checkedOutByName'),
+  ]),
+);
+
+const matchesTerm = (term: string, ...columns: string[]) =>
+  matches(
+    term,
+    ...columns.map(column => sql`remove_separators(${sql.ref(column)})`),
+  );
+
+const matchesVisitor = ({workspace}: WorkspaceScope, term: string) =>
+  sql<boolean>`(${matchesTerm(term, 'name', 'plate', 'passCode')}
+    or unit_id = any(array(select id from units
+      where workspace_id = ${workspace.id} and ${matchesTerm(term, 'label')})))`;
+
+export const listVisitors = (
+  scope: WorkspaceScope,
+  query: QueryOf<typeof routes.listVisitors>,
+) =>
+  readPage(
+    visitors
+      .select(scope)
+      .where(equals('status', query.status))
+      .where(equals('unitId', query.unitId))
+      .where(equals('expectedDate', query.expectedDate))
+      .where(onDays('expectedDate', query))
+      .where(eb =>
+        eb.and(
+          parseSearchTerms(query.q).map(term => matchesVisitor(scope, term)),
+        ),
+      ),
+    query,
+    {expectedDate: 'expectedDate', id: 'id'},
+    'desc',
+  );
+
+export function listRosterVisitors(scope: WorkspaceScope) {
+  const days = {from: scope.today, to: shiftDay(scope.today, 1)};
+  return (
+    selectVisitors(scope)
+      .where(eb =>
+        eb.or([
+          onDays('expectedDate', days),
+          eb('status', '=', sql.lit('approved')),
+        ]),
+      )
+      // The limit drops the visitors furthest from today first.
+      .orderBy(sql`abs(expected_date - ${scope.today}::date)`)
+      .orderBy('name')
+      .orderBy('id')
+      .limit(sql.lit(MAX_ROSTER_SIZE))
+      .execute()
+  );
+}
+
+export const listUnitLabels = (
+  {db, workspace}: WorkspaceScope,
+  query: QueryOf<typeof routes.listUnitLabels>,
+) =>
+  readPage(
+    db
+      .selectFrom('units')
+      .select(['id', 'label'])
+      .where('workspaceId', '=', workspace.id)
+      .where(equals('archived', false))
+      .where(matchesTerm(parseSearchTerms(query.q).join(''), 'label')),
+    query,
+    {label: 'label', id: 'id'},
+  );

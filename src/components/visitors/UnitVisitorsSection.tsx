@@ -1,0 +1,36 @@
+import {routes} from '@hallkeep/contract';
+import type {Unit} from '@hallkeep/contract';
+import {useStack} from '../../navigator/navigation';
+import {useWorkspace} from '../../providers/workspaceContext';
+import {useIsOffline} from '../../store/hooks';
+import {Button} from '../common';
+import {ListSection} from '../pages';
+import {VisitorCard} from './VisitorCard';
+
+export function UnitVisitorsSection({unit}: {unit: Unit}) {
+  const stack = useStack();
+  const isOffline = useIsOffline();
+  if (!useWorkspace().can('visitors:read')) {
+    return null;
+  }
+  return (
+    <ListSection
+      title="Visitors"
+      route={routes.listVisitors}
+      input={{query: {unitId: unit.id, limit: 3}}}
+      Card={VisitorCard}
+      empty="No visitors yet."
+      onSeeAll={() => stack.navigate('VisitorList', {unit})}
+      action={
+        !unit.archived && (
+          <Button
+            look="link"
+            label="Register"
+            disabled={isOffline}
+            onPress={() => stack.navigate('VisitorForm', {unit})}
+          />
+        )
+      }
+    />
+  );
+}

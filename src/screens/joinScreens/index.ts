@@ -1,0 +1,2 @@
+export {JoinCodeScreen as JoinCode} from './JoinCodeScreen';
+export {JoinWorkspaceScreen as JoinWorkspace} from './JoinWorkspaceScreen';

@@ -1,0 +1,3 @@
+export const getJoinCode = () => ({});
+export const createJoinCode = () => ({});
+export const deleteJoinCode = () => ({});

@@ -1,0 +1,106 @@
+import {expect, test} from 'vitest';
+import {race, startTestServer} from '../support/testServer';
+
+const server = await startTestServer();
+
+async function createFixture(module = 'business') {
+  const office = await server.openOffice(module);
+  const {code} = await office.owner.post('/join-code');
+  const consumer = await server.signIn();
+  const join = (typedCode = code) =>
+    consumer.post('/join', {code: typedCode, name: 'Lena Ortiz'});
+  const setStatus = ({id, version}, status) =>
+    office.owner.patch(`/memberships/${id}`, {version, status});
+  return {...office, code, consumer, join, setStatus};
+}
+
+test('a new workspace has no join code', async () => {
+  const {owner} = await server.openOffice('business');
+  expect(await owner.get('/join-code')).toEqual({code: null});
+});
+
+test.each([
+  ['business', 'active'],
+  ['property', 'applied'],
+  ['org', 'applied'],
+])('joining a %s creates an %s membership', async (module, status) => {
+  const {join} = await createFixture(module);
+  expect(await join()).toMatchObject({
+    role: 'member',
+    status,
+    personName: 'Lena Ortiz',
+  });
+});
+
+test('the code ignores case, spaces and hyphens', async () => {
+  const {id, code, join} = await createFixture();
+  const typedCode = `${code.slice(0, 5)} - ${code.slice(5)}`.toLowerCase();
+  expect((await join(typedCode)).workspaceId).toBe(id);
+});
+
+test('an applicant has access only after approval', async () => {
+  const {path, consumer, join, setStatus} = await createFixture('org');
+  const membership = await join();
+  await expect(consumer.get(path)).rejects.toMatchObject({status: 403});
+  await setStatus(membership, 'active');
+  expect(await consumer.list(`${path}/people`)).toMatchObject([
+    {id: membership.personId, status: 'active'},
+  ]);
+});
+
+test('an application alerts the owner', async () => {
+  const {owner, join} = await createFixture('property');
+  const {id} = await join();
+  expect(await owner.account.list('/alerts')).toMatchObject([
+    {kind: 'member_waiting', entityId: id},
+  ]);
+});
+
+test('joining never links a Person with the same e-mail address', async () => {
+  const {owner, consumer, join} = await createFixture();
+  const {email} = consumer;
+  const relative = await owner.post('/people', {name: 'Lena Ortiz', email});
+  expect((await join()).personId).not.toBe(relative.id);
+});
+
+test('concurrent requests create one Person', async () => {
+  const {owner, join} = await createFixture();
+  await race(4, () => join());
+  expect(await owner.list('/people')).toHaveLength(1);
+});
+
+test.each([
+  ['replaced', 'post'],
+  ['turned off', 'delete'],
+])('a code that was %s is invalid', async (_, method) => {
+  const {owner, join} = await createFixture();
+  await owner[method]('/join-code');
+  expect(await server.refusal(join)).toMatchObject({
+    status: 400,
+    fields: {code: 'That code is wrong or no longer in use.'},
+  });
+});
+
+test('joining again does not lift a suspension', async () => {
+  const {join, setStatus} = await createFixture();
+  await setStatus(await join(), 'suspended');
+  expect(await server.refusal(join)).toMatchObject({status: 409});
+});
+
+test('a former manager rejoins as a member', async () => {
+  const {code, hire} = await createFixture();
+  const manager = await hire('manager');
+  await manager.post('/leave');
+  expect(
+    await manager.account.post('/join', {code, name: 'Daniel Wong'}),
+  ).toMatchObject({id: manager.membershipId, role: 'member'});
+});
+
+test('ten wrong codes block the user, even for the right code', async () => {
+  const {join} = await createFixture();
+  await race(10, () => join('WRONG'));
+  expect(await server.refusal(join)).toMatchObject({
+    status: 429,
+    retryAfterSeconds: 3600,
+  });
+});
