@@ -7,6 +7,11 @@ const project = (name, options) => ({
 // Each file has a database and a server of its own, so modules can be shared.
 const onPostgres = {isolate: false, testTimeout: 60_000, hookTimeout: 60_000};
 
+const serverSetup = [
+  'test/support/templateDatabase.js',
+  'test/support/buildServerAssets.js',
+];
+
 export default defineConfig({
   test: {
     maxWorkers: 2,
@@ -14,15 +19,12 @@ export default defineConfig({
       project('contract', {testTimeout: 30_000}),
       project('server', {
         ...onPostgres,
-        globalSetup: ['test/support/templateDatabase.js'],
+        globalSetup: serverSetup,
       }),
       project('browser', {
         ...onPostgres,
         testTimeout: 120_000,
-        globalSetup: [
-          'test/support/templateDatabase.js',
-          'test/support/buildPreview.js',
-        ],
+        globalSetup: [...serverSetup, 'test/support/buildPreview.js'],
       }),
     ],
   },

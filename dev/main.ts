@@ -1,4 +1,5 @@
 import {createServer as createVite} from 'vite';
+import {buildAssets} from '../server/buildAssets';
 import {testLogins} from './demo/logins';
 import {seedDemoOnce} from './demo/seedDemo';
 import {createMailboxPage} from './mailboxPage';
@@ -15,6 +16,7 @@ await ensureDevDatabase().catch((error: Error) => {
   console.error(error.message);
   process.exit(1);
 });
+await buildAssets();
 const server = await startDevServer({
   DATABASE_URL: devDatabaseUrl,
   PUBLIC_URL: addressOf('api'),

@@ -5,6 +5,7 @@ export * from './alerts';
 export * from './audit';
 export * from './dashboard';
 export * from './dates';
+export * from './documents';
 export * from './images';
 export * from './joining';
 export * from './live';

@@ -3,6 +3,7 @@ import {activityRoutes} from './activities';
 import {alertRoutes} from './alerts';
 import {auditRoutes} from './audit';
 import {dashboardRoutes} from './dashboard';
+import {documentRoutes, publicDocumentRoutes} from './documents';
 import {imageRoutes} from './images';
 import {joiningRoutes} from './joining';
 import {liveRoutes} from './live';
@@ -13,6 +14,7 @@ import {postRoutes} from './posts';
 import {systemRoutes} from './system';
 import {unitRoutes} from './units';
 import {visitorRoutes} from './visitors';
+import {webRoutes} from './web';
 import {workspaceRoutes} from './workspaces';
 
 /** Every route, by name. The server, the app and the OpenAPI file read this. */
@@ -22,6 +24,7 @@ export const routes = {
   ...alertRoutes,
   ...auditRoutes,
   ...dashboardRoutes,
+  ...documentRoutes,
   ...imageRoutes,
   ...joiningRoutes,
   ...liveRoutes,
@@ -29,8 +32,10 @@ export const routes = {
   ...peopleRoutes,
   ...pollRoutes,
   ...postRoutes,
+  ...publicDocumentRoutes,
   ...systemRoutes,
   ...unitRoutes,
   ...visitorRoutes,
+  ...webRoutes,
   ...workspaceRoutes,
 };

@@ -18,6 +18,14 @@ export class Mailbox extends EventEmitter<{mail: [Mail]}> implements Mailer {
     return this.mails.filter(({to}) => to === address.toLowerCase());
   }
 
+  /** The path of the latest signing link that was mailed to `address`. */
+  findSigningPath(address: string) {
+    const paths = this.to(address).map(
+      ({text}) => /\/sign\/[\w-]+$/.exec(text)?.[0],
+    );
+    return paths.findLast(Boolean) ?? '';
+  }
+
   latestCode(address: string) {
     const codes = this.to(address).map(
       ({subject}) => /code is (\d{6})$/.exec(subject)?.[1],

@@ -19,6 +19,10 @@ const alertTargets: Record<AlertKind, AlertTarget> = {
   message: {icon: 'forum', to: id => ['Thread', {id}]},
   visitor_arrived: {icon: 'boom-gate-up', to: id => ['Visitor', {id}]},
   visitor_expected: {icon: 'boom-gate', to: id => ['Visitor', {id}]},
+  signature_due: {icon: 'draw-pen', to: () => ['Home']},
+  document_blocked: {icon: 'file-alert', to: () => ['Home']},
+  document_completed: {icon: 'file-check', to: () => ['Home']},
+  document_declined: {icon: 'file-cancel', to: () => ['Home']},
 };
 
 /** Undefined for a kind that a newer server sends to an older app. */

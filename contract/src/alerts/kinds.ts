@@ -12,6 +12,10 @@ export const alertPermissions = {
   poll_opened: 'polls:readOwn',
   visitor_arrived: 'visitors:readOwn',
   visitor_expected: 'visitors:read',
+  signature_due: 'anyRole',
+  document_blocked: 'documents:read',
+  document_completed: 'documents:read',
+  document_declined: 'documents:read',
 } as const satisfies Record<string, Permission | 'anyRole'>;
 
 export type AlertKind = keyof typeof alertPermissions;

@@ -85,6 +85,11 @@ export const field = {
           !value || !isFinite(value) || Big(value).round(places).eq(value),
       )
       .required(REQUIRED),
+  /** From 0 to 1, at any precision. */
+  fraction: anyNumber
+    .min(0, 'This cannot be below zero.')
+    .max(1, 'Enter 1 or less.')
+    .required(REQUIRED),
   /** Minor units, zero allowed. */
   price,
   /** Minor units, above zero. */

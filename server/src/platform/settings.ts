@@ -1,3 +1,4 @@
+import {existsSync} from 'node:fs';
 import {number, object, string} from 'yup';
 import type {InferType} from 'yup';
 import {check} from '@hallkeep/contract';
@@ -46,6 +47,12 @@ const schema = object({
   MAIL_FROM: required.matches(/.@./, 'must hold an e-mail address'),
   MAIL_DAILY_CAP_PER_WORKSPACE: count(20_000),
   MAIL_DAILY_CAP_PER_CREATOR: count(50_000),
+  SEAL_CERTIFICATE_PATH: string().test(
+    'exists',
+    'must name an existing PKCS#12 file',
+    path => !path || existsSync(path),
+  ),
+  SEAL_CERTIFICATE_PASSWORD: string().default(''),
   HOST: string().default('127.0.0.1'),
   PORT: count(3000, 65_535),
   TRUSTED_PROXIES: string(),

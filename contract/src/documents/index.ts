@@ -1,0 +1,4 @@
+export * from './publicRoutes';
+export * from './records';
+export * from './routes';
+export * from './rules';

@@ -1,0 +1,32 @@
+import {invalidField} from '../platform/AppError';
+import {PdfLimitError, runPdfTask} from '../platform/pdf/runPdfTask';
+import type {PdfRejection} from '../platform/pdf/types';
+
+const rejectionMessages: Record<PdfRejection, string> = {
+  not_pdf: 'This file is not a PDF. Save or print it as a PDF, then try again.',
+  truncated:
+    'This PDF is incomplete: its end is missing or damaged. Download or export it again.',
+  damaged: 'This PDF is damaged and cannot be read. Export it again.',
+  password_required:
+    'This PDF needs a password to open. Save a copy without the password.',
+  changes_forbidden:
+    'This PDF forbids changes, so it cannot be signed. Ask its author for an unrestricted copy.',
+  already_signed:
+    'This PDF is already digitally signed, and signing it here would break that signature. Use an unsigned copy.',
+};
+
+/** Returns the page geometry of a PDF that can be signed, and refuses any other file. */
+export async function inspectUpload(bytes: Buffer) {
+  const inspection = await runPdfTask('inspectPdf', bytes).catch(error => {
+    throw error instanceof PdfLimitError
+      ? invalidField(
+          'file',
+          'This PDF takes too much time or memory to read. Print it to a new PDF, then try again.',
+        )
+      : error;
+  });
+  if (inspection.rejection) {
+    throw invalidField('file', rejectionMessages[inspection.rejection]);
+  }
+  return inspection;
+}

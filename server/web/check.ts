@@ -1,0 +1,58 @@
+import type {routes} from '@hallkeep/contract';
+import {getElement} from './dom';
+import {postJson} from './postJson';
+
+const fileInput = getElement<HTMLInputElement>('#file');
+const result = getElement('#result');
+
+function showResult(
+  text: string,
+  tone: '' | 'success' | 'warning' | 'failure',
+) {
+  result.className = `notice ${tone}`;
+  result.textContent = text;
+}
+
+async function hashFile(file: File) {
+  const hash = await crypto.subtle.digest('SHA-256', await file.arrayBuffer());
+  return Array.from(new Uint8Array(hash), byte =>
+    byte.toString(16).padStart(2, '0'),
+  ).join('');
+}
+
+async function checkFile(file: File) {
+  showResult(`Checking ${file.name}…`, '');
+  const {reply, error} = await postJson<typeof routes.checkDocumentHash>(
+    `${location.pathname}/document`,
+    {hash: await hashFile(file)},
+  );
+  if (error) {
+    showResult(error.message, 'warning');
+  } else if (reply?.match) {
+    const {workspaceName, completedAt, signerCount} = reply.match;
+    const day = new Date(completedAt).toLocaleDateString('en-GB', {
+      dateStyle: 'long',
+    });
+    const signers = signerCount === 1 ? 'one person' : `${signerCount} people`;
+    showResult(
+      `${file.name} is unaltered. It was sent by ${workspaceName}, signed by ${signers} and completed on ${day}.`,
+      'success',
+    );
+  } else {
+    showResult(
+      `${file.name} does not match any document completed here. It was changed or saved again afterwards, or it comes from somewhere else.`,
+      'failure',
+    );
+  }
+}
+
+fileInput.addEventListener('change', async () => {
+  const file = fileInput.files?.[0];
+  if (file) {
+    await checkFile(file).catch(() =>
+      showResult(`${file.name} could not be read.`, 'warning'),
+    );
+  }
+  // Lets the same file be chosen again.
+  fileInput.value = '';
+});
