@@ -1,6 +1,9 @@
 import type {Module} from '@hallkeep/contract';
 import type {DemoOffice} from './DemoOffice';
+import {seedMemberChanges} from './members';
+import {seedMessages} from './messages';
 import {seedPeople, seedUnits} from './people';
+import {seedPosts} from './posts';
 import {seedVisitors} from './visitors';
 
 interface DemoWorkspace {
@@ -14,8 +17,16 @@ export const demoWorkspaces: DemoWorkspace[] = [
   {
     name: 'Maple Court',
     module: 'property',
-    seeds: [seedUnits, seedPeople, seedVisitors],
+    seeds: [seedUnits, seedPeople, seedVisitors, seedPosts, seedMessages],
   },
-  {name: 'Juniper Café', module: 'business', seeds: [seedPeople]},
-  {name: 'Riverside Rowing Club', module: 'org', seeds: [seedPeople]},
+  {
+    name: 'Juniper Café',
+    module: 'business',
+    seeds: [seedPeople, seedPosts, seedMessages],
+  },
+  {
+    name: 'Riverside Rowing Club',
+    module: 'org',
+    seeds: [seedPeople, seedPosts, seedMessages, seedMemberChanges],
+  },
 ];
