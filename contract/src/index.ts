@@ -3,6 +3,7 @@ export * from './accounts';
 export * from './activities';
 export * from './alerts';
 export * from './audit';
+export * from './billing';
 export * from './dashboard';
 export * from './dates';
 export * from './documents';

@@ -2,6 +2,7 @@ import {accountRoutes} from './accounts';
 import {activityRoutes} from './activities';
 import {alertRoutes} from './alerts';
 import {auditRoutes} from './audit';
+import {billingRoutes} from './billing';
 import {dashboardRoutes} from './dashboard';
 import {documentRoutes, publicDocumentRoutes} from './documents';
 import {imageRoutes} from './images';
@@ -23,6 +24,7 @@ export const routes = {
   ...activityRoutes,
   ...alertRoutes,
   ...auditRoutes,
+  ...billingRoutes,
   ...dashboardRoutes,
   ...documentRoutes,
   ...imageRoutes,

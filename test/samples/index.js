@@ -3,6 +3,7 @@
 // It makes what the request needs, as `office.owner`, so that the request
 // succeeds for any caller whom the route admits. Every caller has a `personId`,
 // and in a property a `unitId`.
+export * from './billing';
 export * from './documents';
 export * from './images';
 export * from './joining';

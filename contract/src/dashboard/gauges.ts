@@ -1,3 +1,4 @@
+import {periodValue} from '../billing';
 import {is} from '../wire';
 
 /** Money by day. Each is also totalled over the period. */
@@ -38,6 +39,10 @@ export const overviewFigures = {
   openPolls: count,
   pollsAwaitingVote: count,
   expectedVisitors: count,
+  lastBilledPeriod: periodValue.optional(),
+  openInvoices: count,
+  overdueInvoices: count,
+  overdueMinor: is.integer.optional(),
   units: count,
   unreadThreads: count,
   upcomingEvents: count,

@@ -2,5 +2,6 @@ export * from './errors';
 export * from './fields';
 export * from './lists';
 export * from './records';
+export * from './requireExactlyOne';
 export * from './route';
 export * from './validate';

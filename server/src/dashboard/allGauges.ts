@@ -1,4 +1,5 @@
 export {activityGauges} from '../activities/gauges';
+export {billingGauges} from '../billing/gauges';
 export {documentGauges} from '../documents/gauges';
 export {messageGauges} from '../messages/gauges';
 export {peopleGauges} from '../people/gauges';

@@ -1,0 +1,15 @@
+import {billingRunRoutes} from './billingRuns';
+import {debtorRoutes} from './debtors';
+import {defaulterRoutes} from './defaulters';
+import {feeScheduleRoutes} from './feeSchedules';
+import {invoiceRoutes} from './invoices';
+import {paymentRoutes} from './payments';
+
+export const billingRoutes = {
+  ...billingRunRoutes,
+  ...debtorRoutes,
+  ...defaulterRoutes,
+  ...feeScheduleRoutes,
+  ...invoiceRoutes,
+  ...paymentRoutes,
+};

@@ -1,0 +1,63 @@
+import {sql} from 'kysely';
+import type {BodyOf, routes} from '@hallkeep/contract';
+import {people} from '../people/queries';
+import {refused} from '../platform/AppError';
+import {takeNumbers} from '../platform/database/numbers';
+import type {Write} from '../platform/scopes';
+import {units} from '../units/queries';
+import {invoices} from './invoiceQueries';
+
+export const INVOICE_SERIES = 'invoices';
+
+type InvoiceBody = BodyOf<typeof routes.createInvoice>;
+
+export interface NewInvoice extends InvoiceBody {
+  /** Defaults to today. Residents who moved in later neither see it nor get its reminders. */
+  issuedOn?: string;
+  billingRunId?: string;
+  feeScheduleId?: string | null;
+  overdueInvoiceId?: string;
+}
+
+/** Blocks other invoice inserts until commit. Call it before a duplicate check. */
+export const lockInvoiceSeries = (tx: Write) =>
+  takeNumbers(tx, INVOICE_SERIES, 0);
+
+/** Inserts any number of invoices in two statements, numbered in order. Returns their ids. */
+export async function createInvoices(tx: Write, newInvoices: NewInvoice[]) {
+  const firstNumber = await takeNumbers(tx, INVOICE_SERIES, newInvoices.length);
+  const lastNumber = firstNumber + newInvoices.length - 1;
+  const numberedInvoices = newInvoices.map((invoice, index) => ({
+    ...invoice,
+    issuedOn: invoice.issuedOn ?? tx.today,
+    number: firstNumber + index,
+    sortKey: lastNumber - index,
+  }));
+  const {rows} = await sql<{id: string}>`
+    insert into invoices (
+      workspace_id, number, sort_key, unit_id, person_id, period, fee_type, amount_minor,
+      issued_on, due_date, billing_run_id, fee_schedule_id, overdue_invoice_id)
+    select ${tx.workspace.id}, *
+    from json_to_recordset(${JSON.stringify(numberedInvoices)}) as (
+      number bigint, "sortKey" bigint, "unitId" uuid, "personId" uuid, period text,
+      "feeType" text, "amountMinor" bigint, "issuedOn" date, "dueDate" date,
+      "billingRunId" uuid, "feeScheduleId" uuid, "overdueInvoiceId" uuid)
+    returning id`.execute(tx.db);
+  tx.announce(
+    'invoices',
+    newInvoices.map(({unitId, personId}) => unitId ?? personId),
+  );
+  return rows.map(({id}) => id);
+}
+
+export async function createInvoice(tx: Write, body: InvoiceBody) {
+  const {unitId, personId} = body;
+  if (unitId && (await units.get(tx, unitId)).archived) {
+    throw refused('This unit is archived.', 'unitId');
+  }
+  if (personId && (await people.get(tx, personId)).archived) {
+    throw refused('This person is archived.', 'personId');
+  }
+  const [id] = await createInvoices(tx, [body]);
+  return invoices.get(tx, id!);
+}
