@@ -31,6 +31,7 @@ function buildBundle({platform, entryFile, path}: PhoneBundle) {
       '--dev=false',
       `--bundle-output=${path}`,
       `--sourcemap-output=${path}.map`,
+      `--assets-dest=${OUTPUT_DIRECTORY}/${platform}-assets`,
     ],
     {stdio: ['ignore', 'ignore', 'inherit'], env: {...process.env, API_URL}},
   );
