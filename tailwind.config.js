@@ -1,5 +1,5 @@
 const {palette} = require('./contract/src/palette');
-const {fonts, radii, shadow} = require('./src/constants/tokens');
+const {androidShadow, fonts, radii, shadow} = require('./src/constants/tokens');
 
 module.exports = {
   content: ['./App.tsx', './src/**/*.{ts,tsx}'],
@@ -12,7 +12,9 @@ module.exports = {
     extend: {
       fontFamily: fonts,
       borderRadius: radii,
-      boxShadow: {card: shadow},
+      boxShadow: {
+        card: process.env.NATIVEWIND_OS === 'android' ? androidShadow : shadow,
+      },
     },
   },
 };

@@ -1,10 +1,15 @@
+import {useEffect, useRef} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import type {ToastConfig, ToastConfigParams} from 'react-native-toast-message';
+import type {
+  ToastConfig,
+  ToastConfigParams,
+  ToastShowParams,
+} from 'react-native-toast-message';
 import type {Tone} from '../constants/theme';
-import {Notice} from './common';
-import type {IconName} from './common';
+import {Notice} from './common/Notice';
+import type {IconName} from './common/Icon';
 
 // Narrow enough to leave the header's own buttons free.
 const toastIn =
@@ -22,6 +27,30 @@ const config: ToastConfig = {
   error: toastIn('red'),
 };
 
+/** Mounted at the root and in each sheet, because a modal covers the root's toasts. */
 export function ToastHost() {
-  return <Toast config={config} topOffset={useSafeAreaInsets().top + 8} />;
+  const visibleToast = useRef<ToastShowParams>(undefined);
+
+  // When a sheet closes, its toast moves to the host underneath.
+  useEffect(
+    () => () => {
+      if (visibleToast.current) {
+        Toast.show(visibleToast.current);
+      }
+    },
+    [],
+  );
+
+  return (
+    <Toast
+      config={config}
+      topOffset={useSafeAreaInsets().top + 8}
+      onShow={params => {
+        visibleToast.current = params;
+      }}
+      onHide={() => {
+        visibleToast.current = undefined;
+      }}
+    />
+  );
 }

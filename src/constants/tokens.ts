@@ -16,3 +16,6 @@ export const radii = {
 };
 
 export const shadow = '0 2px 4px rgba(0, 0, 0, 0.1)';
+
+// Android multiplies the colour's alpha by about 0.2, which would hide `shadow`.
+export const androidShadow = '0 2px 4px rgba(0, 0, 0, 0.5)';

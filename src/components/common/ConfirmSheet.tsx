@@ -23,7 +23,8 @@ export function ConfirmSheet(props: Props) {
           look={danger ? 'danger' : 'primary'}
           onPress={() => {
             onClose();
-            onConfirm();
+            // onConfirm may close a parent sheet, and iOS dismisses one modal at a time.
+            requestAnimationFrame(() => onConfirm());
           }}
         />
         <Button label="Not now" look="link" onPress={onClose} />

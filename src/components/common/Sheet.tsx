@@ -1,6 +1,15 @@
 import type {PropsWithChildren} from 'react';
-import {KeyboardAvoidingView, Modal, Pressable, View} from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
+import Animated, {FadeIn} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {ToastHost} from '../ToastHost';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
 
@@ -12,6 +21,14 @@ export interface SheetProps extends PropsWithChildren {
   tall?: boolean;
 }
 
+// iOS ignores presenting or dismissing a modal while another one animates, which
+// loses the next sheet or leaves one stuck. So on iOS only the content animates.
+const IS_IOS = Platform.OS === 'ios';
+const MODAL_ANIMATION = IS_IOS ? 'none' : 'fade';
+const CONTENT_ANIMATION = IS_IOS ? FadeIn.duration(150) : undefined;
+
+const styles = StyleSheet.create({content: {flex: 1}});
+
 /** Open for as long as it is rendered. */
 export function Sheet({title, subtitle, onClose, tall, children}: SheetProps) {
   const {top, bottom} = useSafeAreaInsets();
@@ -20,36 +37,45 @@ export function Sheet({title, subtitle, onClose, tall, children}: SheetProps) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={MODAL_ANIMATION}
       aria-label={title}
       onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" className="flex-1 bg-black/50">
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          className={tall ? '' : 'grow'}
-          style={{minHeight: top + 32}}
-        />
-        <View
-          className={`w-full max-w-2xl shrink self-center rounded-t-sheet bg-white ${tall ? 'flex-1' : ''}`}
-          style={{paddingBottom: bottom}}>
-          <View className="flex-row items-center pl-4 pr-1 pt-3">
-            <View className="flex-1">
-              <Text role="heading" size={20} weight="bold">
-                {title}
-              </Text>
-              {!!subtitle && (
-                <Text size={14} tone="muted">
-                  {subtitle}
+      <Animated.View
+        entering={CONTENT_ANIMATION}
+        onAccessibilityEscape={onClose}
+        style={styles.content}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-bottom}
+          className="flex-1 bg-black/50">
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            className={tall ? '' : 'grow'}
+            style={{minHeight: top + 32}}
+          />
+          <View
+            className={`w-full max-w-2xl shrink self-center rounded-t-sheet bg-white ${tall ? 'flex-1' : ''}`}
+            style={{paddingBottom: bottom}}>
+            <View className="flex-row items-center pl-4 pr-1 pt-3">
+              <View className="flex-1">
+                <Text role="heading" size={20} weight="bold">
+                  {title}
                 </Text>
-              )}
+                {!!subtitle && (
+                  <Text size={14} tone="muted">
+                    {subtitle}
+                  </Text>
+                )}
+              </View>
+              <IconButton icon="close" label="Close" onPress={onClose} />
             </View>
-            <IconButton icon="close" label="Close" onPress={onClose} />
+            {children}
           </View>
-          {children}
-        </View>
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+      </Animated.View>
+      <ToastHost />
     </Modal>
   );
 }

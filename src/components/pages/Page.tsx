@@ -39,6 +39,8 @@ export function Page({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the bottom inset, which the content already has as padding.
+      keyboardVerticalOffset={-clearance.paddingBottom}
       className={`flex-1 ${white ? 'bg-white' : 'bg-page'}`}>
       {backdrop}
       <View className="w-full max-w-2xl flex-1 self-center" style={clearance}>
