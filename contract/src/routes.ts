@@ -3,12 +3,15 @@ import {activityRoutes} from './activities';
 import {alertRoutes} from './alerts';
 import {auditRoutes} from './audit';
 import {billingRoutes} from './billing';
+import {catalogueRoutes} from './catalogue';
 import {dashboardRoutes} from './dashboard';
 import {documentRoutes, publicDocumentRoutes} from './documents';
 import {imageRoutes} from './images';
 import {joiningRoutes} from './joining';
 import {liveRoutes} from './live';
+import {badgeRoutes, pointsRoutes, tierRoutes, voucherRoutes} from './loyalty';
 import {messageRoutes} from './messages';
+import {orderRoutes} from './orders';
 import {peopleRoutes} from './people';
 import {pollRoutes} from './polls';
 import {postRoutes} from './posts';
@@ -25,19 +28,25 @@ export const routes = {
   ...alertRoutes,
   ...auditRoutes,
   ...billingRoutes,
+  ...badgeRoutes,
+  ...catalogueRoutes,
   ...dashboardRoutes,
   ...documentRoutes,
   ...imageRoutes,
   ...joiningRoutes,
   ...liveRoutes,
   ...messageRoutes,
+  ...orderRoutes,
   ...peopleRoutes,
+  ...pointsRoutes,
   ...pollRoutes,
   ...postRoutes,
   ...publicDocumentRoutes,
   ...systemRoutes,
+  ...tierRoutes,
   ...unitRoutes,
   ...visitorRoutes,
+  ...voucherRoutes,
   ...webRoutes,
   ...workspaceRoutes,
 };

@@ -1,4 +1,5 @@
 import type {Module} from '@hallkeep/contract';
+import {seedBusiness} from './business';
 import type {DemoOffice} from './DemoOffice';
 import {seedMemberChanges} from './members';
 import {seedMessages} from './messages';
@@ -22,7 +23,7 @@ export const demoWorkspaces: DemoWorkspace[] = [
   {
     name: 'Juniper Café',
     module: 'business',
-    seeds: [seedPeople, seedPosts, seedMessages],
+    seeds: [seedPeople, seedBusiness, seedPosts, seedMessages],
   },
   {
     name: 'Riverside Rowing Club',

@@ -1,8 +1,11 @@
 // The screens of an open workspace. Each folder exports its own under their route names.
 export * from '../screens/activityScreens';
 export * from '../screens/auditScreens';
+export * from '../screens/catalogueScreens';
 export * from '../screens/joinScreens';
+export * from '../screens/loyaltyScreens';
 export * from '../screens/messageScreens';
+export * from '../screens/orderScreens';
 export * from '../screens/peopleScreens';
 export * from '../screens/pollScreens';
 export * from '../screens/postScreens';

@@ -7,6 +7,7 @@ import type {Option} from '../components/common';
 import {ChartSection} from '../components/dashboard/ChartSection';
 import {ChecklistSection} from '../components/dashboard/ChecklistSection';
 import {NeedsSection} from '../components/dashboard/NeedsSection';
+import {BestSellersSection} from '../components/orders/BestSellersSection';
 import {RecordPage} from '../components/pages';
 import {WorkspaceHeader} from '../components/WorkspaceHeader';
 import {kpisOf} from '../constants/dashboard/kpis';
@@ -26,6 +27,10 @@ export function DashboardScreen() {
   const [period, setPeriod] = useState<DashboardPeriod>('7d');
   const dashboard = useRead(routes.getDashboard, {query: {period}});
   const overview = useRead(routes.getOverview, {}).data;
+  const bestSellers = useRead(
+    routes.listBestSellers,
+    workspace.can('orders:read') ? {query: {period}} : null,
+  ).data;
 
   const header = (
     <>
@@ -54,6 +59,7 @@ export function DashboardScreen() {
           <ChecklistSection checklist={figures.checklist} />
           <ChartSection series={figures.series} />
           {overview && <NeedsSection overview={overview} />}
+          <BestSellersSection items={bestSellers?.items} />
         </>
       )}
     </RecordPage>

@@ -4,10 +4,13 @@
 // succeeds for any caller whom the route admits. Every caller has a `personId`,
 // and in a property a `unitId`.
 export * from './billing';
+export * from './catalogue';
 export * from './documents';
 export * from './images';
 export * from './joining';
+export * from './loyalty';
 export * from './messages';
+export * from './orders';
 export * from './people';
 export * from './polls';
 export * from './posts';

@@ -6,6 +6,7 @@ const behindProxy = await startTestServer({TRUSTED_PROXIES: '127.0.0.1'});
 
 const unaudited = {
   alerts: 'bookkeeping',
+  anniversary_checkpoints: 'bookkeeping',
   audit_entries: 'the log itself',
   ballots: 'logged by castBallot, without the receipt or the choice',
   counters: 'bookkeeping',
@@ -15,6 +16,7 @@ const unaudited = {
   kysely_migration_lock: 'bookkeeping',
   mails: 'bookkeeping',
   one_time_codes: 'secrets',
+  points_accounts: 'sums of the audited points_entries',
   poll_secrets: 'secrets',
   poll_tallies: 'anonymous tallies',
   poll_voters: 'an append-only snapshot of audited memberships',
@@ -23,6 +25,7 @@ const unaudited = {
   session_tokens: 'secrets',
   sessions: 'accounts',
   signing_links: 'secrets',
+  stock_movements: 'append-only details of audited catalog_items changes',
   tenant_record: 'an empty template',
   threads: 'bookkeeping',
   users: 'accounts',

@@ -8,6 +8,8 @@ export const alertPermissions = {
   mail_held: 'settings:read',
   member_waiting: 'people:work',
   message: 'messages:readOwn',
+  order_placed: 'orders:read',
+  order_updated: 'orders:readOwn',
   poll_closed: 'polls:readOwn',
   poll_opened: 'polls:readOwn',
   visitor_arrived: 'visitors:readOwn',

@@ -21,7 +21,10 @@ export const periodFigures = {
 /** The steps of "Get started". */
 export const checklistSteps = [
   'units',
+  'catalogue',
+  'tiers',
   'people',
+  'sale',
   'wall',
   'activities',
   'poll',
@@ -33,16 +36,24 @@ const count = is.integer.optional();
 
 /** What tiles and "Needs you today" show; absent where the role may not read. */
 export const overviewFigures = {
+  activeItems: count,
   activePeople: count,
+  availableVouchers: count,
+  badges: count,
   draftPosts: count,
   latestPostTitle: is.text.optional(),
+  lowStockItems: count,
+  openOrders: count,
   openPolls: count,
+  placedOrders: count,
   pollsAwaitingVote: count,
   expectedVisitors: count,
   lastBilledPeriod: periodValue.optional(),
   openInvoices: count,
   overdueInvoices: count,
   overdueMinor: is.integer.optional(),
+  runningPromotions: count,
+  tiers: count,
   units: count,
   unreadThreads: count,
   upcomingEvents: count,

@@ -1,5 +1,6 @@
 import {object} from 'yup';
 import type {InferType} from 'yup';
+import {shiftDay} from '../dates';
 import {personRecord} from '../people';
 import {W, filter, is, listQuery, pageOf} from '../wire';
 import type {RouteTable} from '../wire';
@@ -12,6 +13,11 @@ import {
 
 export const periodDays = {today: 1, '7d': 7, '30d': 30};
 export type DashboardPeriod = keyof typeof periodDays;
+
+export const getPeriodRange = (period: DashboardPeriod, today: string) => ({
+  from: shiftDay(today, 1 - periodDays[period]),
+  to: today,
+});
 
 const dashboard = is.shape({
   from: is.day,

@@ -29,6 +29,13 @@ export const personRecord = record({
   membershipVersion: is.integer.nullable(),
   membershipNeedsApproval: is.flag.nullable(),
   role: is.oneOf(roles).nullable(),
+  /** Sets the tier. The loyalty fields are zero or empty outside a business. */
+  points: is.integer,
+  /** `points` less what has been spent. */
+  pointsBalance: is.integer,
+  tierId: is.id.nullable(),
+  tierName: is.text.nullable(),
+  badgeNames: is.listOf(is.text),
 });
 export type Person = InferType<typeof personRecord>;
 

@@ -25,10 +25,11 @@ export const peopleRoutes = {
     path: `${W}/people`,
     summary: 'List customers, residents or members by name',
     access: 'people:readOwn',
-    topics: ['people'],
+    topics: ['people', 'loyalty'],
     query: listQuery({
       status: filter.oneOf(personStatuses),
       unitId: filter.id,
+      tierId: filter.id,
       archived: filter.flag,
       role: filter.oneOf(roles),
       hasEmail: filter.flag,
@@ -47,7 +48,7 @@ export const peopleRoutes = {
     path: `${W}/people/:id`,
     summary: 'Read a person',
     access: 'people:readOwn',
-    topics: ['people'],
+    topics: ['people', 'loyalty'],
     reply: personRecord,
   },
   createPerson: {

@@ -2,6 +2,10 @@ const counts = new Intl.NumberFormat('en', {maximumFractionDigits: 4});
 
 export const formatNumber = (value: number): string => counts.format(value);
 
+/** "+5", "−5" or "0". */
+export const formatSignedNumber = (value: number): string =>
+  value > 0 ? `+${formatNumber(value)}` : formatNumber(value).replace('-', '−');
+
 /** "1 unit", "1,200 units". */
 export const countOf = (count: number, one: string, many = `${one}s`): string =>
   `${formatNumber(count)} ${count === 1 ? one : many}`;

@@ -3,9 +3,8 @@ import {
   checklistSteps,
   dailyFigures,
   eachDay,
-  periodDays,
+  getPeriodRange,
   periodFigures,
-  shiftDay,
 } from '@hallkeep/contract';
 import type {Dashboard, DashboardPeriod, Overview} from '@hallkeep/contract';
 import type {CallerScope} from '../platform/scopes';
@@ -62,8 +61,7 @@ export async function readDashboard(
   gauges: Gauges[],
   period: DashboardPeriod,
 ): Promise<Dashboard> {
-  const to = scope.today;
-  const days = {from: shiftDay(to, 1 - periodDays[period]), to};
+  const days = getPeriodRange(period, scope.today);
   const engagedCount = sql`select count(distinct id)
     from (${selectEngagedIds(scope, gauges, days)}) people (id)`;
   const row = await readRow(scope, [
@@ -92,7 +90,7 @@ export async function readDashboard(
     ...numbersFor(periodFigures, name => row[name]),
     ...numbersFor(dailyFigures, total),
     engagedPeople: Number(row.engagedPeople),
-    series: eachDay(days.from, to).map(day => ({
+    series: eachDay(days.from, days.to).map(day => ({
       day,
       ...numbersFor(dailyFigures, name => total(name, day)),
     })),

@@ -1,4 +1,8 @@
+import {badgeIconReference} from '../loyalty/badgeQueries';
 import {postImageReference} from '../posts/imageReference';
 import type {ImageReference} from './ImageReference';
 
-export const imageReferences: ImageReference[] = [postImageReference];
+export const imageReferences: ImageReference[] = [
+  badgeIconReference,
+  postImageReference,
+];

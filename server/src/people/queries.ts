@@ -1,6 +1,8 @@
 import {sql} from 'kysely';
 import type {QueryOf, routes} from '@hallkeep/contract';
+import {isInTier, selectLoyaltyColumns} from '../loyalty/personColumns';
 import {
+  always,
   equals,
   matches,
   onDays,
@@ -36,6 +38,7 @@ export const people = recordsIn('people', 'person', scope =>
         'unitLabels',
       ),
     ])
+    .select(selectLoyaltyColumns(scope))
     .where('people.workspaceId', '=', scope.workspace.id)
     .where(ownedByCaller(scope, 'people.id')),
 );
@@ -63,6 +66,17 @@ export const isPendingApproval = ({workspace}: WorkspaceScope) =>
     select person_id from memberships
     where workspace_id = ${workspace.id} and needs_approval)`;
 
+/** `personMatches` for a table that holds a person's id in `personColumn`. */
+export const referencesMatchingPerson = (
+  {workspace}: WorkspaceScope,
+  personColumn: string,
+  search?: string,
+) =>
+  search
+    ? sql<boolean>`${sql.ref(personColumn)} in (select people.id from people
+        where people.workspace_id = ${workspace.id} and ${personMatches(search)})`
+    : always;
+
 export const listPeople = (
   scope: WorkspaceScope,
   query: QueryOf<typeof routes.listPeople>,
@@ -83,6 +97,7 @@ export const listPeople = (
       .where(onDays('joinedAt', {from: query.joinedFrom, to: query.joinedTo}))
       .where(onDays('leftAt', {from: query.leftFrom, to: query.leftTo}))
       .where(personMatches(query.q))
+      .where(isInTier(scope, query.tierId))
       .$if(query.unitId !== undefined, all =>
         all.where('people.id', 'in', eb =>
           eb

@@ -8,6 +8,8 @@ export interface Status {
   tone: Tone;
 }
 
+export const archivedStatus: Status = {label: 'Archived', tone: 'muted'};
+
 export function StatusPill({label, tone}: Status) {
   return (
     <View className={`rounded-pill px-2 py-1 ${tones[tone].fill}`}>

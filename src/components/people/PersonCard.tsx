@@ -1,7 +1,9 @@
+import {formatNumber} from '@hallkeep/contract';
 import type {Person, PersonStatus} from '@hallkeep/contract';
 import {membershipPills} from '../../constants/memberships';
 import {useStack} from '../../navigator/navigation';
-import {Avatar, RowCard} from '../common';
+import {useWorkspace} from '../../providers/workspaceContext';
+import {Avatar, RowCard, archivedStatus} from '../common';
 import type {Status} from '../common';
 
 const pills: Record<PersonStatus, Status> = {
@@ -10,16 +12,21 @@ const pills: Record<PersonStatus, Status> = {
 };
 
 export const personPill = ({archived, status}: Person): Status =>
-  archived ? {label: 'Archived', tone: 'muted'} : pills[status];
+  archived ? archivedStatus : pills[status];
+
+export const getTierStatus = ({tierName}: Person): Status | undefined =>
+  tierName ? {label: tierName, tone: 'purple'} : undefined;
 
 export function PersonCard({item}: {item: Person}) {
   const stack = useStack();
+  const hasPoints = useWorkspace().module === 'business';
   return (
     <RowCard
       leading={<Avatar name={item.name} />}
       title={item.name}
-      details={[item.unitLabels, item.phone ?? item.email]}
-      status={item.status === 'active' ? undefined : personPill(item)}
+      details={[item.unitLabels, item.phone ?? item.email, ...item.badgeNames]}
+      figure={hasPoints ? `${formatNumber(item.points)} pts` : undefined}
+      status={item.status === 'active' ? getTierStatus(item) : personPill(item)}
       onPress={() => stack.navigate('Person', {id: item.id})}
     />
   );

@@ -6,6 +6,9 @@ export const checklistOf = (
   module: Module,
 ): Record<ChecklistStep, {label: string; to: Destination}> => ({
   units: {label: 'Add your units', to: ['UnitList']},
+  catalogue: {label: 'Add what you sell', to: ['CatalogItemList']},
+  tiers: {label: 'Set up tiers and points', to: ['TierList']},
+  sale: {label: 'Make your first sale', to: ['CounterSale']},
   people: {label: `Add your ${personNouns[module]}s`, to: ['PersonList']},
   wall: {label: 'Post on the wall', to: ['PostList']},
   activities: {label: 'Plan an activity', to: ['ActivityList']},

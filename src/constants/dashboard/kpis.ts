@@ -1,4 +1,4 @@
-import {formatNumber, personNouns} from '@hallkeep/contract';
+import {formatMoneyShort, formatNumber, personNouns} from '@hallkeep/contract';
 import type {Dashboard, Permission} from '@hallkeep/contract';
 import type {Kpi} from '../../components/common';
 import type {Destination} from '../../navigator/navigation';
@@ -9,8 +9,24 @@ type DashboardKpi = Kpi & {permission: Permission; to: Destination};
 /** Every card. The dashboard shows those that the role may read in this module. */
 export const kpisOf = (
   figures: Dashboard,
-  {module}: OpenWorkspace,
+  {currency, module}: OpenWorkspace,
 ): DashboardKpi[] => [
+  {
+    permission: 'orders:read',
+    icon: 'cash-register',
+    tone: 'green',
+    value: formatMoneyShort(figures.salesMinor, currency),
+    label: 'Sales',
+    to: ['SalesList', {from: figures.from}],
+  },
+  {
+    permission: 'orders:read',
+    icon: 'cart-check',
+    tone: 'purple',
+    value: formatNumber(figures.completedOrders),
+    label: 'Completed orders',
+    to: ['SalesList', {from: figures.from}],
+  },
   {
     permission: 'people:read',
     icon: 'account-group',
@@ -18,6 +34,14 @@ export const kpisOf = (
     value: formatNumber(figures.activeMembers),
     label: `Active ${personNouns[module]}s`,
     to: ['PersonList', {status: 'active'}],
+  },
+  {
+    permission: 'orders:read',
+    icon: 'account-heart',
+    tone: 'red',
+    value: formatNumber(figures.engagedPeople),
+    label: 'Engaged customers',
+    to: ['EngagedPersonList', {from: figures.from, to: figures.to}],
   },
   {
     permission: 'activities:read',

@@ -19,6 +19,25 @@ interface Need {
 /** The rows of "Needs you today", most pressing first. */
 export const needs: Need[] = [
   {
+    count: 'openOrders',
+    permission: 'orders:work',
+    icon: 'cart',
+    tone: 'blue',
+    title: count => countOf(count, 'open order'),
+    detail: ({placedOrders}) =>
+      placedOrders ? `${placedOrders} to accept` : 'All accepted',
+    to: ['OrderList'],
+  },
+  {
+    count: 'lowStockItems',
+    permission: 'catalogue:read',
+    icon: 'package-variant',
+    tone: 'yellow',
+    title: count => `${countOf(count, 'item')} low on stock`,
+    detail: () => 'See what to reorder',
+    to: ['CatalogItemList', {lowStock: true}],
+  },
+  {
     count: 'waitingPeople',
     permission: 'people:work',
     icon: 'account-clock',

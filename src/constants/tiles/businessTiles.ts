@@ -1,9 +1,11 @@
+import {loyaltyTiles, salesTiles} from './commerceTiles';
 import {createEventsTile, createPostsTile, messagesTile} from './postTiles';
 import {peopleTile} from './sharedTiles';
 import type {TileGroups} from './Tile';
 
 export const businessTiles: TileGroups = {
-  Customers: [peopleTile('Customers')],
+  Sales: salesTiles,
+  Customers: [peopleTile('Customers'), ...loyaltyTiles],
   Community: [
     createEventsTile('business'),
     messagesTile,

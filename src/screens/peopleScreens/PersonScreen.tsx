@@ -7,6 +7,7 @@ import {
 } from '@hallkeep/contract';
 import {PersonActivitiesSection} from '../../components/activities/PersonActivitiesSection';
 import {ArchiveButton, Avatar, Facts, RowCard} from '../../components/common';
+import {CustomerSection} from '../../components/loyalty/CustomerSection';
 import {RecordPage} from '../../components/pages';
 import {AccessSection} from '../../components/people/AccessSection';
 import {ApprovalButtons} from '../../components/people/ApprovalButtons';
@@ -49,6 +50,7 @@ export function PersonScreen({route}: ScreenProps<{id: string}>) {
             )}
             {!person.archived && <PersonActions person={person} />}
           </RowCard>
+          {module === 'business' && <CustomerSection person={person} />}
           {module === 'property' && <ResidenciesSection personId={person.id} />}
           {can('activities:read') && (
             <PersonActivitiesSection personId={person.id} />

@@ -72,3 +72,7 @@ export const isMember = ({caller}: WorkspaceScope) => caller?.role === 'member';
 /** Confines a member to the rows whose column names their own Person. */
 export const ownedByCaller = (scope: WorkspaceScope, personColumn: Column) =>
   isMember(scope) ? equals(personColumn, scope.caller?.personId) : always;
+
+/** Selects `column` for the office and null for a member. */
+export const hideFromMembers = <T>(scope: WorkspaceScope, column: Column) =>
+  sql<T | null>`${isMember(scope) ? sql`null` : refTo(column)}`;

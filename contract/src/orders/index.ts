@@ -1,0 +1,4 @@
+export * from './pricing';
+export * from './records';
+export * from './routes';
+export * from './status';

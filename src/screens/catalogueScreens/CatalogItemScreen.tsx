@@ -1,0 +1,53 @@
+import {routes} from '@hallkeep/contract';
+import {CatalogItemRow} from '../../components/catalogue/CatalogItemCard';
+import {RestockButton} from '../../components/catalogue/RestockButton';
+import {StockMovementCard} from '../../components/catalogue/StockMovementCard';
+import {ArchiveButton} from '../../components/common';
+import {ListSection, RecordPage} from '../../components/pages';
+import {useStack} from '../../navigator/navigation';
+import type {ScreenProps} from '../../navigator/navigation';
+import {useWorkspace} from '../../providers/workspaceContext';
+import {useRead, useWrite} from '../../store/queries';
+
+export function CatalogItemScreen({route}: ScreenProps<{id: string}>) {
+  const stack = useStack();
+  const canEdit = useWorkspace().can('catalogue:full');
+  const updateItem = useWrite(routes.updateCatalogItem);
+  return (
+    <RecordPage
+      title="Item"
+      reading={useRead(routes.getCatalogItem, route.params)}
+      onEdit={canEdit && (item => stack.navigate('CatalogItemForm', {item}))}>
+      {item => (
+        <>
+          <CatalogItemRow item={item} />
+          {item.stock !== null && (
+            <>
+              {canEdit && <RestockButton item={item} />}
+              <ListSection
+                title="Stock history"
+                route={routes.listStockMovements}
+                input={{id: item.id, query: {limit: 5}}}
+                Card={StockMovementCard}
+                empty="The stock has not changed yet."
+                onSeeAll={() => stack.navigate('StockHistory', route.params)}
+              />
+            </>
+          )}
+          {canEdit && (
+            <ArchiveButton
+              record={{...item, archived: item.status === 'archived'}}
+              update={({id, body: {version, archived}}) =>
+                updateItem({
+                  id,
+                  body: {version, status: archived ? 'archived' : 'active'},
+                })
+              }
+              effect="It can no longer be ordered. Past orders stay as they are."
+            />
+          )}
+        </>
+      )}
+    </RecordPage>
+  );
+}

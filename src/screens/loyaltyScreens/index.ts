@@ -1,0 +1,14 @@
+export {BadgeFormScreen as BadgeForm} from './BadgeFormScreen';
+export {BadgeHolderListScreen as BadgeHolderList} from './BadgeHolderListScreen';
+export {BadgeListScreen as BadgeList} from './BadgeListScreen';
+export {BadgeScreen as Badge} from './BadgeScreen';
+export {CustomerVoucherListScreen as CustomerVoucherList} from './CustomerVoucherListScreen';
+export {PointsHistoryScreen as PointsHistory} from './PointsHistoryScreen';
+export {TierCustomerListScreen as TierCustomerList} from './TierCustomerListScreen';
+export {TierFormScreen as TierForm} from './TierFormScreen';
+export {TierListScreen as TierList} from './TierListScreen';
+export {TierScreen as Tier} from './TierScreen';
+export {VoucherFormScreen as VoucherForm} from './VoucherFormScreen';
+export {VoucherHolderListScreen as VoucherHolderList} from './VoucherHolderListScreen';
+export {VoucherListScreen as VoucherList} from './VoucherListScreen';
+export {VoucherScreen as Voucher} from './VoucherScreen';

@@ -1,0 +1,37 @@
+import {inWords, orderStatuses, routes} from '@hallkeep/contract';
+import {OrderCard} from '../../components/orders/OrderCard';
+import {ListPage} from '../../components/pages';
+import {useStack} from '../../navigator/navigation';
+import type {ScreenProps} from '../../navigator/navigation';
+
+const allOrders = {label: 'All', query: {}};
+
+const filters = [
+  {label: 'Open', query: {open: true}},
+  ...orderStatuses.map(status => ({label: inWords(status), query: {status}})),
+  allOrders,
+];
+
+export function OrderListScreen({
+  route,
+}: ScreenProps<{personId: string} | undefined>) {
+  const stack = useStack();
+  const personId = route.params?.personId;
+  return (
+    <ListPage
+      title={personId ? 'Customer’s orders' : 'Orders'}
+      route={routes.listOrders}
+      input={{query: {personId}}}
+      searchHint={personId ? 'Order number' : 'Number or customer'}
+      filters={filters}
+      startOn={personId ? allOrders.query : undefined}
+      Card={OrderCard}
+      add={{label: 'New sale', onPress: () => stack.navigate('CounterSale')}}
+      empty={{
+        icon: 'cart',
+        title: 'No open orders',
+        message: 'New orders appear here as they are placed.',
+      }}
+    />
+  );
+}
