@@ -3,10 +3,15 @@ import {dirname, relative, resolve} from 'node:path';
 import {androidBundle, iosBundle} from './bundles';
 import {findReleaseViolations} from './findReleaseViolations';
 
-const serverBundle = {
-  entryFile: 'server/src/main.ts',
-  path: 'server/dist/main.js',
-};
+const artifacts = [
+  {path: androidBundle.path, expectedModule: 'index.js'},
+  {path: iosBundle.path, expectedModule: 'index.js'},
+  {path: 'server/dist/main.js', expectedModule: 'server/src/main.ts'},
+  {
+    path: 'server/dist/pdfWorker.js',
+    expectedModule: 'server/src/platform/pdf/worker/generateSealKey.ts',
+  },
+];
 
 function readModulePaths(mapPath: string) {
   const {sources} = JSON.parse(readFileSync(mapPath, 'utf8')) as {
@@ -17,10 +22,10 @@ function readModulePaths(mapPath: string) {
   );
 }
 
-for (const {entryFile, path} of [androidBundle, iosBundle, serverBundle]) {
+for (const {path, expectedModule} of artifacts) {
   const modulePaths = readModulePaths(`${path}.map`);
   const code = readFileSync(path, 'utf8');
-  const violations = findReleaseViolations({code, modulePaths, entryFile});
+  const violations = findReleaseViolations({code, modulePaths, expectedModule});
   console.log(
     `${path}: ${modulePaths.length} modules, ${violations.length} violations`,
   );

@@ -4,7 +4,8 @@ export interface BuiltArtifact {
   code: string;
   /** Every module in `code`, relative to the project root. */
   modulePaths: string[];
-  entryFile: string;
+  /** A module that `modulePaths` is known to contain. */
+  expectedModule: string;
 }
 
 const FORBIDDEN_MODULES = [
@@ -21,10 +22,10 @@ const FORBIDDEN_MODULES = [
 
 /** Returns one message for each thing in the artifact that must not be released. */
 export function findReleaseViolations(artifact: BuiltArtifact): string[] {
-  const {code, modulePaths, entryFile} = artifact;
+  const {code, modulePaths, expectedModule} = artifact;
   // Otherwise a change in the source map's path format would disable the check.
-  if (!modulePaths.includes(entryFile)) {
-    return [`does not list its entry file: ${entryFile}`];
+  if (!modulePaths.includes(expectedModule)) {
+    return [`does not list the expected module: ${expectedModule}`];
   }
   const moduleViolations = FORBIDDEN_MODULES.flatMap(({pattern, reason}) =>
     modulePaths

@@ -3,7 +3,7 @@ import {findReleaseViolations} from '../../../dev/release/findReleaseViolations'
 const checkArtifact = ({code = '', modulePaths = []}) =>
   findReleaseViolations({
     code,
-    entryFile: 'index.js',
+    expectedModule: 'index.js',
     modulePaths: ['index.js', ...modulePaths],
   });
 
@@ -33,8 +33,12 @@ test('reports a test login in the code', () => {
   ]);
 });
 
-test('reports a module list that lacks the entry file', () => {
+test('reports a module list that lacks the expected module', () => {
   expect(
-    findReleaseViolations({code: '', entryFile: 'index.js', modulePaths: []}),
-  ).toEqual(['does not list its entry file: index.js']);
+    findReleaseViolations({
+      code: '',
+      expectedModule: 'index.js',
+      modulePaths: [],
+    }),
+  ).toEqual(['does not list the expected module: index.js']);
 });
