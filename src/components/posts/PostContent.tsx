@@ -35,7 +35,9 @@ export function PostContent({
       <View className="flex-row items-center gap-2">
         <Icon name={postIcons[post.kind]} size={18} tone="purple" />
         <Text size={12} weight="semibold" tone="muted" className="flex-1">
-          {getPostKindLabel(post.kind, module)} · {age}
+          {getPostKindLabel(post.kind, module)}
+          {/* Beside an event's label, the age would read as its date. */}
+          {post.kind !== 'event' && ` · ${age}`}
         </Text>
         {status && <StatusPill {...status} />}
       </View>
