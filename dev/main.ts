@@ -1,5 +1,7 @@
+import {parseArgs} from 'node:util';
 import {createServer as createVite} from 'vite';
 import {buildAssets} from '../server/buildAssets';
+import {playConsumer} from './consumer/playConsumer';
 import {testLogins} from './demo/logins';
 import {seedDemoOnce} from './demo/seedDemo';
 import {createMailboxPage} from './mailboxPage';
@@ -7,6 +9,7 @@ import {previewConfig} from './previewConfig';
 import {devDatabaseUrl, ensureDevDatabase} from './server/databases';
 import {startDevServer} from './server/startDevServer';
 
+const {values: flags} = parseArgs({options: {consumers: {type: 'boolean'}}});
 const port = Number(process.env.PORT ?? 3000);
 const ports = {api: port, app: port + 1, mailbox: port + 2};
 const addressOf = (part: keyof typeof ports) =>
@@ -37,6 +40,9 @@ await server.app.listen({port: ports.api});
 await mailboxPage.listen({port: ports.mailbox});
 await preview.listen(ports.app);
 await server.startJobs();
+if (flags.consumers) {
+  playConsumer(server);
+}
 
 console.log(`
 Hallkeep is running. Ctrl-C stops it.
@@ -50,6 +56,8 @@ Sign in with any address, or with a test login. The code appears here and in the
 ${Object.values(testLogins)
   .map(({email}) => `  ${email}`)
   .join('\n')}
+
+To watch consumers' records arrive live, start with: npm run dev -- --consumers
 `);
 
 process.once('SIGINT', async () => {

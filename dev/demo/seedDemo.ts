@@ -1,5 +1,6 @@
 import {subDays} from 'date-fns/subDays';
 import {roles, routes} from '@hallkeep/contract';
+import {seedConsumer} from '../consumer/seedConsumer';
 import {Client} from '../server/Client';
 import type {DevServer} from '../server/startDevServer';
 import {openDemoOffice} from './DemoOffice';
@@ -30,6 +31,7 @@ export async function seedDemo(server: DevServer) {
     }
     offices.push(office);
   }
+  await seedConsumer(server, offices);
 
   clock.release();
   await server.drainJobs();

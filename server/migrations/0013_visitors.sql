@@ -28,9 +28,10 @@ create function remove_separators(value text) returns text
 language sql immutable parallel safe
 return translate(value, ' .,''’/_-', '');
 
+-- The empty string puts a space before the first word, for word prefix searches.
 create index visitors_search on visitors using gin (
   workspace_id,
-  searchable(remove_separators(name), remove_separators(plate), remove_separators(pass_code))
+  searchable('', name, remove_separators(name), remove_separators(plate), pass_code)
     gin_trgm_ops);
 create index units_gate_search on units using gin (
   workspace_id, searchable(remove_separators(label)) gin_trgm_ops);

@@ -16,7 +16,7 @@ export const decisionNouns: Record<DecisionStatus, string> = {
   checked_out: 'Check-out',
 };
 
-export const VISITOR_SEARCH_HINT = 'Name, unit, plate or code';
+export const VISITOR_SEARCH_HINT = 'Name, unit, plate, code';
 
 export const noVisitors: EmptyStateProps = {
   icon: 'boom-gate',

@@ -1,5 +1,6 @@
 import {expect, test} from 'vitest';
 import {listenAs} from '../support/eventStream';
+import {createGateFixture} from '../support/gateFixture';
 import {startTestServer} from '../support/testServer';
 
 const server = await startTestServer();
@@ -64,4 +65,33 @@ test('losing the listening connection closes streams, and new ones work', async 
   const second = await listenAs(office.owner, office);
   await rename(office);
   await second.hears('workspace');
+});
+
+test('a guard who lives in a billed unit receives nothing about invoices', async () => {
+  const {office, owner, unit} = await createGateFixture(server);
+  const guard = await office.hire('guard', {unitId: unit.id});
+  const stream = await listenAs(guard, office);
+  const invoice = await owner.post('/invoices', {
+    unitId: unit.id,
+    period: '2025-05',
+    feeType: 'Maintenance',
+    amountMinor: 10_000,
+    dueDate: '2025-05-01',
+  });
+  await owner.post(`/invoices/${invoice.id}/reminders`);
+  await rename(office);
+  await stream.hears('workspace');
+  expect(stream.heard).toEqual(['workspace']);
+  expect(await guard.account.list('/alerts')).toEqual([]);
+});
+
+test('a resident’s stream has no event for a neighbour’s visitor', async () => {
+  const {office, owner, createVisitor} = await createGateFixture(server);
+  const home = await owner.post('/units', {label: 'B-1'});
+  const resident = await office.hire('member', {unitId: home.id});
+  const stream = await listenAs(resident, office);
+  await createVisitor({walkIn: true});
+  await rename(office);
+  await stream.hears('workspace');
+  expect(stream.heard).toEqual(['workspace']);
 });

@@ -269,6 +269,7 @@ describe('the roster', async () => {
   test.each([
     ['a name in any order', 'tan MIRA', ['Mira Tan']],
     ['a name without accents', "zoe o'brien", ['Zoë O’Brien']],
+    ['the start of a family name', 'ta', ['Mira Tan']],
     ['a unit', 'A-2-01', ['Mira Tan']],
     ['a unit and a name', 'annex7 guest', ['Overnight guest']],
     ['an unspaced plate', 'wxy4412', ['Mira Tan']],

@@ -29,6 +29,8 @@ export async function startBrowserTest() {
 
   const site = await preview(
     mergeConfig(previewConfig('production', apiUrl), {
+      // The proxy would log each request that a test makes with the API stopped.
+      logLevel: 'silent',
       build: {outDir: inject('previewDir')},
       preview: {host: '127.0.0.1', port: await freePort()},
     }),

@@ -1,12 +1,13 @@
 import {sql} from 'kysely';
-import {MAX_ROSTER_SIZE, parseSearchTerms, shiftDay} from '@hallkeep/contract';
+import {MAX_ROSTER_SIZE, shiftDay} from '@hallkeep/contract';
 import type {QueryOf, routes} from '@hallkeep/contract';
 import {userName} from '../accounts/queries';
-import {equals, isMember, matches, onDays} from '../platform/database/filters';
+import {equals, isMember, onDays} from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
 import {recordsIn} from '../platform/database/records';
 import type {WorkspaceScope} from '../platform/scopes';
 import {inCallersUnit, unitLabel} from '../units/queries';
+import {matchesUnitLabel, matchesVisitor} from './search';
 
 /** A resident sees a visitor only if they had moved in by this day. */
 export const getVisibilityDate = ({workspace}: WorkspaceScope) =>
@@ -36,17 +37,6 @@ export const visitors = recordsIn('visitors', 'visitor', scope =>
   ]),
 );
 
-const matchesTerm = (term: string, ...columns: string[]) =>
-  matches(
-    term,
-    ...columns.map(column => sql`remove_separators(${sql.ref(column)})`),
-  );
-
-const matchesVisitor = ({workspace}: WorkspaceScope, term: string) =>
-  sql<boolean>`(${matchesTerm(term, 'name', 'plate', 'passCode')}
-    or unit_id = any(array(select id from units
-      where workspace_id = ${workspace.id} and ${matchesTerm(term, 'label')})))`;
-
 export const listVisitors = (
   scope: WorkspaceScope,
   query: QueryOf<typeof routes.listVisitors>,
@@ -58,11 +48,7 @@ export const listVisitors = (
       .where(equals('unitId', query.unitId))
       .where(equals('expectedDate', query.expectedDate))
       .where(onDays('expectedDate', query))
-      .where(eb =>
-        eb.and(
-          parseSearchTerms(query.q).map(term => matchesVisitor(scope, term)),
-        ),
-      ),
+      .where(matchesVisitor(scope, query.q)),
     query,
     {expectedDate: 'expectedDate', id: 'id'},
     'desc',
@@ -97,7 +83,7 @@ export const listUnitLabels = (
       .select(['id', 'label'])
       .where('workspaceId', '=', workspace.id)
       .where(equals('archived', false))
-      .where(matchesTerm(parseSearchTerms(query.q).join(''), 'label')),
+      .where(matchesUnitLabel(query.q)),
     query,
     {label: 'label', id: 'id'},
   );

@@ -1,5 +1,5 @@
 import {useRoute} from '@react-navigation/native';
-import {formatNearDay, visitorTransitions} from '@hallkeep/contract';
+import {formatNearDay, timeIn, visitorTransitions} from '@hallkeep/contract';
 import type {VisitorSummary} from '@hallkeep/contract';
 import {decisionNouns, visitorPills} from '../../constants/visitors';
 import {useStack} from '../../navigator/navigation';
@@ -11,7 +11,7 @@ import {DecisionButtons} from './DecisionButtons';
 
 export function VisitorCard({item}: {item: VisitorSummary}) {
   const stack = useStack();
-  const {can, today} = useWorkspace();
+  const {can, today, zone} = useWorkspace();
   const isDetailScreen = useRoute().name === 'Visitor';
   const queuedStatus = useAppSelector(state =>
     selectQueuedStatuses(state).get(item.id),
@@ -27,6 +27,9 @@ export function VisitorCard({item}: {item: VisitorSummary}) {
         item.unitLabel,
         item.plate ?? 'no vehicle',
         item.expectedDate !== today && formatNearDay(item.expectedDate, today),
+        item.status === 'approved' &&
+          item.decidedAt &&
+          `in at ${timeIn(item.decidedAt, zone)}`,
       ]}
       status={
         queuedStatus

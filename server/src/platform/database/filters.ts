@@ -67,6 +67,13 @@ export function matches(search: string | undefined, ...columns: Column[]) {
   return sql<boolean>`(${sql.join(found, sql` and `)})`;
 }
 
+/** A word after a space starts with `prefix`. A trigram index serves this even for one character. */
+export const matchesWordPrefix = (
+  prefix: string,
+  ...columns: Column[]
+): Condition =>
+  sql`searchable(${sql.join(columns.map(refTo))}) like ${containing(` ${prefix}`)}`;
+
 export const isMember = ({caller}: WorkspaceScope) => caller?.role === 'member';
 
 /** Confines a member to the rows whose column names their own Person. */

@@ -1,0 +1,21 @@
+import {expect, test} from 'vitest';
+import {consumerActions} from '../../dev/consumer/actions';
+import {createConsumerPlayer} from '../../dev/consumer/playConsumer';
+import {seedDemo} from '../../dev/demo/seedDemo';
+import {startTestServer} from '../support/testServer';
+
+const server = await startTestServer();
+
+test('the scripted consumer creates its records in the demo workspaces', async () => {
+  await seedDemo(server);
+  const playNextAction = createConsumerPlayer(server);
+  for (let turn = 0; turn < 2 * consumerActions.length; turn++) {
+    await playNextAction();
+  }
+  const created = await server.sql(`
+    select entity from audit_entries join users on users.id = actor_id
+    where action = 'create' and email = 'consumer@hallkeep.test'`);
+  expect(created.map(({entity}) => entity)).toEqual(
+    expect.arrayContaining(['visitors', 'orders', 'messages']),
+  );
+});
