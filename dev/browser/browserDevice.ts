@@ -4,6 +4,7 @@ import {DatePicker} from './DatePicker';
 import {pickFile, pickImages, saveDownload} from './files';
 import {Gradient, GradientText} from './gradients';
 import {MapPin, getCurrentLocation} from './location';
+import {PdfView} from './PdfView';
 
 const storage: Storage = {
   getItem: async key => localStorage.getItem(key),
@@ -40,5 +41,6 @@ export const browserDevice: Device = {
   GradientText,
   DatePicker,
   AuthorizedImage,
+  PdfView,
   MapPin,
 };

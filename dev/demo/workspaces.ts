@@ -1,6 +1,7 @@
 import type {Module} from '@hallkeep/contract';
 import {seedBusiness} from './business';
 import type {DemoOffice} from './DemoOffice';
+import {seedDocuments} from './documents';
 import {seedMemberChanges} from './members';
 import {seedMessages} from './messages';
 import {seedPeople, seedUnits} from './people';
@@ -18,16 +19,29 @@ export const demoWorkspaces: DemoWorkspace[] = [
   {
     name: 'Maple Court',
     module: 'property',
-    seeds: [seedUnits, seedPeople, seedVisitors, seedPosts, seedMessages],
+    seeds: [
+      seedUnits,
+      seedPeople,
+      seedVisitors,
+      seedPosts,
+      seedMessages,
+      seedDocuments,
+    ],
   },
   {
     name: 'Juniper Café',
     module: 'business',
-    seeds: [seedPeople, seedBusiness, seedPosts, seedMessages],
+    seeds: [seedPeople, seedBusiness, seedPosts, seedMessages, seedDocuments],
   },
   {
     name: 'Riverside Rowing Club',
     module: 'org',
-    seeds: [seedPeople, seedPosts, seedMessages, seedMemberChanges],
+    seeds: [
+      seedPeople,
+      seedPosts,
+      seedMessages,
+      seedMemberChanges,
+      seedDocuments,
+    ],
   },
 ];

@@ -21,10 +21,10 @@ const alertTargets: Record<AlertKind, AlertTarget> = {
   message: {icon: 'forum', to: id => ['Thread', {id}]},
   visitor_arrived: {icon: 'boom-gate-up', to: id => ['Visitor', {id}]},
   visitor_expected: {icon: 'boom-gate', to: id => ['Visitor', {id}]},
-  signature_due: {icon: 'draw-pen', to: () => ['Home']},
-  document_blocked: {icon: 'file-alert', to: () => ['Home']},
-  document_completed: {icon: 'file-check', to: () => ['Home']},
-  document_declined: {icon: 'file-cancel', to: () => ['Home']},
+  signature_due: {icon: 'draw-pen', to: id => ['SignatureRequest', {id}]},
+  document_blocked: {icon: 'file-alert', to: id => ['Document', {id}]},
+  document_completed: {icon: 'file-check', to: id => ['Document', {id}]},
+  document_declined: {icon: 'file-cancel', to: id => ['Document', {id}]},
 };
 
 /** Undefined for a kind that a newer server sends to an older app. */

@@ -44,6 +44,13 @@ export interface AuthorizedImageProps {
   onError(): void;
 }
 
+export interface PdfViewProps {
+  source: AuthorizedSource;
+  /** Shows only this page, from 1, edge to edge and without scrolling or zoom. */
+  page?: number;
+  onError(): void;
+}
+
 export interface Coordinates {
   lat: number;
   lng: number;
@@ -110,6 +117,8 @@ export interface Device {
   DatePicker: ComponentType<DatePickerProps>;
   /** Fills its parent. */
   AuthorizedImage: ComponentType<AuthorizedImageProps>;
+  /** Fills its parent. */
+  PdfView: ComponentType<PdfViewProps>;
   /** A view-only map that fills its parent. Undefined in a build with no maps key. */
   MapPin?: ComponentType<Coordinates>;
 }

@@ -2,6 +2,7 @@
 export * from '../screens/activityScreens';
 export * from '../screens/auditScreens';
 export * from '../screens/catalogueScreens';
+export * from '../screens/documentScreens';
 export * from '../screens/joinScreens';
 export * from '../screens/loyaltyScreens';
 export * from '../screens/messageScreens';

@@ -5,6 +5,7 @@ import {UnreadBadge} from '../components/alerts/UnreadBadge';
 import type {IconName} from '../components/common';
 import {moduleIcons} from '../constants/modules';
 import {ActivityListScreen} from '../screens/activityScreens/ActivityListScreen';
+import {DocumentList} from '../screens/documentScreens';
 import {PollListScreen} from '../screens/pollScreens/PollListScreen';
 import {DashboardScreen} from '../tabs/DashboardScreen';
 import {GateScreen} from '../tabs/GateScreen';
@@ -80,6 +81,13 @@ const tabs: Tab[] = [
     screen: InboxScreen,
     roles,
     Badge: UnreadBadge,
+  },
+  {
+    name: 'DocumentsTab',
+    label: 'Documents',
+    icon: 'file-sign',
+    screen: DocumentList,
+    roles: officeRoles,
   },
   {
     name: 'MoreTab',

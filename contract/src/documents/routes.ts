@@ -8,10 +8,10 @@ import {
   trailEntryRecord,
 } from './records';
 
-export const MAX_DOCUMENT_BYTES = 20 * 2 ** 20;
+export const MAX_DOCUMENT_MB = 20;
 export const MAX_DOCUMENT_TITLE_LENGTH = 200;
 export const MAX_SIGNERS = 30;
-export const MAX_SIGNATURE_FIELDS = 300;
+const MAX_SIGNATURE_FIELDS = 300;
 export const MIN_FIELD_SIZE = 0.01;
 
 const title = field.text(MAX_DOCUMENT_TITLE_LENGTH);
@@ -25,7 +25,7 @@ export const signerFields = {
   name: field.text(120).notRequired(),
 };
 
-export const draftFields = {
+const draftFields = {
   title,
   signers: field.listOf(
     field.shape({...signerFields, order: field.integer(0, 1000)}),
@@ -112,7 +112,7 @@ export const documentRoutes = {
     path: `${W}/documents`,
     summary: 'Upload a PDF as a draft',
     body: field.shape({title}),
-    upload: {maxBytes: MAX_DOCUMENT_BYTES},
+    upload: {maxBytes: MAX_DOCUMENT_MB * 2 ** 20},
   },
   updateDocument: {
     ...documentWrite,

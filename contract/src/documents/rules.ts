@@ -1,9 +1,15 @@
-import type {DocumentSigner, DocumentStatus, SignerStatus} from './records';
+import type {
+  DocumentSigner,
+  DocumentStatus,
+  DocumentSummary,
+  SignerStatus,
+} from './records';
 
-interface SigningProgress {
-  status: DocumentStatus;
-  signers: DocumentSigner[];
-}
+// File systems allow 255 bytes in a name, and a character takes up to four.
+const MAX_FILE_NAME_TITLE_LENGTH = 60;
+
+type SigningProgress = Pick<DocumentSummary, 'status' | 'signers'>;
+type SignerFields = Pick<DocumentSummary, 'signers' | 'fields'>;
 
 export const isOutForSigning = ({status}: {status: DocumentStatus}) =>
   status === 'pending' || status === 'signed';
@@ -41,3 +47,33 @@ export function findSignerByEmail(document: SigningProgress, email: string) {
   );
   return matches.find(({signedAt}) => !signedAt) ?? matches[0];
 }
+
+export const getSignerFields = (
+  {signers, fields}: SignerFields,
+  signer: {id: string},
+) => fields.filter(({signerIdx}) => signers[signerIdx]?.id === signer.id);
+
+/** Why a draft cannot be sent yet, or undefined when it can. */
+export function findSendProblem(draft: SignerFields) {
+  if (draft.signers.length === 0) {
+    return 'Add a signer before sending.';
+  }
+  const signer = sortSigners(draft.signers).find(
+    each => getSignerFields(draft, each).length === 0,
+  );
+  return (
+    signer &&
+    `Place a signature field for ${signer.displayName} before sending.`
+  );
+}
+
+/** True while the signer has something to sign, or a completed file to download. */
+export const canReplaceLink = (
+  document: SigningProgress,
+  signer: DocumentSigner,
+) =>
+  document.status === 'completed' ||
+  (isOutForSigning(document) && !signer.signedAt);
+
+export const getCompletedFileName = ({title}: {title: string}) =>
+  `${[...title].slice(0, MAX_FILE_NAME_TITLE_LENGTH).join('')} (signed).pdf`;

@@ -1,5 +1,5 @@
 import {secondsInDay} from 'date-fns/constants';
-import {isOutForSigning} from '@hallkeep/contract';
+import {canReplaceLink} from '@hallkeep/contract';
 import {notFound, refused} from '../platform/AppError';
 import {enforceLimit} from '../platform/rateLimits';
 import type {Write} from '../platform/scopes';
@@ -21,6 +21,9 @@ export async function replaceSigningLink(
   if (!signer) {
     throw notFound('signer');
   }
+  if (!canReplaceLink(document, signer)) {
+    throw refused(`${signer.displayName} has nothing to sign or download.`);
+  }
   await enforceLimit(
     tx,
     {
@@ -33,10 +36,8 @@ export async function replaceSigningLink(
   await revokeSigningLinks(tx, signerId);
   if (document.status === 'completed') {
     await mailRecipients(tx, documentCompletedEmail, documentId, [signer]);
-  } else if (isOutForSigning(document) && !signer.signedAt) {
-    await mailSigners(tx, signatureRequestEmail, [signer]);
   } else {
-    throw refused(`${signer.displayName} has nothing to sign or download.`);
+    await mailSigners(tx, signatureRequestEmail, [signer]);
   }
   await appendToTrail(tx, document, 'link_replaced', {
     signerEmail: signer.email,

@@ -1,4 +1,4 @@
-import {sortSigners} from '@hallkeep/contract';
+import {findDueSigner, findSendProblem} from '@hallkeep/contract';
 import {refused} from '../platform/AppError';
 import type {CallerWrite} from '../platform/scopes';
 import {lockDraft} from './drafts';
@@ -12,18 +12,9 @@ export async function sendDocument(
   id: string,
   version?: number,
 ) {
-  const {signers, fields} = await lockDraft(tx, id, version);
-  const [firstSigner] = sortSigners(signers);
-  if (!firstSigner) {
-    throw refused('Add a signer before sending.');
-  }
-  const signerWithoutField = signers.find(
-    (_, index) => !fields.some(({signerIdx}) => signerIdx === index),
-  );
-  if (signerWithoutField) {
-    throw refused(
-      `Place a signature field for ${signerWithoutField.displayName} before sending.`,
-    );
+  const problem = findSendProblem(await lockDraft(tx, id, version));
+  if (problem) {
+    throw refused(problem);
   }
   const document = await documents.update(tx, id, {
     status: 'pending',
@@ -31,7 +22,7 @@ export async function sendDocument(
     sentBy: tx.caller.userId,
   });
   await appendToTrail(tx, document, 'sent');
-  await mailSigners(tx, signatureRequestEmail, signers);
-  await alertDueSigner(tx, document, firstSigner);
+  await mailSigners(tx, signatureRequestEmail, document.signers);
+  await alertDueSigner(tx, document, findDueSigner(document)!);
   return document;
 }

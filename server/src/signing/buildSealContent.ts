@@ -1,6 +1,7 @@
 import {
   formatInstant,
   formatNumber,
+  getSignerFields,
   routes,
   utcOffsetIn,
 } from '@hallkeep/contract';
@@ -67,9 +68,7 @@ async function buildStamp(
       ? await readFileBytes(scope, signer.signatureFileId)
       : undefined,
     caption: `Signed ${formatInstant(signer.signedAt!, scope.workspace.timeZone)}`,
-    fields: document.fields.filter(
-      ({signerIdx}) => signerIdx === signer.signerIdx,
-    ),
+    fields: getSignerFields(document, signer),
   };
 }
 

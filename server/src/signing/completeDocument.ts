@@ -1,3 +1,4 @@
+import {getCompletedFileName} from '@hallkeep/contract';
 import {documentCompletedEmail} from '../documents/emails';
 import {alertSender, mailRecipients} from '../documents/notifications';
 import {documents} from '../documents/queries';
@@ -47,7 +48,7 @@ async function recordCompletion(
   sealed: Uint8Array,
 ) {
   const file = await saveFile(tx, {
-    name: `${document.title} (signed).pdf`,
+    name: getCompletedFileName(document),
     mediaType: 'application/pdf',
     bytes: Buffer.from(sealed.buffer, sealed.byteOffset, sealed.byteLength),
   });

@@ -1,4 +1,10 @@
-import {countOf, getSignerStatus, pathOf, routes} from '@hallkeep/contract';
+import {
+  countOf,
+  getSignerFields,
+  getSignerStatus,
+  pathOf,
+  routes,
+} from '@hallkeep/contract';
 import type {DocumentSigner} from '@hallkeep/contract';
 import {describeCancellation} from '../documents/emails';
 import {documents} from '../documents/queries';
@@ -40,9 +46,7 @@ function renderDocumentPage(
   fileUrl: string,
 ) {
   const isDue = getSignerStatus(document, signer) === 'due';
-  const fields = document.fields.filter(
-    ({signerIdx}) => document.signers[signerIdx] === signer,
-  );
+  const fields = getSignerFields(document, signer);
   const {pageAspectRatios} = document;
   const instruction = isDue
     ? `Read the document, then choose Sign. Your signature goes in ${countOf(fields.length, 'marked place')}.`

@@ -12,6 +12,7 @@ import {ScrollPage} from './ScrollPage';
 
 interface Props<Schema extends AnyObjectSchema, Result>
   extends FormOptions<Schema, Result>, PageHeaderProps, PropsWithChildren {
+  scrollEnabled?: boolean;
   submitLabel?: string | ((values: Record<string, unknown>) => string);
 }
 
@@ -20,6 +21,7 @@ export function FormPage<Schema extends AnyObjectSchema, Result>({
   title,
   actions,
   submitLabel = 'Save',
+  scrollEnabled,
   children,
   ...options
 }: Props<Schema, Result>) {
@@ -46,6 +48,7 @@ export function FormPage<Schema extends AnyObjectSchema, Result>({
       <ScrollPage
         title={title}
         actions={actions}
+        scrollEnabled={scrollEnabled}
         footer={<SubmitButton label={label} />}>
         {children}
       </ScrollPage>

@@ -7,12 +7,20 @@ import {usePullToRefresh} from './usePullToRefresh';
 export interface ScrollPageProps extends PageProps {
   /** Stays in view beneath what scrolls. */
   footer?: ReactNode;
+  /** False for content that fits the screen and handles drags itself. */
+  scrollEnabled?: boolean;
 }
 
-export function ScrollPage({children, footer, ...page}: ScrollPageProps) {
+export function ScrollPage({
+  children,
+  footer,
+  scrollEnabled,
+  ...page
+}: ScrollPageProps) {
   return (
     <Page {...page}>
       <ScrollView
+        scrollEnabled={scrollEnabled}
         keyboardShouldPersistTaps="handled"
         refreshControl={usePullToRefresh(page.reading)}
         contentContainerClassName="grow gap-4 p-4 pt-1">

@@ -70,4 +70,12 @@ export const kpisOf = (
     label: 'Took part',
     to: ['EngagedPersonList', {from: figures.from, to: figures.to}],
   },
+  {
+    permission: 'documents:read',
+    icon: 'file-sign',
+    tone: 'purple',
+    value: formatNumber(figures.pendingSignatures),
+    label: 'Pending signatures',
+    to: ['DocumentList', {outForSigning: true}],
+  },
 ];

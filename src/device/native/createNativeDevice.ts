@@ -12,6 +12,7 @@ import {GradientText} from './GradientText';
 import {keychain} from './keychain';
 import {MapPin} from './MapPin';
 import type {PhoneSettings} from './parseSettings';
+import {PdfView} from './PdfView';
 import {pickFile} from './pickFile';
 import {pickImages} from './pickImages';
 import {saveDownload} from './saveDownload';
@@ -33,6 +34,7 @@ export function createNativeDevice(settings: PhoneSettings): Device {
     GradientText,
     DatePicker,
     AuthorizedImage,
+    PdfView,
     MapPin: canShowMaps ? MapPin : undefined,
   };
 }

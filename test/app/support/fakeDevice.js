@@ -30,6 +30,7 @@ export function createFakeDevice() {
     Gradient: () => null,
     GradientText: ({children}) => children,
     AuthorizedImage: props => <View testID="image" {...props} />,
+    PdfView: props => <View testID="pdf view" {...props} />,
     MapPin: props => <View testID="map pin" {...props} />,
     DatePicker: props => <View testID="date picker" {...props} />,
   };

@@ -2,5 +2,6 @@
 // `{module, params}`, by the screen's route name.
 export * from './audit';
 export * from './business';
+export * from './documents';
 export * from './members';
 export * from './polls';

@@ -1,0 +1,55 @@
+import {canReplaceLink, getSignerStatus, routes} from '@hallkeep/contract';
+import type {DocumentDetail, DocumentSigner} from '@hallkeep/contract';
+import {signerStatusPills} from '../../constants/documents';
+import {useWorkspace} from '../../providers/workspaceContext';
+import {useWrite} from '../../store/queries';
+import {ActionButton, Avatar, ButtonRow, RowCard} from '../common';
+
+interface Props {
+  document: DocumentDetail;
+  signer: DocumentSigner;
+}
+
+/** A signer of a document that has been sent. */
+export function SignerCard({document, signer}: Props) {
+  const {instant} = useWorkspace();
+  const remind = useWrite(routes.remindSigner);
+  const replaceLink = useWrite(routes.replaceSigningLink);
+  const {displayName, email, signedAt, viewedAt} = signer;
+  const status = getSignerStatus(document, signer);
+  const viewDetail = viewedAt ? `Viewed ${instant(viewedAt)}` : 'Not viewed';
+  return (
+    <RowCard
+      leading={<Avatar name={displayName} />}
+      title={displayName}
+      details={[
+        email !== displayName && email,
+        signedAt ? instant(signedAt) : viewDetail,
+      ]}
+      status={signerStatusPills[status]}>
+      {canReplaceLink(document, signer) && (
+        <ButtonRow>
+          <ActionButton
+            pill
+            look="outline"
+            label="Send new link"
+            confirm={{
+              title: 'Send a new link?',
+              message: `Earlier links sent to ${email} will stop working.`,
+            }}
+            done="New link sent"
+            onPress={() => replaceLink({id: document.id, signerId: signer.id})}
+          />
+          {status === 'due' && (
+            <ActionButton
+              pill
+              label="Remind"
+              done="Reminder sent"
+              onPress={() => remind({id: document.id})}
+            />
+          )}
+        </ButtonRow>
+      )}
+    </RowCard>
+  );
+}
