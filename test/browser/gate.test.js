@@ -80,6 +80,11 @@ test('Offline visitor decision', async () => {
   ).toMatchObject([
     {before: {status: 'expected'}, after: {status: 'approved'}},
   ]);
+
+  const ownerPhone = await openPhone(owner, office);
+  await ownerPhone.openTab('More');
+  await ownerPhone.tap('Audit log');
+  await ownerPhone.sees('Hassan Idris changed visitor Mira Tan to approved');
 });
 
 test('of two offline decisions, one stands and the other guard is told', async () => {

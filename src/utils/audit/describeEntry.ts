@@ -21,6 +21,8 @@ const nounOf = (entity: string) =>
 const withArticle = (noun: string) =>
   `${/^[aeio]/.test(noun) ? 'an' : 'a'} ${noun}`;
 
+const formatStatus = (status: unknown) => inWords(String(status)).toLowerCase();
+
 /** An audit entry as a sentence: "Ana added unit A-2". */
 export function describeEntry(entry: AuditEntry): string {
   const actor =
@@ -38,6 +40,12 @@ export function describeEntry(entry: AuditEntry): string {
   const record = name
     ? `${noun} ${name}`
     : withArticle(noun) + (owner ? ` for ${owner}` : '');
+  if (entry.action === 'conflict') {
+    return `${actor} was too late to mark ${record} ${formatStatus(values.requestedStatus)}`;
+  }
+  if (entry.action === 'update' && values.status !== entry.before?.status) {
+    return `${actor} changed ${record} to ${formatStatus(values.status)}`;
+  }
   const verb = verbs[entry.action];
   return verb
     ? `${actor} ${verb} ${record}`
