@@ -6,7 +6,9 @@ import {billingRoutes} from './billing';
 import {catalogueRoutes} from './catalogue';
 import {dashboardRoutes} from './dashboard';
 import {documentRoutes, publicDocumentRoutes} from './documents';
+import {bookingRoutes, facilityRoutes} from './facilities';
 import {imageRoutes} from './images';
+import {incidentRoutes} from './incidents';
 import {joiningRoutes} from './joining';
 import {liveRoutes} from './live';
 import {badgeRoutes, pointsRoutes, tierRoutes, voucherRoutes} from './loyalty';
@@ -29,10 +31,13 @@ export const routes = {
   ...auditRoutes,
   ...billingRoutes,
   ...badgeRoutes,
+  ...bookingRoutes,
   ...catalogueRoutes,
   ...dashboardRoutes,
   ...documentRoutes,
+  ...facilityRoutes,
   ...imageRoutes,
+  ...incidentRoutes,
   ...joiningRoutes,
   ...liveRoutes,
   ...messageRoutes,

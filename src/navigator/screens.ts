@@ -3,6 +3,8 @@ export * from '../screens/activityScreens';
 export * from '../screens/auditScreens';
 export * from '../screens/catalogueScreens';
 export * from '../screens/documentScreens';
+export * from '../screens/facilityScreens';
+export * from '../screens/incidentScreens';
 export * from '../screens/joinScreens';
 export * from '../screens/loyaltyScreens';
 export * from '../screens/messageScreens';

@@ -31,13 +31,16 @@ const passes = (check: (value: string) => boolean) => (value?: string | null) =>
 
 const anyNumber = number().transform(uncast).typeError('Enter a number.');
 
-const integer = (min: number, max: number) =>
+const buildNumberField = (min: number, max: number) =>
   anyNumber
-    .integer('Enter a whole number.')
     .min(min, `Enter ${min} or more.`)
     .max(max, `Enter ${max} or less.`)
-    .meta({type: 'integer'})
     .required(REQUIRED);
+
+const integer = (min: number, max: number) =>
+  buildNumberField(min, max)
+    .integer('Enter a whole number.')
+    .meta({type: 'integer'});
 
 const price = integer(0, MAX_AMOUNT_MINOR)
   .min(0, 'The amount cannot be below zero.')
@@ -73,6 +76,7 @@ export const field = {
   timeOfDay: plain
     .matches(TIME_OF_DAY, 'Enter a time such as 09:30.')
     .required('Choose a time.'),
+  number: buildNumberField,
   integer,
   decimal: (max: number, places: number) =>
     anyNumber
@@ -121,5 +125,15 @@ export const field = {
 /** The body of a PATCH: any of the fields, and the version that was read. */
 export const changesTo = <S extends ObjectShape>(shape: S) =>
   field.shape(shape).partial().shape({version: field.version});
+
+/** The body of a status change. `version` and `from` are what the caller last read. */
+export const buildStatusChangeBody = <T extends string>(
+  statuses: readonly T[],
+) =>
+  field.shape({
+    status: field.oneOf(statuses),
+    version: field.version.optional(),
+    from: field.oneOf(statuses).optional(),
+  });
 
 export const reasonBody = field.shape({reason: field.text(500)});

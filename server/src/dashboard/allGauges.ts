@@ -2,6 +2,8 @@ export {activityGauges} from '../activities/gauges';
 export {billingGauges} from '../billing/gauges';
 export {catalogueGauges} from '../catalogue/gauges';
 export {documentGauges} from '../documents/gauges';
+export {bookingGauges} from '../facilities/gauges';
+export {incidentGauges} from '../incidents/gauges';
 export {loyaltyGauges} from '../loyalty/gauges';
 export {messageGauges} from '../messages/gauges';
 export {orderGauges} from '../orders/gauges';

@@ -36,6 +36,14 @@ export const kpisOf = (
     to: ['PersonList', {status: 'active'}],
   },
   {
+    permission: 'incidents:read',
+    icon: 'alert-circle',
+    tone: 'red',
+    value: formatNumber(figures.openIncidents),
+    label: 'Open incidents',
+    to: ['IncidentList'],
+  },
+  {
     permission: 'orders:read',
     icon: 'account-heart',
     tone: 'red',

@@ -14,6 +14,33 @@ export const propertyTiles: TileGroups = {
       caption: ({expectedVisitors = 0}) => `${expectedVisitors} expected`,
     },
     {
+      label: 'Incidents',
+      icon: 'alert-circle',
+      colour: 'red',
+      permission: 'incidents:read',
+      to: ['IncidentList'],
+      caption: ({openIncidents = 0}) => `${openIncidents} open`,
+    },
+    {
+      label: 'Facilities',
+      icon: 'calendar-clock',
+      colour: 'green',
+      permission: 'facilities:read',
+      to: ['FacilityList'],
+      caption: ({facilities = 0}) => countOf(facilities, 'calendar'),
+    },
+    {
+      label: 'Bookings',
+      icon: 'calendar-check',
+      colour: 'purple',
+      permission: 'bookings:read',
+      to: ['BookingList'],
+      caption: ({bookingRequests, upcomingBookings = 0}) =>
+        bookingRequests
+          ? `${bookingRequests} to approve`
+          : `${upcomingBookings} upcoming`,
+    },
+    {
       label: 'Units',
       icon: 'home-city',
       colour: 'blue',

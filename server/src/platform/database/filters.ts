@@ -2,6 +2,7 @@ import {sql} from 'kysely';
 import type {Expression, RawBuilder} from 'kysely';
 import {shiftDay, startOfDayIn} from '@hallkeep/contract';
 import type {WorkspaceScope} from '../scopes';
+import type {Tables} from './tables';
 
 // Conditions for `.where()`. Each lets everything through when its filter is unset.
 export type Condition = RawBuilder<boolean>;
@@ -73,6 +74,16 @@ export const matchesWordPrefix = (
   ...columns: Column[]
 ): Condition =>
   sql`searchable(${sql.join(columns.map(refTo))}) like ${containing(` ${prefix}`)}`;
+
+/** `idColumn` references a row of `table` that meets `condition`. Indexable inside an OR, unlike `in`. */
+export const referencesMatchingRow = (
+  {workspace}: WorkspaceScope,
+  idColumn: Column,
+  table: keyof Tables,
+  condition: Condition,
+): Condition => sql`${refTo(idColumn)} = any(array(
+  select id from ${sql.table(table)}
+  where workspace_id = ${workspace.id} and ${condition}))`;
 
 export const isMember = ({caller}: WorkspaceScope) => caller?.role === 'member';
 

@@ -11,6 +11,16 @@ type RecordTable = {
 const given = (values: object) =>
   Object.entries(values).filter(([, value]) => value !== undefined);
 
+/** Throws 409 with the current record unless `expectedStatus` is unset or matches. */
+export function assertExpectedStatus(
+  current: {status: string},
+  expectedStatus?: string,
+) {
+  if (expectedStatus && expectedStatus !== current.status) {
+    throw stale(current);
+  }
+}
+
 /**
  * The one-record reads and writes of a table. `select` shapes its rows for the
  * API and confines them to the scope, so what a caller may not see is not found.

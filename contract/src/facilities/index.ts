@@ -1,0 +1,5 @@
+export * from './bookingRoutes';
+export * from './bookingRules';
+export * from './facilityRoutes';
+export * from './records';
+export * from './slots';

@@ -1,0 +1,20 @@
+import type {IncidentSummary} from '@hallkeep/contract';
+import {useStack} from '../../navigator/navigation';
+import {useWorkspace} from '../../providers/workspaceContext';
+import {RowCard} from '../common';
+import {incidentPills} from './incidentDisplay';
+
+/** The compact card, for the page of a unit. */
+export function IncidentRowCard({item}: {item: IncidentSummary}) {
+  const stack = useStack();
+  const {instant} = useWorkspace();
+  return (
+    <RowCard
+      icon="alert-circle"
+      title={item.title}
+      details={[`#${item.number}`, instant(item.createdAt)]}
+      status={incidentPills[item.status]}
+      onPress={() => stack.navigate('Incident', {id: item.id})}
+    />
+  );
+}

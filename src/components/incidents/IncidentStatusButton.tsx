@@ -1,0 +1,22 @@
+import type {ComponentProps} from 'react';
+import {routes} from '@hallkeep/contract';
+import type {IncidentStatus, IncidentSummary} from '@hallkeep/contract';
+import {useWrite} from '../../store/queries';
+import {ActionButton} from '../common';
+
+interface Props extends Omit<ComponentProps<typeof ActionButton>, 'onPress'> {
+  incident: IncidentSummary;
+  nextStatus: IncidentStatus;
+}
+
+export function IncidentStatusButton({incident, nextStatus, ...button}: Props) {
+  const changeStatus = useWrite(routes.changeIncidentStatus);
+  const body = {status: nextStatus, from: incident.status};
+  return (
+    <ActionButton
+      pill
+      {...button}
+      onPress={() => changeStatus({id: incident.id, body})}
+    />
+  );
+}

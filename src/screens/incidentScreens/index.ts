@@ -1,0 +1,3 @@
+export {IncidentFormScreen as IncidentForm} from './IncidentFormScreen';
+export {IncidentListScreen as IncidentList} from './IncidentListScreen';
+export {IncidentScreen as Incident} from './IncidentScreen';
