@@ -1,5 +1,6 @@
 import type {Module} from '@hallkeep/contract';
 import {seedBusiness} from './business';
+import {seedMemberFees, seedUnitBilling} from './billing';
 import type {DemoOffice} from './DemoOffice';
 import {seedDocuments} from './documents';
 import {seedMemberChanges} from './members';
@@ -22,6 +23,7 @@ export const demoWorkspaces: DemoWorkspace[] = [
     seeds: [
       seedUnits,
       seedPeople,
+      seedUnitBilling,
       seedVisitors,
       seedPosts,
       seedMessages,
@@ -38,6 +40,7 @@ export const demoWorkspaces: DemoWorkspace[] = [
     module: 'org',
     seeds: [
       seedPeople,
+      seedMemberFees,
       seedPosts,
       seedMessages,
       seedMemberChanges,

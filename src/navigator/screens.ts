@@ -1,9 +1,12 @@
 // The screens of an open workspace. Each folder exports its own under their route names.
 export * from '../screens/activityScreens';
 export * from '../screens/auditScreens';
+export * from '../screens/billingRunScreens';
+export * from '../screens/billingScreens';
 export * from '../screens/catalogueScreens';
 export * from '../screens/documentScreens';
 export * from '../screens/facilityScreens';
+export * from '../screens/feeScreens';
 export * from '../screens/incidentScreens';
 export * from '../screens/joinScreens';
 export * from '../screens/loyaltyScreens';

@@ -8,6 +8,7 @@ import {ActivityListScreen} from '../screens/activityScreens/ActivityListScreen'
 import {DocumentList} from '../screens/documentScreens';
 import {PollListScreen} from '../screens/pollScreens/PollListScreen';
 import {DashboardScreen} from '../tabs/DashboardScreen';
+import {FeesScreen} from '../tabs/FeesScreen';
 import {GateScreen} from '../tabs/GateScreen';
 import {InboxScreen} from '../tabs/InboxScreen';
 import {ModuleScreen} from '../tabs/ModuleScreen';
@@ -73,6 +74,14 @@ const tabs: Tab[] = [
     icon: 'boom-gate',
     screen: GateScreen,
     roles: ['guard'],
+  },
+  {
+    name: 'FeesTab',
+    label: 'Fees',
+    icon: 'receipt-text',
+    screen: FeesScreen,
+    roles: ['member'],
+    module: 'org',
   },
   {
     name: 'InboxTab',

@@ -21,7 +21,7 @@ const bandTotalRecord = is.shape({
 });
 export type BandTotal = InferType<typeof bandTotalRecord>;
 
-/** The invoiced person, or a person linked to the invoiced unit since the issue date. */
+/** The invoiced person, or a current resident who had moved in by the issue date. */
 const invoiceContactRecord = is.shape({
   id: is.id,
   name: is.text,

@@ -1,4 +1,4 @@
-import {countRows, sumOf} from '../dashboard/Gauges';
+import {countRows, rowsOf, sumOf} from '../dashboard/Gauges';
 import type {Gauges} from '../dashboard/Gauges';
 import {onDays} from '../platform/database/filters';
 import {
@@ -25,6 +25,14 @@ export const billingGauges: Gauges = {
       .select(['paidOn', 'amountMinor'])
       .where('workspaceId', '=', workspace.id)
       .where(onDays('paidOn', days)),
+  }),
+  steps: scope => ({
+    feeSchedules:
+      scope.workspace.module === 'org'
+        ? rowsOf(scope, 'feeSchedules')
+        : undefined,
+    invoices: rowsOf(scope, 'invoices'),
+    payments: rowsOf(scope, 'payments'),
   }),
   overview: scope => ({
     openInvoices: countRows(scope, 'invoices', isOpenInvoice),

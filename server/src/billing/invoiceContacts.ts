@@ -2,8 +2,8 @@ import {sql} from 'kysely';
 import type {InvoiceContact} from '@hallkeep/contract';
 
 /**
- * A JSON column for queries on `invoices`: the invoiced person, or the people
- * who have been linked to the invoiced unit since the issue date.
+ * A JSON column for queries on `invoices`: the invoiced person, or the invoiced
+ * unit's current residents who had moved in by the issue date.
  */
 export const invoiceContacts = sql<InvoiceContact[]>`(
   select coalesce(json_agg(contact order by contact.name), '[]')

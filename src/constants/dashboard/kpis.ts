@@ -12,6 +12,14 @@ export const kpisOf = (
   {currency, module}: OpenWorkspace,
 ): DashboardKpi[] => [
   {
+    permission: 'invoices:read',
+    icon: 'cash-multiple',
+    tone: 'green',
+    value: formatMoneyShort(figures.collectedMinor, currency),
+    label: `of ${formatMoneyShort(figures.billedMinor, currency)} billed`,
+    to: ['PaymentList', {from: figures.from}],
+  },
+  {
     permission: 'orders:read',
     icon: 'cash-register',
     tone: 'green',

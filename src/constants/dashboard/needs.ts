@@ -19,6 +19,16 @@ interface Need {
 /** The rows of "Needs you today", most pressing first. */
 export const needs: Need[] = [
   {
+    count: 'overdueInvoices',
+    permission: 'invoices:read',
+    icon: 'clock-alert',
+    tone: 'red',
+    title: count => `${countOf(count, 'invoice')} overdue`,
+    detail: ({overdueMinor = 0}, {money}) =>
+      `${money(overdueMinor)} outstanding`,
+    to: ['DefaulterList'],
+  },
+  {
     count: 'openOrders',
     permission: 'orders:work',
     icon: 'cart',

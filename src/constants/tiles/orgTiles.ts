@@ -2,6 +2,7 @@ import {createEventsTile, createPostsTile, messagesTile} from './postTiles';
 import {peopleTile} from './sharedTiles';
 import {governanceTiles} from './governanceTiles';
 import type {TileGroups} from './Tile';
+import {billingTiles, feeSchedulesTile} from './billingTiles';
 
 export const orgTiles: TileGroups = {
   Members: [
@@ -10,5 +11,6 @@ export const orgTiles: TileGroups = {
     createPostsTile('org'),
     messagesTile,
   ],
+  Money: [feeSchedulesTile, ...billingTiles],
   Governance: governanceTiles,
 };

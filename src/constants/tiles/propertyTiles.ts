@@ -2,8 +2,10 @@ import {countOf} from '@hallkeep/contract';
 import {createPostsTile, messagesTile} from './postTiles';
 import {peopleTile} from './sharedTiles';
 import type {TileGroups} from './Tile';
+import {billingTiles} from './billingTiles';
 
 export const propertyTiles: TileGroups = {
+  Money: billingTiles,
   'Day to day': [
     {
       label: 'Visitors',

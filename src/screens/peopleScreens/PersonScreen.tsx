@@ -6,7 +6,9 @@ import {
   routes,
 } from '@hallkeep/contract';
 import {PersonActivitiesSection} from '../../components/activities/PersonActivitiesSection';
+import {AccountSection} from '../../components/billing/AccountSection';
 import {ArchiveButton, Avatar, Facts, RowCard} from '../../components/common';
+import {PersonFeesSection} from '../../components/fees/PersonFeesSection';
 import {CustomerSection} from '../../components/loyalty/CustomerSection';
 import {RecordPage} from '../../components/pages';
 import {AccessSection} from '../../components/people/AccessSection';
@@ -52,6 +54,10 @@ export function PersonScreen({route}: ScreenProps<{id: string}>) {
           </RowCard>
           {module === 'business' && <CustomerSection person={person} />}
           {module === 'property' && <ResidenciesSection personId={person.id} />}
+          {can('invoices:read') && (
+            <AccountSection kind="person" id={person.id} name={person.name} />
+          )}
+          {module === 'org' && <PersonFeesSection personId={person.id} />}
           {can('activities:read') && (
             <PersonActivitiesSection personId={person.id} />
           )}

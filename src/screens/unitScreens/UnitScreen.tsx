@@ -1,4 +1,5 @@
 import {routes} from '@hallkeep/contract';
+import {AccountSection} from '../../components/billing/AccountSection';
 import {ArchiveButton, RowCard} from '../../components/common';
 import {RecordPage} from '../../components/pages';
 import {ResidenciesSection} from '../../components/units/ResidenciesSection';
@@ -26,6 +27,7 @@ export function UnitScreen({route}: ScreenProps<{id: string}>) {
             details={[areaOf(unit), unit.archived && 'Archived']}
           />
           <ResidenciesSection unit={unit} />
+          <AccountSection kind="unit" id={unit.id} name={unit.label} />
           <UnitVisitorsSection unit={unit} />
           {mayEdit && (
             <ArchiveButton

@@ -1,0 +1,54 @@
+import {ScrollView} from 'react-native';
+import {countOf, field, formatNumber, formatPeriod} from '@hallkeep/contract';
+import type {BillingRunResult} from '@hallkeep/contract';
+import {useStack} from '../../navigator/navigation';
+import {useWorkspace} from '../../providers/workspaceContext';
+import {Facts, Sheet, Text} from '../common';
+import {FormSheet} from '../pages';
+import {RunNotices} from './RunNotices';
+
+const emptySchema = field.shape({});
+
+interface Props {
+  preview: BillingRunResult;
+  onConfirm(): Promise<BillingRunResult>;
+  onClose(): void;
+}
+
+export function RunPreviewSheet({preview, onConfirm, onClose}: Props) {
+  const stack = useStack();
+  const {money, day} = useWorkspace();
+  const {created, firstCharges} = preview;
+  const subtitle = `${preview.feeType} · ${formatPeriod(preview.period)} · due ${day(preview.dueDate)}`;
+  if (created === 0) {
+    return (
+      <Sheet title="Nothing new to bill" subtitle={subtitle} onClose={onClose}>
+        <ScrollView contentContainerClassName="gap-3 p-4">
+          <Text tone="muted">This run would create no invoices.</Text>
+          <RunNotices run={preview} />
+        </ScrollView>
+      </Sheet>
+    );
+  }
+  return (
+    <FormSheet
+      title={`${money(preview.totalMinor)} in all`}
+      subtitle={subtitle}
+      submitLabel={`Generate ${countOf(created, 'invoice')}`}
+      schema={emptySchema}
+      onSubmit={onConfirm}
+      onSaved={run => stack.replace('BillingRun', {id: run.id!})}
+      done="Invoices generated"
+      onClose={onClose}>
+      {firstCharges.map(({debtorName, amountMinor}, index) => (
+        <Facts key={index} of={{[debtorName]: money(amountMinor)}} />
+      ))}
+      {created > firstCharges.length && (
+        <Text size={14} tone="muted">
+          and {formatNumber(created - firstCharges.length)} more
+        </Text>
+      )}
+      <RunNotices run={preview} />
+    </FormSheet>
+  );
+}
