@@ -10,6 +10,7 @@ export * from './dates';
 export * from './documents';
 export * from './facilities';
 export * from './images';
+export * from './imports';
 export * from './incidents';
 export * from './joining';
 export * from './live';

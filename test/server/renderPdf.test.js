@@ -1,9 +1,7 @@
 import {expect, test} from 'vitest';
 import {renderPdf} from '../../server/src/platform/pdf/renderPdf';
-import {
-  PdfLimitError,
-  runPdfTask,
-} from '../../server/src/platform/pdf/runPdfTask';
+import {runPdfTask} from '../../server/src/platform/pdf/runPdfTask';
+import {TaskLimitError} from '../../server/src/platform/workers/createTaskRunner';
 import {readPdfItems, readPdfText} from '../support/pdfs';
 
 const RIGHT_MARGIN = 1 - 50 / 595.28;
@@ -95,7 +93,7 @@ test.each([
   async (_, limits) => {
     const content = {title: 'Long', blocks: [createTable(50_000)]};
     await expect(runPdfTask('renderPdf', content, limits)).rejects.toThrow(
-      PdfLimitError,
+      TaskLimitError,
     );
     expect(await readPdfText((await renderBlocks()).bytes)).toContain(
       'Statement',

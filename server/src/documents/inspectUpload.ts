@@ -1,5 +1,6 @@
 import {invalidField} from '../platform/AppError';
-import {PdfLimitError, runPdfTask} from '../platform/pdf/runPdfTask';
+import {runPdfTask} from '../platform/pdf/runPdfTask';
+import {TaskLimitError} from '../platform/workers/createTaskRunner';
 import type {PdfRejection} from '../platform/pdf/types';
 
 const rejectionMessages: Record<PdfRejection, string> = {
@@ -18,7 +19,7 @@ const rejectionMessages: Record<PdfRejection, string> = {
 /** Returns the page geometry of a PDF that can be signed, and refuses any other file. */
 export async function inspectUpload(bytes: Buffer) {
   const inspection = await runPdfTask('inspectPdf', bytes).catch(error => {
-    throw error instanceof PdfLimitError
+    throw error instanceof TaskLimitError
       ? invalidField(
           'file',
           'This PDF takes too much time or memory to read. Print it to a new PDF, then try again.',

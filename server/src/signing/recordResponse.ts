@@ -15,7 +15,8 @@ import {invalidField, notFound, refused} from '../platform/AppError';
 import {saveFile} from '../platform/files/fileStore';
 import type {PublicScope} from '../platform/http/handle';
 import {enqueue} from '../platform/jobs/defineJob';
-import {PdfLimitError, runPdfTask} from '../platform/pdf/runPdfTask';
+import {runPdfTask} from '../platform/pdf/runPdfTask';
+import {TaskLimitError} from '../platform/workers/createTaskRunner';
 import type {Signature} from '../platform/pdf/types';
 import {enforceLimit} from '../platform/rateLimits';
 import type {Scope, Write} from '../platform/scopes';
@@ -71,7 +72,7 @@ async function respondInTurn(
 
 async function validateSignature(signature: Signature) {
   const isValid = await runPdfTask('canStampSignature', signature).catch(
-    error => (error instanceof PdfLimitError ? false : Promise.reject(error)),
+    error => (error instanceof TaskLimitError ? false : Promise.reject(error)),
   );
   if (isValid) {
     return;
