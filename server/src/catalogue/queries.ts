@@ -6,6 +6,7 @@ import {
   always,
   amongIds,
   equals,
+  equalsEnum,
   isMember,
   matches,
 } from '../platform/database/filters';
@@ -19,7 +20,7 @@ export const catalogItems = recordsIn('catalogItems', 'item', scope =>
     .selectFrom('catalogItems')
     .selectAll()
     .where('workspaceId', '=', scope.workspace.id)
-    .where(isMember(scope) ? equals('status', 'active') : always),
+    .where(isMember(scope) ? equalsEnum('status', 'active') : always),
 );
 
 export const listCatalogItems = (
@@ -31,10 +32,10 @@ export const listCatalogItems = (
       .select(scope)
       .where(
         query.status
-          ? equals('status', query.status)
+          ? equalsEnum('status', query.status)
           : sql<boolean>`status <> 'archived'`,
       )
-      .where(equals('type', query.type))
+      .where(equalsEnum('type', query.type))
       .where(equals('lowStock', query.lowStock))
       .where(amongIds('id', query.ids?.split(',')))
       .where(matches(query.q, 'name')),

@@ -4,6 +4,7 @@ import type {QueryOf, routes} from '@hallkeep/contract';
 import {referencesMatchingPerson, personName} from '../people/queries';
 import {
   equals,
+  equalsEnum,
   hideFromMembers,
   onDays,
   ownedByCaller,
@@ -78,7 +79,7 @@ export function listOrders(
   return readPage(
     orders
       .select(scope)
-      .where(equals('status', query.status))
+      .where(equalsEnum('status', query.status))
       .where(equals(isOpen, query.open))
       .where(equals('personId', query.personId))
       .where(onDays('completedOn', {from, to}))

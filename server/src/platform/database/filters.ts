@@ -26,6 +26,13 @@ const compares = (column: Column, operator: string, value: unknown) =>
 export const equals = (column: Column, value: unknown): Condition =>
   compares(column, '=', value);
 
+/**
+ * `equals` for a validated enum value. Each value gets its own cached plan: a
+ * generic plan that suits the common value scans the whole table for a rare one.
+ */
+export const equalsEnum = (column: Column, value?: string): Condition =>
+  equals(column, value && sql.lit(value));
+
 /** One parameter however long the list, unlike `in`. */
 export const amongIds = (column: Column, ids?: readonly string[]): Condition =>
   ids ? sql`${refTo(column)} = any(${ids}::uuid[])` : always;
