@@ -23,8 +23,8 @@ const unsoldItems: typeof menu = [
 
 const tiers = [
   {name: 'Regular', minPoints: 0, pointsPerUnit: 1, anniversaryPoints: 20},
-  {name: 'Silver', minPoints: 100, pointsPerUnit: 1.25, anniversaryPoints: 50},
-  {name: 'Gold', minPoints: 400, pointsPerUnit: 1.5, anniversaryPoints: 100},
+  {name: 'Silver', minPoints: 75, pointsPerUnit: 1.25, anniversaryPoints: 50},
+  {name: 'Gold', minPoints: 300, pointsPerUnit: 1.5, anniversaryPoints: 100},
 ];
 
 const dailySaleCounts = [2, 3, 2, 2, 3, 4, 3];

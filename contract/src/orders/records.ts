@@ -12,9 +12,9 @@ const orderLine = is.shape({
 });
 export type OrderLine = InferType<typeof orderLine>;
 
-/** "2 × Flat white, 1 × Almond bun". */
+/** "2 × Flat white, 1 × Almond bun", with no-break spaces around each sign. */
 export const formatOrderLines = (lines: readonly OrderLine[]): string =>
-  lines.map(({qty, name}) => `${qty} × ${name}`).join(', ');
+  lines.map(({qty, name}) => `${qty}\u00A0×\u00A0${name}`).join(', ');
 
 export const orderRecord = record({
   workspaceId: is.id,

@@ -5,7 +5,7 @@ import {voucherIssues} from './voucherQueries';
 export const unusableIssueMessages = {
   redeemed: 'This voucher has already been used.',
   expired: 'This voucher has expired.',
-  revoked: 'This voucher has been taken back.',
+  revoked: 'This voucher has been withdrawn.',
 };
 
 /** Marks an issue as used by `personId`, who must be its holder. */

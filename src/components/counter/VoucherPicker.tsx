@@ -1,7 +1,7 @@
 import {routes} from '@hallkeep/contract';
 import {useWorkspace} from '../../providers/workspaceContext';
 import {useRead} from '../../store/queries';
-import {Chips} from '../common';
+import {Chips, Notice} from '../common';
 import {FieldFrame} from '../fields';
 import {useCart} from './useCart';
 
@@ -10,10 +10,19 @@ const noVoucher = {value: '', label: 'None'};
 export function VoucherPicker({personId}: {personId: string}) {
   const {money} = useWorkspace();
   const {voucher, setVoucher} = useCart();
-  const {data} = useRead(routes.listCustomerVouchers, {
+  const {data, failure, refresh} = useRead(routes.listCustomerVouchers, {
     id: personId,
     query: {status: 'usable'},
   });
+  if (failure && !data) {
+    return (
+      <Notice
+        tone="yellow"
+        message="Their vouchers did not load."
+        action={{label: 'Retry', onPress: refresh}}
+      />
+    );
+  }
   const issues = data?.items ?? [];
   if (issues.length === 0 && !voucher) {
     return null;

@@ -22,11 +22,17 @@ interface CartContents {
 
 const emptyCart: CartContents = {lines: [], note: ''};
 
-function applyQuantity(lines: CartLine[], item: CatalogItem, qty: number) {
-  const updatedLines = lines.some(line => line.item.id === item.id)
-    ? lines.map(line => (line.item.id === item.id ? {item, qty} : line))
-    : [...lines, {item, qty}];
-  return updatedLines.filter(line => line.qty > 0);
+/** Removing the last item also clears the customer, so they cannot carry over to the next sale. */
+function applyQuantity(
+  cart: CartContents,
+  item: CatalogItem,
+  qty: number,
+): CartContents {
+  const updatedLines = cart.lines.some(line => line.item.id === item.id)
+    ? cart.lines.map(line => (line.item.id === item.id ? {item, qty} : line))
+    : [...cart.lines, {item, qty}];
+  const lines = updatedLines.filter(line => line.qty > 0);
+  return lines.length > 0 ? {...cart, lines} : emptyCart;
 }
 
 /** Replaces each line's item with its latest version, so that prices and stock stay current. */
@@ -82,10 +88,7 @@ export function useCartState() {
       return isInStock && (qty > 0 || lines.length < MAX_ORDER_LINES);
     },
     setQuantity: (item: CatalogItem, qty: number) =>
-      setContents(current => ({
-        ...current,
-        lines: applyQuantity(current.lines, item, qty),
-      })),
+      setContents(current => applyQuantity(current, item, qty)),
     setCustomer: (person?: Person) =>
       updateContents({customer: person, voucher: undefined}),
     setVoucher: (issue?: VoucherIssue) => updateContents({voucher: issue}),

@@ -12,7 +12,7 @@ const statusPills: Record<VoucherIssueStatus, Status> = {
   usable: {label: 'Unused', tone: 'blue'},
   redeemed: {label: 'Used', tone: 'green'},
   expired: {label: 'Expired', tone: 'muted'},
-  revoked: {label: 'Taken back', tone: 'muted'},
+  revoked: {label: 'Withdrawn', tone: 'muted'},
 };
 
 interface Props {

@@ -28,7 +28,7 @@ export function OrderRowCard({item}: {item: Order}) {
   return (
     <RowCard
       title={formatOrderTitle(item)}
-      details={[instant(item.createdAt), formatOrderLines(item.lines)]}
+      details={[`${instant(item.createdAt)}\n${formatOrderLines(item.lines)}`]}
       figure={money(item.totalMinor)}
       status={getOrderStatus(item)}
       onPress={() => stack.navigate('Order', {id: item.id})}
