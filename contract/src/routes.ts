@@ -4,6 +4,7 @@ import {alertRoutes} from './alerts';
 import {auditRoutes} from './audit';
 import {billingRoutes} from './billing';
 import {catalogueRoutes} from './catalogue';
+import {committeeRoutes} from './committee';
 import {dashboardRoutes} from './dashboard';
 import {documentRoutes, publicDocumentRoutes} from './documents';
 import {bookingRoutes, facilityRoutes} from './facilities';
@@ -12,6 +13,7 @@ import {incidentRoutes} from './incidents';
 import {joiningRoutes} from './joining';
 import {liveRoutes} from './live';
 import {badgeRoutes, pointsRoutes, tierRoutes, voucherRoutes} from './loyalty';
+import {meetingRoutes} from './meetings';
 import {messageRoutes} from './messages';
 import {orderRoutes} from './orders';
 import {peopleRoutes} from './people';
@@ -33,6 +35,7 @@ export const routes = {
   ...badgeRoutes,
   ...bookingRoutes,
   ...catalogueRoutes,
+  ...committeeRoutes,
   ...dashboardRoutes,
   ...documentRoutes,
   ...facilityRoutes,
@@ -40,6 +43,7 @@ export const routes = {
   ...incidentRoutes,
   ...joiningRoutes,
   ...liveRoutes,
+  ...meetingRoutes,
   ...messageRoutes,
   ...orderRoutes,
   ...peopleRoutes,

@@ -3,6 +3,7 @@ import {seedBusiness} from './business';
 import {seedMemberFees, seedUnitBilling} from './billing';
 import type {DemoOffice} from './DemoOffice';
 import {seedDocuments} from './documents';
+import {seedGovernance} from './governance';
 import {seedMemberChanges} from './members';
 import {seedMessages} from './messages';
 import {seedPeople, seedUnits} from './people';
@@ -45,6 +46,7 @@ export const demoWorkspaces: DemoWorkspace[] = [
       seedMessages,
       seedMemberChanges,
       seedDocuments,
+      seedGovernance,
     ],
   },
 ];

@@ -11,6 +11,7 @@ export * from './images';
 export * from './incidents';
 export * from './joining';
 export * from './loyalty';
+export * from './meetings';
 export * from './messages';
 export * from './orders';
 export * from './people';

@@ -1,6 +1,7 @@
 import {hash} from 'node:crypto';
 import {addMinutes} from 'date-fns/addMinutes';
 import {describe, expect, test} from 'vitest';
+import {shiftDay} from '@hallkeep/contract';
 import {listenAs} from '../support/eventStream';
 import {
   buildOptions,
@@ -249,6 +250,45 @@ describe('the roll', () => {
   test('a member cannot read the results of a poll for other roles', async () => {
     const poll = await createScheduledPoll(office, {eligibleRoles: ['owner']});
     await expect(getResults(ana, poll)).rejects.toMatchObject({status: 404});
+  });
+});
+
+describe('a poll for paid-up members', () => {
+  async function createClubWithDebtor(dueDateOffset) {
+    const club = await server.openOffice('org');
+    const debtor = await club.hire('member');
+    await club.hire('member');
+    await club.owner.post('/invoices', {
+      personId: debtor.personId,
+      period: '2025',
+      feeType: 'Annual fee',
+      amountMinor: 5000,
+      dueDate: shiftDay(club.today(), dueDateOffset),
+    });
+    return {club, debtor};
+  }
+
+  test('refuses a member with an overdue fee', async () => {
+    const {club, debtor} = await createClubWithDebtor(-1);
+    const poll = await createScheduledPoll(club, {paidUpOnly: true});
+    const error = await server.refusal(() => castBallot(debtor, poll, 0));
+    expect(error.status).toBe(403);
+  });
+
+  test('includes a member whose fee is due today', async () => {
+    const {club} = await createClubWithDebtor(0);
+    const poll = await createScheduledPoll(club, {paidUpOnly: true});
+    expect(poll.eligible).toBe(2);
+  });
+
+  test('previews how many members are in arrears', async () => {
+    const {club} = await createClubWithDebtor(-1);
+    const {id} = await createDraftPoll(club, {paidUpOnly: true});
+    expect(await club.owner.get(`/polls/${id}/roll-preview`)).toEqual({
+      eligible: 1,
+      inArrearsCount: 1,
+      withoutAccountCount: 0,
+    });
   });
 });
 

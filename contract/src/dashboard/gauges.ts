@@ -30,6 +30,7 @@ export const checklistSteps = [
   'sale',
   'wall',
   'activities',
+  'committee',
   'poll',
   'team',
 ] as const;
@@ -44,10 +45,12 @@ export const overviewFigures = {
   availableVouchers: count,
   badges: count,
   bookingRequests: count,
+  currentOfficeTerms: count,
   draftPosts: count,
   facilities: count,
   latestPostTitle: is.text.optional(),
   lowStockItems: count,
+  meetingsAwaitingMinutes: count,
   openIncidents: count,
   openOrders: count,
   openPolls: count,
@@ -66,5 +69,6 @@ export const overviewFigures = {
   unreadThreads: count,
   upcomingBookings: count,
   upcomingEvents: count,
+  upcomingMeetings: count,
   waitingPeople: count,
 };

@@ -1,3 +1,4 @@
+import {formatNumber} from '../text';
 import type {Poll, PollOption} from './records';
 
 type Turnout = Pick<Poll, 'eligible' | 'voted' | 'quorumPercent'>;
@@ -16,6 +17,17 @@ export const getQuorumCount = ({eligible, quorumPercent}: Turnout): number =>
 
 export const isQuorumMet = (turnout: Turnout): boolean =>
   turnout.voted >= getQuorumCount(turnout);
+
+/** Undefined when the poll or meeting has no quorum. */
+export function describeQuorum(count: number, quorum: number | null) {
+  if (!quorum) {
+    return undefined;
+  }
+  return `Quorum of ${formatNumber(quorum)} ${count >= quorum ? 'met' : 'not met'}`;
+}
+
+export const describeTurnout = ({voted, eligible}: Turnout): string =>
+  `${formatNumber(voted)} of ${formatNumber(eligible)} voted`;
 
 function getOutcome(poll: CountedPoll, count: number): OptionOutcome {
   if (count === 0 || !isQuorumMet(poll)) {

@@ -24,6 +24,9 @@ export const pollRecord = record({
   seats: is.integer,
   quorumPercent: is.integer.nullable(),
   paidUpOnly: is.flag,
+  meetingId: is.id.nullable(),
+  /** Null also when the caller cannot read the meeting. */
+  meetingTitle: is.text.nullable(),
   status: is.oneOf(pollStatuses),
   archived: is.flag,
   /** The size of the roll; 0 until the poll opens. */

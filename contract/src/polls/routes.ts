@@ -55,6 +55,7 @@ const pollFields = {
     .test('options', 'There are more seats than options.', hasEnoughOptions),
   quorumPercent: field.integer(1, 100).notRequired(),
   paidUpOnly: field.flag.optional(),
+  meetingId: field.id.notRequired(),
 };
 
 export const pollRoutes = {
@@ -67,6 +68,7 @@ export const pollRoutes = {
     query: listQuery({
       status: filter.oneOf(pollStatuses),
       archived: filter.flag,
+      meetingId: filter.id,
     }),
     reply: pageOf(pollRecord),
   },
@@ -90,7 +92,7 @@ export const pollRoutes = {
   updatePoll: {
     method: 'PATCH',
     path: `${W}/polls/:id`,
-    summary: 'Change a draft poll or archive a closed one',
+    summary: 'Change a poll; after draft, only `meetingId` and `archived`',
     access: 'polls:full',
     topics: ['polls'],
     body: changesTo({...pollFields, archived: field.flag}),

@@ -18,6 +18,8 @@ const ofTheirUnits = (aggregate: string) => sql<string | null>`(
   join units u on u.workspace_id = r.workspace_id and u.id = r.unit_id
   where r.workspace_id = people.workspace_id and r.person_id = people.id)`;
 
+export const isActivePerson = sql<boolean>`(not people.archived and people.status = 'active')`;
+
 export const people = recordsIn('people', 'person', scope =>
   scope.db
     .selectFrom('people')

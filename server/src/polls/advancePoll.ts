@@ -3,6 +3,7 @@ import {describeOutcome, formatInstant, rolesThatCan} from '@hallkeep/contract';
 import type {Poll} from '@hallkeep/contract';
 import {raiseAlert} from '../alerts/raiseAlert';
 import {write} from '../platform/database/write';
+import type {Handler} from '../platform/http/handle';
 import {theServer} from '../platform/scopes';
 import type {Scope, WorkspaceScope, Write} from '../platform/scopes';
 import {sha256} from '../platform/secrets';
@@ -86,3 +87,9 @@ export async function advanceDuePolls(scope: WorkspaceScope) {
     await write(services, workspace, theServer, tx => advancePoll(tx, id));
   }
 }
+
+/** Makes a route see polls as of the clock, whether or not the job has run. */
+export const withDuePollsAdvanced = (handler: Handler): Handler => ({
+  ...handler,
+  beforeAnswer: advanceDuePolls,
+});

@@ -1,7 +1,6 @@
 import {sql} from 'kysely';
 import type {Poll, QueryOf, routes} from '@hallkeep/contract';
-import {people, personMatches} from '../people/queries';
-import {equals} from '../platform/database/filters';
+import {isActivePerson, people, personMatches} from '../people/queries';
 import {readPage} from '../platform/database/paging';
 import type {WorkspaceScope} from '../platform/scopes';
 
@@ -14,8 +13,7 @@ const selectMembersWithoutAccount = (scope: WorkspaceScope, poll: Poll) =>
   people
     .select(scope)
     .clearSelect()
-    .where(equals('people.archived', false))
-    .where('people.status', '=', 'active')
+    .where(isActivePerson)
     .where('memberships.status', 'is distinct from', 'active')
     .where(sql<boolean>`${prospectiveRole} = any(${poll.eligibleRoles})`);
 

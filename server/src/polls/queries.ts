@@ -1,5 +1,6 @@
 import {sql} from 'kysely';
 import type {PollDetail, QueryOf, routes} from '@hallkeep/contract';
+import {selectMeetingTitle} from '../meetings/queries';
 import {always, equals, isMember, matches} from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
 import {recordsIn} from '../platform/database/records';
@@ -39,6 +40,7 @@ export const polls = recordsIn('polls', 'poll', scope =>
       'pollTallies.counts',
       'pollTallies.abstained',
       sql<number>`coalesce(poll_tallies.voted, 0)`.as('voted'),
+      selectMeetingTitle(scope, 'polls.meetingId').as('meetingTitle'),
       isCallerOnRoll(scope).as('isOnRoll'),
       hasCallerVoted(scope).as('hasVoted'),
     ])
@@ -46,20 +48,24 @@ export const polls = recordsIn('polls', 'poll', scope =>
     .where(isVisibleToCaller(scope)),
 );
 
-export const listPolls = (
+export function listPolls(
   scope: WorkspaceScope,
   query: QueryOf<typeof routes.listPolls>,
-) =>
-  readPage(
+) {
+  // A meeting lists its archived polls too, because its minutes include them.
+  const defaultArchived = query.meetingId ? undefined : false;
+  return readPage(
     polls
       .select(scope)
-      .where(equals('archived', query.archived ?? false))
+      .where(equals('archived', query.archived ?? defaultArchived))
       .where(equals('status', query.status))
+      .where(equals('meetingId', query.meetingId))
       .where(matches(query.q, 'question')),
     query,
     {closesAt: 'closesAt', id: 'polls.id'},
     'desc',
   );
+}
 
 export async function getPollDetail(
   scope: CallerScope,

@@ -1,6 +1,8 @@
 import {sql} from 'kysely';
 import {getChosenOptions} from '@hallkeep/contract';
 import type {Page, Poll, PollVoter, QueryOf, routes} from '@hallkeep/contract';
+import {isInArrears} from '../billing/invoiceConditions';
+import {isActivePerson} from '../people/queries';
 import {amongIds, matches} from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
 import type {WorkspaceScope, Write} from '../platform/scopes';
@@ -13,13 +15,10 @@ const selectEligibleMemberships = (scope: WorkspaceScope, poll: Poll) =>
     .clearSelect()
     .where('memberships.status', '=', 'active')
     .where(sql<boolean>`memberships.role = any(${poll.eligibleRoles})`)
-    .where(
-      sql<boolean>`(people.id is null
-        or (people.status = 'active' and not people.archived))`,
-    );
+    .where(sql<boolean>`(people.id is null or ${isActivePerson})`);
 
-const isExcludedForArrears = (_scope: WorkspaceScope, _poll: Poll) =>
-  sql<boolean>`false`;
+const isExcludedForArrears = (scope: WorkspaceScope, poll: Poll) =>
+  poll.paidUpOnly ? isInArrears(scope, 'people.id') : sql.lit<boolean>(false);
 
 /** Snapshots the eligible voters as the poll's roll. */
 export async function freezeRoll(tx: Write, poll: Poll) {

@@ -2,7 +2,7 @@ import {routes} from '@hallkeep/contract';
 import type {Domain} from '../platform/Domain';
 import {handle} from '../platform/http/handle';
 import {attachment} from '../platform/http/rawReply';
-import {advanceDuePolls} from './advancePoll';
+import {withDuePollsAdvanced} from './advancePoll';
 import {castBallot} from './castBallot';
 import {advancePollsJob, findDuePollsJob} from './jobs';
 import {
@@ -66,8 +66,5 @@ export const pollsDomain: Domain = {
     one_ballot_per_voter: {message: 'You have already voted in this poll.'},
     archived_poll_is_closed: {message: 'Only a closed poll can be archived.'},
   },
-  handlers: handlers.map(handler => ({
-    ...handler,
-    beforeAnswer: advanceDuePolls,
-  })),
+  handlers: handlers.map(withDuePollsAdvanced),
 };

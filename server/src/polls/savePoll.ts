@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {check, routes} from '@hallkeep/contract';
 import type {BodyOf, Poll} from '@hallkeep/contract';
+import {lockEditableMeeting} from '../meetings/saveMeeting';
 import {invalid, refused} from '../platform/AppError';
 import type {Write} from '../platform/scopes';
 import {polls} from './queries';
@@ -16,14 +17,22 @@ function requireDraft({status}: Poll) {
   }
 }
 
-export function createPoll(tx: Write, body: PollBody) {
+/** A poll cannot join or leave a meeting whose minutes are prepared. */
+async function requireEditableMeeting(tx: Write, meetingId?: string | null) {
+  if (meetingId) {
+    await lockEditableMeeting(tx, meetingId);
+  }
+}
+
+export async function createPoll(tx: Write, body: PollBody) {
+  await requireEditableMeeting(tx, body.meetingId);
   return polls.insert(tx, {...body, options: serialiseOptions(body.options)});
 }
 
 export async function updatePoll(
   tx: Write,
   id: string,
-  {version, archived, ...content}: BodyOf<typeof routes.updatePoll>,
+  {version, archived, meetingId, ...content}: BodyOf<typeof routes.updatePoll>,
 ) {
   const poll = await polls.lock(tx, id, version);
   if (Object.keys(content).length > 0) {
@@ -34,9 +43,14 @@ export async function updatePoll(
       throw invalid(fields);
     }
   }
+  if (meetingId !== undefined) {
+    await requireEditableMeeting(tx, poll.meetingId);
+    await requireEditableMeeting(tx, meetingId);
+  }
   return polls.update(tx, id, {
     ...content,
     archived,
+    meetingId,
     options: content.options && serialiseOptions(content.options),
   });
 }

@@ -25,6 +25,7 @@ declare module '../platform/database/tables' {
       seats: Generated<number>;
       quorumPercent: number | null;
       paidUpOnly: Generated<boolean>;
+      meetingId: string | null;
       status: Generated<PollStatus>;
       archived: Generated<boolean>;
       eligible: Generated<number>;

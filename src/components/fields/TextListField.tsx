@@ -12,9 +12,10 @@ interface Props {
   addLabel: string;
   minCount?: number;
   maxCount: number;
+  multiline?: boolean;
 }
 
-/** Edits an array of objects that each hold one line of text. */
+/** Edits an array of objects that each hold one text. */
 export function TextListField(props: Props) {
   const {name, itemKey, itemLabel, addLabel, minCount = 0, maxCount} = props;
   const {value: items = [], error, setValue} = useFormField<object[]>(name);
@@ -28,6 +29,7 @@ export function TextListField(props: Props) {
             <TextField
               name={`${name}[${index}].${itemKey}`}
               label={`${itemLabel} ${index + 1}`}
+              multiline={props.multiline}
             />
           </View>
           {items.length > minCount && (

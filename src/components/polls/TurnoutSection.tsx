@@ -1,15 +1,15 @@
-import {countOf, getQuorumCount, isQuorumMet} from '@hallkeep/contract';
+import {getQuorumCount} from '@hallkeep/contract';
 import type {Poll} from '@hallkeep/contract';
 import {useStack} from '../../navigator/navigation';
 import {useWorkspace} from '../../providers/workspaceContext';
-import {Button, Card, Notice, Section, Text} from '../common';
+import {Button, Card, Section, Text} from '../common';
+import {QuorumNotice} from './QuorumNotice';
 import {TurnoutBar} from './TurnoutBar';
 
 export function TurnoutSection({poll}: {poll: Poll}) {
   const stack = useStack();
   const {can} = useWorkspace();
   const hasChoices = poll.status === 'closed' && !poll.anonymous;
-  const hasQuorum = isQuorumMet(poll);
   return (
     <Section
       title="Turnout"
@@ -24,12 +24,7 @@ export function TurnoutSection({poll}: {poll: Poll}) {
       }>
       <Card>
         <TurnoutBar poll={poll} />
-        {poll.quorumPercent !== null && (
-          <Notice
-            tone={hasQuorum ? 'green' : 'yellow'}
-            message={`Quorum of ${countOf(getQuorumCount(poll), 'ballot')} ${hasQuorum ? 'met' : 'not met'}`}
-          />
-        )}
+        <QuorumNotice count={poll.voted} quorum={getQuorumCount(poll)} />
         {poll.status === 'open' && (
           <Text size={14} tone="muted">
             Nobody sees the counts until voting closes.

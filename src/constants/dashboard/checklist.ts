@@ -15,6 +15,7 @@ export const checklistOf = (
   payments: {label: 'Record a payment', to: ['InvoiceList']},
   wall: {label: 'Post on the wall', to: ['PostList']},
   activities: {label: 'Plan an activity', to: ['ActivityList']},
+  committee: {label: 'Name your committee', to: ['Committee']},
   poll: {label: 'Draft your first poll', to: ['PollList']},
   team: {label: 'Invite your team', to: ['Team']},
 });

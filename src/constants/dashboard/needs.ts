@@ -94,6 +94,15 @@ export const needs: Need[] = [
     to: ['ThreadList', {unread: true}],
   },
   {
+    count: 'meetingsAwaitingMinutes',
+    permission: 'polls:full',
+    icon: 'gavel',
+    tone: 'yellow',
+    title: count => `${countOf(count, 'meeting')} without minutes`,
+    detail: () => 'Prepare and send them for signing',
+    to: ['MeetingList', {awaitingMinutes: true}],
+  },
+  {
     count: 'pollsAwaitingVote',
     permission: 'polls:read',
     icon: 'vote',

@@ -10,4 +10,22 @@ export const governanceTiles: Tile[] = [
     to: ['PollList'],
     caption: ({openPolls = 0}) => `${formatNumber(openPolls)} open`,
   },
+  {
+    label: 'Meetings',
+    icon: 'gavel',
+    colour: 'orange',
+    permission: 'polls:read',
+    to: ['MeetingList'],
+    caption: ({upcomingMeetings = 0}) =>
+      `${formatNumber(upcomingMeetings)} upcoming`,
+  },
+  {
+    label: 'Committee',
+    icon: 'account-tie',
+    colour: 'blue',
+    permission: 'polls:read',
+    to: ['Committee'],
+    caption: ({currentOfficeTerms = 0}) =>
+      `${formatNumber(currentOfficeTerms)} in office`,
+  },
 ];

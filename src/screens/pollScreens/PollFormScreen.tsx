@@ -1,7 +1,9 @@
+import {addHours} from 'date-fns/addHours';
 import {addWeeks} from 'date-fns/addWeeks';
+import {max} from 'date-fns/max';
 import {startOfMinute} from 'date-fns/startOfMinute';
 import {rolesIn, routes} from '@hallkeep/contract';
-import type {Poll} from '@hallkeep/contract';
+import type {Meeting, Poll} from '@hallkeep/contract';
 import {Card, optionsOf} from '../../components/common';
 import {
   CheckField,
@@ -16,13 +18,16 @@ import {useStack} from '../../navigator/navigation';
 import type {ScreenProps} from '../../navigator/navigation';
 import {useSave} from '../../store/queries';
 
-function buildDefaultValues() {
-  const opensAt = startOfMinute(new Date());
+function buildDefaultValues(meeting?: Meeting) {
+  const now = startOfMinute(new Date());
+  const opensAt = meeting ? max([now, meeting.startsAt]) : now;
+  const closesAt = meeting ? addHours(opensAt, 1) : addWeeks(opensAt, 1);
   return {
+    meetingId: meeting?.id,
     options: [{label: ''}, {label: ''}],
     seats: 1,
     opensAt: opensAt.toISOString(),
-    closesAt: addWeeks(opensAt, 1).toISOString(),
+    closesAt: closesAt.toISOString(),
     anonymous: true,
     eligibleRoles: rolesIn.org.filter(role => role !== 'staff'),
   };
@@ -30,15 +35,15 @@ function buildDefaultValues() {
 
 export function PollFormScreen({
   route,
-}: ScreenProps<{poll?: Poll} | undefined>) {
+}: ScreenProps<{poll?: Poll; meeting?: Meeting} | undefined>) {
   const stack = useStack();
-  const {poll} = route.params ?? {};
+  const {poll, meeting} = route.params ?? {};
   const save = useSave(routes.createPoll, routes.updatePoll, poll);
   return (
     <FormPage
       title={poll ? 'Edit poll' : 'New poll'}
       schema={routes.createPoll.body}
-      initial={poll ?? buildDefaultValues()}
+      initial={poll ?? buildDefaultValues(meeting)}
       submitLabel="Save draft"
       onSubmit={save}
       onSaved={poll ? undefined : ({id}) => stack.replace('Poll', {id})}

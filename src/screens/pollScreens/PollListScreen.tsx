@@ -2,6 +2,7 @@ import {routes} from '@hallkeep/contract';
 import type {PollStatus} from '@hallkeep/contract';
 import {ListPage} from '../../components/pages';
 import type {ListFilter} from '../../components/pages';
+import {GovernanceLinks} from '../../components/polls/GovernanceLinks';
 import {PollCard} from '../../components/polls/PollCard';
 import {useStack} from '../../navigator/navigation';
 import type {ScreenProps} from '../../navigator/navigation';
@@ -33,6 +34,7 @@ export function PollListScreen({
       searchHint="Question"
       filters={can('polls:read') ? officeFilters : memberFilters}
       startOn={route.params}
+      summary={!can('polls:read') && <GovernanceLinks />}
       Card={PollCard}
       add={
         canCreate && {

@@ -3,6 +3,7 @@ import {Notice} from '../../components/common';
 import {RecordPage} from '../../components/pages';
 import {BallotSection} from '../../components/polls/BallotSection';
 import {PollActionButton} from '../../components/polls/PollActionButton';
+import {PollMeetingCard} from '../../components/polls/PollMeetingCard';
 import {PollRulesSection} from '../../components/polls/PollRulesSection';
 import {canVote, hasOpened} from '../../components/polls/pollStatus';
 import {PollSummaryCard} from '../../components/polls/PollSummaryCard';
@@ -45,6 +46,7 @@ export function PollScreen({route}: ScreenProps<{id: string}>) {
             <ResultCheckSection poll={poll} resultHash={poll.resultHash} />
           )}
           <PollRulesSection poll={poll} />
+          <PollMeetingCard poll={poll} />
           {!hasOpened(poll) && can('polls:read') && (
             <RollPreviewSection poll={poll} />
           )}

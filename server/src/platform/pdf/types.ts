@@ -32,6 +32,11 @@ export interface PdfContent {
   footer?: string;
 }
 
+export interface RenderRequest extends PdfContent {
+  /** An inspected PDF whose pages precede the content. */
+  basePdf?: Uint8Array;
+}
+
 export type PdfRejection =
   | 'not_pdf'
   | 'truncated'

@@ -1,9 +1,10 @@
 import {PDF} from '@libpdf/core';
 import type {SignatureField} from '@hallkeep/contract';
-import type {PdfContent, PdfFact} from '../types';
+import type {PdfContent, PdfFact, RenderRequest} from '../types';
 import {drawSignatureBoxes} from './drawSignatureBoxes';
 import {drawTable} from './drawTable';
 import {FontSet} from './FontSet';
+import {openPdf} from './openPdf';
 import {COLUMN_GAP, CONTENT_WIDTH, PageFlow, textStyles} from './PageFlow';
 
 const BLOCK_GAP = 14;
@@ -64,8 +65,8 @@ export function appendContent(pdf: PDF, fonts: FontSet, content: PdfContent) {
   return fields;
 }
 
-export async function renderPdf(content: PdfContent) {
-  const pdf = PDF.create();
+export async function renderPdf({basePdf, ...content}: RenderRequest) {
+  const pdf = basePdf ? await openPdf(basePdf) : PDF.create();
   pdf.setMetadata({title: content.title, creator: 'Hallkeep'});
   const fields = appendContent(pdf, new FontSet(pdf), content);
   return {bytes: await pdf.save({subsetFonts: true}), fields};

@@ -1,0 +1,64 @@
+import {useState} from 'react';
+import {routes} from '@hallkeep/contract';
+import type {Meeting} from '@hallkeep/contract';
+import {useStack} from '../../navigator/navigation';
+import {useDevice} from '../../providers/deviceContext';
+import {useRead, useWrite} from '../../store/queries';
+import {ActionButton, Card, Notice, ProgressBar, Text} from '../common';
+
+export function PrepareMinutesCard({meeting: {id}}: {meeting: Meeting}) {
+  const stack = useStack();
+  const {pickFile} = useDevice();
+  const [uploadProgress, setUploadProgress] = useState<number>();
+  const renderMinutes = useWrite(routes.renderMinutes);
+  const uploadMinutes = useWrite(routes.uploadMinutes);
+  const terms = useRead(routes.listOfficeTerms, {query: {signsMinutes: true}});
+  const signerNames = new Set(terms.data?.items.map(term => term.personName));
+  const hasSigners = signerNames.size > 0;
+
+  async function pickAndUpload() {
+    const file = await pickFile('pdf');
+    if (file) {
+      await uploadMinutes({id, file, onProgress: setUploadProgress}).finally(
+        () => setUploadProgress(undefined),
+      );
+    }
+  }
+
+  return (
+    <Card>
+      <Text size={14} tone="muted">
+        Use the minutes written here, or upload your own PDF. Either way,
+        attendance, resolutions and poll results are added, and you can read the
+        file before it is sent.
+      </Text>
+      {terms.data && (
+        <Notice
+          icon="draw-pen"
+          tone={hasSigners ? 'purple' : 'yellow'}
+          message={
+            hasSigners
+              ? `To be signed by ${[...signerNames].join(', ')}`
+              : 'No office holder signs the minutes yet.'
+          }
+          action={{label: 'Change', onPress: () => stack.navigate('Committee')}}
+        />
+      )}
+      <ActionButton
+        label="Prepare for signing"
+        disabled={!hasSigners}
+        onPress={() => renderMinutes({id})}
+      />
+      <ActionButton
+        look="outline"
+        icon="upload"
+        label="Upload a PDF"
+        disabled={!hasSigners}
+        onPress={pickAndUpload}
+      />
+      {uploadProgress !== undefined && (
+        <ProgressBar label="Uploading" fraction={uploadProgress} />
+      )}
+    </Card>
+  );
+}

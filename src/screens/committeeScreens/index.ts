@@ -1,0 +1,2 @@
+export {CommitteeScreen as Committee} from './CommitteeScreen';
+export {OfficeTermFormScreen as OfficeTermForm} from './OfficeTermFormScreen';
