@@ -1,4 +1,3 @@
-import {readFile} from 'node:fs/promises';
 import {test} from 'vitest';
 import {expect, startBrowserTest} from '../support/browser';
 import {
@@ -8,7 +7,13 @@ import {
 } from '../support/documents';
 import {createPdf} from '../support/pdfs';
 import {verifySeals} from '../support/pdfSeals';
-import {dragAcross, openPublicPage} from '../support/publicPage';
+import {
+  dragAcross,
+  openMailedLink,
+  openPublicPage,
+  submitSignature,
+  waitForSigningPath,
+} from '../support/publicPage';
 
 const SMALL_PHONE = {width: 320, height: 640};
 
@@ -20,14 +25,6 @@ const toUpload = (name, buffer) => ({
   buffer,
   mimeType: 'application/pdf',
 });
-
-async function waitForSigningPath(email) {
-  await expect.poll(() => server.mailbox.findSigningPath(email)).not.toBe('');
-  return server.mailbox.findSigningPath(email);
-}
-
-const openMailedLink = async (email, viewport) =>
-  openPublicPage(browserTest, await waitForSigningPath(email), viewport);
 
 async function sendDocument({owner}, emails) {
   const {id} = await createDraft(owner, {emails});
@@ -42,12 +39,6 @@ async function addSigner(phone, name, email) {
   await phone.screenshot('document-signer');
   await phone.tap('Save signer');
   await phone.seesNo('Save signer');
-}
-
-async function submitSignature({page, press}, name) {
-  await page.getByLabel('Full name').fill(name);
-  await page.getByLabel('I have read this document').check();
-  await press('Sign document');
 }
 
 test('Ordered signing', async () => {
@@ -88,10 +79,13 @@ test('Ordered signing', async () => {
   await phone.sees('Waiting for Mira Tan');
   expect(await getStatus()).toBe('pending');
 
-  const second = await openMailedLink(emails[1], {width: 1200, height: 844});
+  const second = await openMailedLink(browserTest, emails[1], {
+    width: 1200,
+    height: 844,
+  });
   await second.sees('It is not your turn yet');
 
-  const first = await openMailedLink(emails[0]);
+  const first = await openMailedLink(browserTest, emails[0]);
   await expect(first.page.getByLabel('Page 1 of 2')).toContainText(
     'Tenancy agreement',
   );
@@ -131,13 +125,8 @@ test('Ordered signing', async () => {
   await trail.scrollIntoViewIfNeeded();
   await phone.screenshot('document-trail');
 
-  const [download] = await Promise.all([
-    phone.page.waitForEvent('download'),
-    phone.tap('Download completed PDF'),
-  ]);
-  expect(
-    await verifySeals(await readFile(await download.path())),
-  ).toMatchObject([{isValid: true}]);
+  const completedPdf = await phone.download('Download completed PDF');
+  expect(await verifySeals(completedPdf)).toMatchObject([{isValid: true}]);
   await phone.tap('View PDF');
   await expect(phone.page.locator('canvas')).toHaveCount(3);
   await phone.screenshot('document-preview');
@@ -172,7 +161,7 @@ test('a document found from the dashboard can be cancelled', async () => {
   const office = await server.openOffice('org');
   const emails = createSignerEmails(3);
   await sendDocument(office, emails);
-  const signingPath = await waitForSigningPath(emails[0]);
+  const signingPath = await waitForSigningPath(server, emails[0]);
   const phone = await openPhone(office.owner, office, SMALL_PHONE);
   await phone.tap(/Pending signatures/);
   await phone.screenshot('documents-list-320');
@@ -206,7 +195,7 @@ test('a signer declines with a reason', async () => {
   const office = await server.openOffice('property');
   const [email] = createSignerEmails(1);
   const path = await sendDocument(office, [email]);
-  const signer = await openMailedLink(email, SMALL_PHONE);
+  const signer = await openMailedLink(browserTest, email, SMALL_PHONE);
   await signer.press('Decline');
   await signer.page.getByLabel('Reason').fill('The rent is wrong');
   await signer.screenshot('signing-decline-320');
@@ -220,7 +209,7 @@ test('a signer declines with a reason', async () => {
 test('an empty drawing is not accepted as a signature', async () => {
   const [email] = createSignerEmails(1);
   await sendDocument(await server.openOffice('property'), [email]);
-  const signer = await openMailedLink(email, SMALL_PHONE);
+  const signer = await openMailedLink(browserTest, email, SMALL_PHONE);
   await signer.press('Sign');
   await submitSignature(signer, 'Mira Tan');
   await signer.sees('Draw your signature in the box');
@@ -231,7 +220,7 @@ test('the check page tells a completed PDF from an altered one by hash alone', a
   const office = await server.openOffice('property');
   const [email] = createSignerEmails(1);
   const path = await sendDocument(office, [email]);
-  await signByLink(server, await waitForSigningPath(email));
+  await signByLink(server, await waitForSigningPath(server, email));
   await expect
     .poll(async () => (await office.owner.get(path)).status)
     .toBe('completed');

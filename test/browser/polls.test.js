@@ -1,5 +1,4 @@
 import {hash} from 'node:crypto';
-import {readFile} from 'node:fs/promises';
 import {test} from 'vitest';
 import {expect, startBrowserTest} from '../support/browser';
 import {createScheduledPoll, expirePoll} from '../support/polls';
@@ -8,9 +7,7 @@ const {server, openPhone} = await startBrowserTest();
 
 async function submitBallot(phone, label) {
   await phone.tap(label);
-  await phone.tap('Cast ballot');
-  await phone.sees(`You chose: ${label}.`);
-  await phone.tap('Cast ballot');
+  await phone.confirm('Cast ballot', `You chose: ${label}.`);
 }
 
 test('Single vote', async () => {
@@ -40,10 +37,6 @@ test('Single vote', async () => {
   await expect(firstPhone.page.getByLabel('Yes: 1 vote')).toBeVisible();
   await expect(firstPhone.page.getByLabel('No: 0 votes')).toBeVisible();
 
-  const [download] = await Promise.all([
-    firstPhone.page.waitForEvent('download'),
-    firstPhone.tap('Download result file'),
-  ]);
-  const resultFile = await readFile(await download.path());
+  const resultFile = await firstPhone.download('Download result file');
   expect(hash('sha256', resultFile)).toBe(results.resultHash);
 });

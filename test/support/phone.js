@@ -1,3 +1,4 @@
+import {readFile} from 'node:fs/promises';
 import {join} from 'node:path';
 
 const escaped = text => text.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&');
@@ -59,6 +60,22 @@ export function phoneOn(page, server, expect) {
         phone.tap(name),
       ]);
       await chooser.setFiles(file);
+    },
+
+    /** Taps a control and returns the bytes of the file that it saves. */
+    async download(name) {
+      const [download] = await Promise.all([
+        page.waitForEvent('download'),
+        phone.tap(name),
+      ]);
+      return readFile(await download.path());
+    },
+
+    /** Taps a button, then the button of the same name in its confirmation sheet. */
+    async confirm(name, sheetText) {
+      await phone.tap(name);
+      await phone.sees(sheetText);
+      await phone.tap(name);
     },
 
     async signIn(email) {

@@ -26,6 +26,22 @@ export async function openPublicPage(
   return {page, sees, screenshot, press};
 }
 
+export async function waitForSigningPath({mailbox}, email) {
+  await expect.poll(() => mailbox.findSigningPath(email)).not.toBe('');
+  return mailbox.findSigningPath(email);
+}
+
+export async function openMailedLink(browserTest, email, viewport) {
+  const path = await waitForSigningPath(browserTest.server, email);
+  return openPublicPage(browserTest, path, viewport);
+}
+
+export async function submitSignature({page, press}, name) {
+  await page.getByLabel('Full name').fill(name);
+  await page.getByLabel('I have read this document').check();
+  await press('Sign document');
+}
+
 /** Drags the mouse through `points`, given as fractions of the element's box. */
 export async function dragAcross(locator, points) {
   const {mouse} = locator.page();

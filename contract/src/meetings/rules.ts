@@ -1,3 +1,4 @@
+import {dayIn} from '../dates';
 import {inWords} from '../text';
 import type {Meeting, MeetingSummary} from './records';
 
@@ -9,3 +10,8 @@ export const isMeetingLocked = ({
 
 export const formatMeetingKind = ({kind}: Pick<Meeting, 'kind'>): string =>
   `${inWords(kind)} meeting`;
+
+export const getMinutesFileName = (
+  {startsAt}: Pick<Meeting, 'startsAt'>,
+  timeZone: string,
+): string => `minutes-${dayIn(startsAt, timeZone)}.pdf`;

@@ -1,4 +1,4 @@
-import {dayIn} from '@hallkeep/contract';
+import {getMinutesFileName} from '@hallkeep/contract';
 import {createDocument} from '../documents/drafts';
 import {inspectUpload} from '../documents/inspectUpload';
 import {refused} from '../platform/AppError';
@@ -67,7 +67,7 @@ export async function prepareMinutes(
   const document = await createDocument(tx, {
     ...(await renderPdf({...content, basePdf: uploadedPdf})),
     title: content.title,
-    fileName: `minutes-${dayIn(meeting.startsAt, workspace.timeZone)}.pdf`,
+    fileName: getMinutesFileName(meeting, workspace.timeZone),
     signers,
   });
   await linkDocument(tx, meetingId, document.id);

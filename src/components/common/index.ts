@@ -31,4 +31,5 @@ export * from './StoredImage';
 export * from './Text';
 export * from './TileCard';
 export * from './Touchable';
+export * from './TransferButton';
 export * from './TwoColumns';

@@ -1,11 +1,11 @@
-import {routes} from '@hallkeep/contract';
+import {getMinutesFileName, routes} from '@hallkeep/contract';
 import type {Meeting} from '@hallkeep/contract';
 import {useStack} from '../../navigator/navigation';
 import {useWorkspace} from '../../providers/workspaceContext';
 import {useIsOffline} from '../../store/hooks';
 import {useDownload} from '../../store/queries';
 import {useNow} from '../../utils/time/useNow';
-import {ActionButton, Button, Section, Text} from '../common';
+import {Button, Section, Text, TransferButton} from '../common';
 import {MinutesDocumentCard} from './MinutesDocumentCard';
 import {MinutesTextCard} from './MinutesTextCard';
 import {PrepareMinutesCard} from './PrepareMinutesCard';
@@ -19,7 +19,7 @@ interface Props {
 export function MinutesSection({meeting, canEdit}: Props) {
   const {id, minutesDocumentId, minutesStatus, minutesPublished} = meeting;
   const stack = useStack();
-  const {can} = useWorkspace();
+  const {can, zone} = useWorkspace();
   const isOffline = useIsOffline();
   const download = useDownload(routes.downloadMinutes);
   const hasStarted = new Date(meeting.startsAt) <= useNow();
@@ -47,10 +47,12 @@ export function MinutesSection({meeting, canEdit}: Props) {
       )}
       {canPrepare && <PrepareMinutesCard meeting={meeting} />}
       {isSigned && (
-        <ActionButton
+        <TransferButton
           icon="download"
           label="Download signed minutes"
-          onPress={() => download({id}, 'minutes.pdf')}
+          onTransfer={onProgress =>
+            download({id, onProgress}, getMinutesFileName(meeting, zone))
+          }
         />
       )}
       {isSigned && can('polls:full') && (

@@ -1,27 +1,24 @@
-import {useState} from 'react';
 import {routes} from '@hallkeep/contract';
 import type {Meeting} from '@hallkeep/contract';
+import type {OnProgress} from '../../device/Device';
 import {useStack} from '../../navigator/navigation';
 import {useDevice} from '../../providers/deviceContext';
 import {useRead, useWrite} from '../../store/queries';
-import {ActionButton, Card, Notice, ProgressBar, Text} from '../common';
+import {ActionButton, Card, Notice, Text, TransferButton} from '../common';
 
 export function PrepareMinutesCard({meeting: {id}}: {meeting: Meeting}) {
   const stack = useStack();
   const {pickFile} = useDevice();
-  const [uploadProgress, setUploadProgress] = useState<number>();
   const renderMinutes = useWrite(routes.renderMinutes);
   const uploadMinutes = useWrite(routes.uploadMinutes);
   const terms = useRead(routes.listOfficeTerms, {query: {signsMinutes: true}});
   const signerNames = new Set(terms.data?.items.map(term => term.personName));
   const hasSigners = signerNames.size > 0;
 
-  async function pickAndUpload() {
+  async function pickAndUpload(onProgress: OnProgress) {
     const file = await pickFile('pdf');
     if (file) {
-      await uploadMinutes({id, file, onProgress: setUploadProgress}).finally(
-        () => setUploadProgress(undefined),
-      );
+      await uploadMinutes({id, file, onProgress});
     }
   }
 
@@ -49,16 +46,13 @@ export function PrepareMinutesCard({meeting: {id}}: {meeting: Meeting}) {
         disabled={!hasSigners}
         onPress={() => renderMinutes({id})}
       />
-      <ActionButton
+      <TransferButton
         look="outline"
         icon="upload"
         label="Upload a PDF"
         disabled={!hasSigners}
-        onPress={pickAndUpload}
+        onTransfer={pickAndUpload}
       />
-      {uploadProgress !== undefined && (
-        <ProgressBar label="Uploading" fraction={uploadProgress} />
-      )}
     </Card>
   );
 }
