@@ -1,7 +1,7 @@
-import {readFile} from 'node:fs/promises';
 import {instantAt, routes} from '@hallkeep/contract';
 import type {BodyOf, Module, Post} from '@hallkeep/contract';
 import type {DemoOffice} from './DemoOffice';
+import {uploadPicture} from './uploadPicture';
 
 /** Offsets are days from today. */
 interface DemoPost extends BodyOf<typeof routes.createPost> {
@@ -125,13 +125,6 @@ const demoPosts: Record<Module, DemoPost[]> = {
     },
   ],
 };
-
-async function uploadPicture({call}: DemoOffice, name: string) {
-  const bytes = await readFile(new URL(`pictures/${name}`, import.meta.url));
-  const file = new File([bytes], name);
-  const {url} = await call('manager', routes.uploadImage, {file});
-  return url;
-}
 
 /** Registers each person; for a past event, three in four also attend. */
 async function seedRegistrations(

@@ -1,5 +1,7 @@
 import type {Module} from '@hallkeep/contract';
 import {seedBusiness} from './business';
+import {seedFacilities} from './facilities';
+import {seedIncidents} from './incidents';
 import {seedMemberFees, seedUnitBilling} from './billing';
 import type {DemoOffice} from './DemoOffice';
 import {seedDocuments} from './documents';
@@ -26,6 +28,8 @@ export const demoWorkspaces: DemoWorkspace[] = [
       seedPeople,
       seedUnitBilling,
       seedVisitors,
+      seedIncidents,
+      seedFacilities,
       seedPosts,
       seedMessages,
       seedDocuments,

@@ -34,6 +34,15 @@ test('five calls that get 401 together share one refresh', async () => {
   expect(keychain.write).toHaveBeenCalledOnce();
 });
 
+test('a verified source carries a refreshed access token', async () => {
+  const {api} = await signedInApi();
+  server.clock.advance({minutes: 16});
+  const {uri, headers} = await api.getAuthorizedSource(routes.getMe.path, {
+    verifyToken: true,
+  });
+  expect((await fetch(uri, {headers})).status).toBe(200);
+});
+
 test('a refused refresh signs the user out', async () => {
   const {api, keychain} = await signedInApi();
   server.clock.advance({days: 61});

@@ -1,6 +1,15 @@
 import {dashboardRoutes} from '../dashboard';
 import {paymentMethods} from '../money';
-import {W, field, filter, is, listQuery, pageOf, reasonBody} from '../wire';
+import {
+  W,
+  buildStatusChangeBody,
+  field,
+  filter,
+  is,
+  listQuery,
+  pageOf,
+  reasonBody,
+} from '../wire';
 import type {RouteTable} from '../wire';
 import {itemSalesRecord, orderRecord} from './records';
 import {orderStatuses} from './status';
@@ -78,10 +87,7 @@ export const orderRoutes = {
     summary: 'Move an order forward or cancel it',
     access: 'orders:workOwn',
     topics: orderWriteTopics,
-    body: field.shape({
-      status: field.oneOf(orderStatuses),
-      version: field.version.optional(),
-      from: field.oneOf(orderStatuses).optional(),
+    body: buildStatusChangeBody(orderStatuses).shape({
       paymentMethod: field.oneOf(paymentMethods).optional(),
     }),
     reply: orderRecord,

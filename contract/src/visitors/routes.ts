@@ -1,4 +1,13 @@
-import {W, changesTo, field, filter, is, listQuery, pageOf} from '../wire';
+import {
+  W,
+  buildStatusChangeBody,
+  changesTo,
+  field,
+  filter,
+  is,
+  listQuery,
+  pageOf,
+} from '../wire';
 import type {RouteTable} from '../wire';
 import {visitorRecord, visitorStatuses, visitorSummary} from './records';
 
@@ -77,11 +86,7 @@ export const visitorRoutes = {
     summary: 'Decide on a visitor; a resident may only cancel',
     access: 'visitors:workOwn',
     topics: ['visitors'],
-    body: field.shape({
-      status: field.oneOf(visitorStatuses),
-      version: field.version.optional(),
-      /** The status that the caller saw. */
-      from: field.oneOf(visitorStatuses).optional(),
+    body: buildStatusChangeBody(visitorStatuses).shape({
       /** The device's time of a decision that was queued. */
       decidedAt: field.instant.optional(),
     }),

@@ -18,9 +18,16 @@ import {unitLabel} from '../units/queries';
 
 export const isUnresolved = sql<boolean>`resolved_at is null`;
 
-// A user's name can fall back to their e-mail address, which members must not see.
-const selectUserName = (scope: WorkspaceScope, userColumn: string) =>
-  isMember(scope) ? sql<string | null>`null` : userName(userColumn);
+function selectUserName(scope: WorkspaceScope, userColumn: string) {
+  // The name can fall back to an e-mail address, which members must not see.
+  if (isMember(scope)) {
+    return sql<string | null>`null`;
+  }
+  return sql<string | null>`coalesce(
+    (select ${personName(scope, 'm.personId')} from memberships m
+      where m.workspace_id = ${scope.workspace.id} and m.user_id = ${sql.ref(userColumn)}),
+    ${userName(userColumn)})`;
+}
 
 const selectPhotoUrls = (scope: WorkspaceScope) => sql<string[]>`array(
   select ${selectImageUrl(scope, 'photo.fileId')} from incident_photos photo

@@ -13,7 +13,6 @@ export function BookingCard({item}: {item: Booking}) {
   const now = useNow();
   return (
     <RowCard
-      icon="calendar-check"
       title={formatDayInterval(item, zone, today)}
       details={[item.facilityName, item.personName, item.unitLabel]}
       status={getBookingPill(item, now)}

@@ -1,5 +1,4 @@
 import {MAX_PAGE_SIZE, buildDayInterval, routes} from '@hallkeep/contract';
-import type {Facility} from '@hallkeep/contract';
 import {useWorkspace} from '../../providers/workspaceContext';
 import {useWrite} from '../../store/queries';
 import {SheetButton} from '../common';
@@ -8,13 +7,12 @@ import {FormSheet, ListSection} from '../pages';
 import {ClosureCard} from './ClosureCard';
 
 interface Props {
-  facility: Facility;
-  /** A new closure defaults to the opening hours of this day. */
+  facilityId: string;
+  /** A new closure defaults to the whole of this day. */
   day: string;
 }
 
-export function ClosuresSection({facility, day}: Props) {
-  const {id, name, openFrom, openTo} = facility;
+export function ClosuresSection({facilityId: id, day}: Props) {
   const {can, zone, today} = useWorkspace();
   const createClosure = useWrite(routes.createClosure);
   const addButton = (
@@ -22,9 +20,8 @@ export function ClosuresSection({facility, day}: Props) {
       {close => (
         <FormSheet
           title="Add closure"
-          subtitle={name}
           schema={routes.createClosure.body}
-          initial={buildDayInterval(day, openFrom, openTo, zone)}
+          initial={buildDayInterval(day, '00:00', '23:59', zone)}
           onSubmit={body => createClosure({id, body})}
           done="Closure added"
           onClose={close}>

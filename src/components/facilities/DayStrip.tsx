@@ -3,7 +3,7 @@ import {ScrollView, View} from 'react-native';
 import {eachDay, formatDayAs, shiftDay} from '@hallkeep/contract';
 import {useDevice} from '../../providers/deviceContext';
 import {useWorkspace} from '../../providers/workspaceContext';
-import {IconButton, Section, Text, Touchable} from '../common';
+import {Button, IconButton, Section, Text, Touchable} from '../common';
 
 const DAY_COUNT = 28;
 
@@ -32,11 +32,10 @@ export function DayStrip({selectedDay, onSelect}: Props) {
       title={formatDayAs(selectedDay, 'MMMM yyyy')}
       action={
         <>
-          {selectedDay !== today && (
-            <IconButton
-              icon="calendar-today"
-              tone="purple"
-              label="Go to today"
+          {firstDay !== today && (
+            <Button
+              look="link"
+              label="Today"
               onPress={() => jumpToDay(today)}
             />
           )}

@@ -10,7 +10,10 @@ export function FacilityCard({item}: {item: Facility}) {
     <RowCard
       icon="calendar-clock"
       title={item.name}
-      details={[formatOpeningHours(item), countOf(item.capacity, 'place')]}
+      details={[
+        formatOpeningHours(item),
+        item.capacity > 1 && countOf(item.capacity, 'place'),
+      ]}
       status={
         item.requestCount > 0
           ? {label: `${item.requestCount} to approve`, tone: 'blue'}

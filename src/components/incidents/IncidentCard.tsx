@@ -4,7 +4,6 @@ import {useStack} from '../../navigator/navigation';
 import {useWorkspace} from '../../providers/workspaceContext';
 import {useNow} from '../../utils/time/useNow';
 import {Button, ButtonRow, RowCard} from '../common';
-import {formatIncidentTitle} from './incidentDisplay';
 import {IncidentProgress} from './IncidentProgress';
 import {NextStepButton} from './NextStepButton';
 
@@ -16,11 +15,11 @@ export function IncidentCard({item}: {item: IncidentSummary}) {
   const openDetails = () => stack.navigate('Incident', {id: item.id});
   return (
     <RowCard
-      title={formatIncidentTitle(item)}
+      title={`#${item.number} · ${item.title}`}
       details={[
         formatAge(item.createdAt, zone, now),
         item.unitLabel ?? 'Common area',
-        item.assigneeName,
+        item.assigneeName && `Assigned to ${item.assigneeName}`,
         photoCount > 0 && countOf(photoCount, 'photo'),
       ]}
       onPress={openDetails}>

@@ -10,13 +10,20 @@ interface Props<Data> extends Omit<ScrollPageProps, 'children'> {
   reading: Reading<Data>;
   /** Shows a pencil. Pass false where the role may not edit. */
   onEdit?: ((data: Data) => void) | false;
+  /** Shown below the record and mounted before it loads, so their requests run in parallel. */
+  sections?: ReactNode;
   children(data: Data): ReactNode;
 }
 
 /** A page about one read, with its skeleton, error and offline states. */
-export function RecordPage<Data>({children, onEdit, ...page}: Props<Data>) {
+export function RecordPage<Data>({
+  children,
+  onEdit,
+  sections,
+  ...page
+}: Props<Data>) {
   const isOffline = useIsOffline();
-  const {data} = page.reading;
+  const {data, failure} = page.reading;
   const actions = (
     <>
       {page.actions}
@@ -33,6 +40,7 @@ export function RecordPage<Data>({children, onEdit, ...page}: Props<Data>) {
   return (
     <ScrollPage {...page} actions={actions}>
       {data ? children(data) : <Pending reading={page.reading} />}
+      {(!!data || !failure) && sections}
     </ScrollPage>
   );
 }

@@ -1,13 +1,13 @@
 import {routes} from '@hallkeep/contract';
-import type {Unit} from '@hallkeep/contract';
 import {useStack} from '../../navigator/navigation';
 import {useWorkspace} from '../../providers/workspaceContext';
 import {useIsOffline} from '../../store/hooks';
 import {Button} from '../common';
 import {ListSection} from '../pages';
+import type {UnitReference} from '../units/UnitReference';
 import {VisitorCard} from './VisitorCard';
 
-export function UnitVisitorsSection({unit}: {unit: Unit}) {
+export function UnitVisitorsSection({unit}: {unit: UnitReference}) {
   const stack = useStack();
   const isOffline = useIsOffline();
   if (!useWorkspace().can('visitors:read')) {

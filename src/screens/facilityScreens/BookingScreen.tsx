@@ -27,7 +27,6 @@ export function BookingScreen({route}: ScreenProps<{id: string}>) {
       {booking => (
         <>
           <RowCard
-            icon="calendar-check"
             title={formatDayInterval(booking, zone, today)}
             status={getBookingPill(booking, now)}>
             <Facts of={{Booked: instant(booking.createdAt)}} />

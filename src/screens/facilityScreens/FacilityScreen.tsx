@@ -28,9 +28,38 @@ export function FacilityScreen({
   const update = useWrite(routes.updateFacility);
   const canEdit = workspace.can('facilities:full');
   const dayQuery = {facilityId: id, from: day, to: day};
+  const title = reading.data?.name ?? 'Facility';
+
+  const sections = (
+    <>
+      <ListSection
+        title="Bookings"
+        route={routes.listBookings}
+        input={{query: {...dayQuery, cancelled: false, limit: 20}}}
+        Card={BookingCard}
+        empty="No bookings on this day."
+        onSeeAll={() =>
+          stack.navigate('BookingList', {
+            title: `${title}, ${workspace.day(day)}`,
+            query: dayQuery,
+            filter: 'all',
+          })
+        }
+      />
+      <ClosuresSection facilityId={id} day={day} />
+      {canEdit && reading.data && (
+        <ArchiveButton
+          record={reading.data}
+          update={update}
+          effect="It will take no more bookings. Its past bookings stay."
+        />
+      )}
+    </>
+  );
   return (
     <RecordPage
-      title={reading.data?.name ?? 'Facility'}
+      title={title}
+      sections={sections}
       reading={reading}
       onEdit={
         canEdit && (facility => stack.navigate('FacilityForm', {facility}))
@@ -47,28 +76,6 @@ export function FacilityScreen({
           />
           <DayStrip selectedDay={day} onSelect={setDay} />
           <SlotGrid facility={facility} availability={availability} />
-          <ListSection
-            title="Bookings"
-            route={routes.listBookings}
-            input={{query: {...dayQuery, cancelled: false, limit: 20}}}
-            Card={BookingCard}
-            empty="No bookings on this day."
-            onSeeAll={() =>
-              stack.navigate('BookingList', {
-                title: `${facility.name}, ${workspace.day(day)}`,
-                query: dayQuery,
-                filter: 'all',
-              })
-            }
-          />
-          <ClosuresSection facility={facility} day={day} />
-          {canEdit && (
-            <ArchiveButton
-              record={facility}
-              update={update}
-              effect="It will take no more bookings. Its past bookings stay."
-            />
-          )}
         </>
       )}
     </RecordPage>

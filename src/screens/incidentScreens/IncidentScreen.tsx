@@ -1,11 +1,9 @@
+import {View} from 'react-native';
 import {routes} from '@hallkeep/contract';
-import {Card, Facts, RowCard, Section, Text} from '../../components/common';
+import {Card, Facts, Section, StatusPill, Text} from '../../components/common';
 import {CommentsSection} from '../../components/incidents/CommentsSection';
 import {IncidentActions} from '../../components/incidents/IncidentActions';
-import {
-  formatIncidentTitle,
-  incidentPills,
-} from '../../components/incidents/incidentDisplay';
+import {incidentPills} from '../../components/incidents/incidentPills';
 import {IncidentProgress} from '../../components/incidents/IncidentProgress';
 import {LocationPreview} from '../../components/incidents/LocationPreview';
 import {PhotosSection} from '../../components/incidents/PhotosSection';
@@ -33,10 +31,16 @@ export function IncidentScreen({route}: ScreenProps<{id: string}>) {
       }>
       {incident => (
         <>
-          <RowCard
-            title={formatIncidentTitle(incident)}
-            details={[incident.unitLabel ?? 'Common area']}
-            status={incidentPills[incident.status]}>
+          <Card>
+            <View className="flex-row items-center justify-between gap-2">
+              <Text size={14} tone="muted" className="flex-1">
+                #{incident.number} · {incident.unitLabel ?? 'Common area'}
+              </Text>
+              <StatusPill {...incidentPills[incident.status]} />
+            </View>
+            <Text role="heading" size={18} weight="bold">
+              {incident.title}
+            </Text>
             <IncidentProgress status={incident.status} />
             <Text selectable>{incident.description}</Text>
             <Facts
@@ -47,7 +51,7 @@ export function IncidentScreen({route}: ScreenProps<{id: string}>) {
                 Resolved: incident.resolvedAt && instant(incident.resolvedAt),
               }}
             />
-          </RowCard>
+          </Card>
           <ResidentLinkCards record={incident} />
           {incident.photoUrls.length > 0 && (
             <PhotosSection urls={incident.photoUrls} />

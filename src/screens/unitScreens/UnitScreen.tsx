@@ -1,42 +1,49 @@
 import {routes} from '@hallkeep/contract';
-import {AccountSection} from '../../components/billing/AccountSection';
 import {ArchiveButton, RowCard} from '../../components/common';
 import {RecordPage} from '../../components/pages';
-import {ResidenciesSection} from '../../components/units/ResidenciesSection';
 import {areaOf} from '../../components/units/UnitCard';
-import {UnitVisitorsSection} from '../../components/visitors/UnitVisitorsSection';
+import {UnitSections} from '../../components/units/UnitSections';
 import {useStack} from '../../navigator/navigation';
 import type {ScreenProps} from '../../navigator/navigation';
 import {useWorkspace} from '../../providers/workspaceContext';
 import {useRead, useWrite} from '../../store/queries';
 
 export function UnitScreen({route}: ScreenProps<{id: string}>) {
+  const {id} = route.params;
   const stack = useStack();
-  const mayEdit = useWorkspace().can('units:full');
+  const canEdit = useWorkspace().can('units:full');
+  const reading = useRead(routes.getUnit, {id});
   const update = useWrite(routes.updateUnit);
+
+  const sections = (
+    <>
+      <UnitSections
+        unit={reading.data ?? {id, label: 'this unit', archived: false}}
+      />
+      {canEdit && reading.data && (
+        <ArchiveButton
+          record={reading.data}
+          update={update}
+          effect="Billing runs will leave it out. Its records stay."
+        />
+      )}
+    </>
+  );
   return (
     <RecordPage
       title="Unit"
-      reading={useRead(routes.getUnit, route.params)}
-      onEdit={mayEdit && (unit => stack.navigate('UnitForm', {unit}))}>
+      reading={reading}
+      sections={sections}
+      onEdit={canEdit && (unit => stack.navigate('UnitForm', {unit}))}>
       {unit => (
-        <>
-          <RowCard
-            icon="home-city"
-            title={unit.label}
-            details={[areaOf(unit), unit.archived && 'Archived']}
-          />
-          <ResidenciesSection unit={unit} />
-          <AccountSection kind="unit" id={unit.id} name={unit.label} />
-          <UnitVisitorsSection unit={unit} />
-          {mayEdit && (
-            <ArchiveButton
-              record={unit}
-              update={update}
-              effect="Billing runs will leave it out. Its records stay."
-            />
-          )}
-        </>
+        <RowCard
+          icon="home-city"
+          title={unit.label}
+          details={[areaOf(unit), unit.residentNames ? 'Occupied' : 'Vacant']}
+          status={
+            unit.archived ? {label: 'Archived', tone: 'muted'} : undefined
+          }
+        />
       )}
     </RecordPage>
   );

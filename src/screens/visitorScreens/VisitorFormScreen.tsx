@@ -1,10 +1,11 @@
 import {routes} from '@hallkeep/contract';
-import type {Unit, Visitor} from '@hallkeep/contract';
+import type {Visitor} from '@hallkeep/contract';
 import {Card} from '../../components/common';
 import {RecordField, TextField} from '../../components/fields';
 import type {RecordSource} from '../../components/fields';
 import {FormPage} from '../../components/pages';
 import {ArrivalFields} from '../../components/visitors/ArrivalFields';
+import type {UnitReference} from '../../components/units/UnitReference';
 import {useStack} from '../../navigator/navigation';
 import type {ScreenProps} from '../../navigator/navigation';
 import {useWorkspace} from '../../providers/workspaceContext';
@@ -18,7 +19,7 @@ const unitLabelSource: RecordSource<typeof routes.listUnitLabels> = {
 
 export function VisitorFormScreen({
   route,
-}: ScreenProps<{visitor?: Visitor; unit?: Unit} | undefined>) {
+}: ScreenProps<{visitor?: Visitor; unit?: UnitReference} | undefined>) {
   const {visitor, unit} = route.params ?? {};
   const stack = useStack();
   const {role, today} = useWorkspace();

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {routes, visitorStatuses} from '@hallkeep/contract';
-import type {Unit} from '@hallkeep/contract';
 import {DateInput} from '../../components/fields';
 import {ListPage} from '../../components/pages';
 import {VisitorCard} from '../../components/visitors/VisitorCard';
@@ -9,6 +8,7 @@ import {
   noVisitors,
   visitorPills,
 } from '../../constants/visitors';
+import type {UnitReference} from '../../components/units/UnitReference';
 import {useStack} from '../../navigator/navigation';
 import type {ScreenProps} from '../../navigator/navigation';
 
@@ -22,7 +22,7 @@ const filters = [
 
 export function VisitorListScreen({
   route,
-}: ScreenProps<{unit: Unit} | undefined>) {
+}: ScreenProps<{unit: UnitReference} | undefined>) {
   const stack = useStack();
   const unit = route.params?.unit;
   const [expectedDate, setExpectedDate] = useState<string>();

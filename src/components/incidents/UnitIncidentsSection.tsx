@@ -4,9 +4,10 @@ import {useWorkspace} from '../../providers/workspaceContext';
 import {useIsOffline} from '../../store/hooks';
 import {Button} from '../common';
 import {ListSection} from '../pages';
-import {IncidentRowCard} from './IncidentRowCard';
+import type {UnitReference} from '../units/UnitReference';
+import {UnitIncidentCard} from './UnitIncidentCard';
 
-export function IncidentsSection({unit}: {unit: {id: string; label: string}}) {
+export function UnitIncidentsSection({unit}: {unit: UnitReference}) {
   const stack = useStack();
   const {can} = useWorkspace();
   const isOffline = useIsOffline();
@@ -15,11 +16,12 @@ export function IncidentsSection({unit}: {unit: {id: string; label: string}}) {
       title="Incidents"
       route={routes.listIncidents}
       input={{query: {unitId: unit.id, limit: 3}}}
-      Card={IncidentRowCard}
+      Card={UnitIncidentCard}
       empty="No incidents have been reported."
       onSeeAll={() => stack.navigate('IncidentList', {unit, filter: 'all'})}
       action={
-        can('incidents:work') && (
+        can('incidents:work') &&
+        !unit.archived && (
           <Button
             look="link"
             label="Report"

@@ -3,9 +3,10 @@ import {useStack} from '../../navigator/navigation';
 import {useWorkspace} from '../../providers/workspaceContext';
 import {Button} from '../common';
 import {ListSection} from '../pages';
-import {BookingCard} from './BookingCard';
+import type {UnitReference} from '../units/UnitReference';
+import {UnitBookingCard} from './UnitBookingCard';
 
-export function BookingsSection({unit}: {unit: {id: string; label: string}}) {
+export function UnitBookingsSection({unit}: {unit: UnitReference}) {
   const stack = useStack();
   const {can} = useWorkspace();
   return (
@@ -13,7 +14,7 @@ export function BookingsSection({unit}: {unit: {id: string; label: string}}) {
       title="Bookings"
       route={routes.listBookings}
       input={{query: {unitId: unit.id, limit: 3}}}
-      Card={BookingCard}
+      Card={UnitBookingCard}
       empty="No facility has been booked."
       onSeeAll={() =>
         stack.navigate('BookingList', {
@@ -23,7 +24,8 @@ export function BookingsSection({unit}: {unit: {id: string; label: string}}) {
         })
       }
       action={
-        can('bookings:work') && (
+        can('bookings:work') &&
+        !unit.archived && (
           <Button
             look="link"
             label="Book"

@@ -1,4 +1,4 @@
-import type {IncidentStatus, IncidentSummary} from '@hallkeep/contract';
+import type {IncidentStatus} from '@hallkeep/contract';
 import type {Status} from '../common';
 
 export const incidentPills: Record<IncidentStatus, Status> = {
@@ -8,6 +8,3 @@ export const incidentPills: Record<IncidentStatus, Status> = {
   resolved: {label: 'Resolved', tone: 'green'},
   closed: {label: 'Closed', tone: 'muted'},
 };
-
-export const formatIncidentTitle = ({number, title}: IncidentSummary) =>
-  `#${number} · ${title}`;

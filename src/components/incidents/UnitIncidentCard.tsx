@@ -2,10 +2,9 @@ import type {IncidentSummary} from '@hallkeep/contract';
 import {useStack} from '../../navigator/navigation';
 import {useWorkspace} from '../../providers/workspaceContext';
 import {RowCard} from '../common';
-import {incidentPills} from './incidentDisplay';
+import {incidentPills} from './incidentPills';
 
-/** The compact card, for the page of a unit. */
-export function IncidentRowCard({item}: {item: IncidentSummary}) {
+export function UnitIncidentCard({item}: {item: IncidentSummary}) {
   const stack = useStack();
   const {instant} = useWorkspace();
   return (
