@@ -103,7 +103,8 @@ create index on payments (workspace_id, paid_on, number) include (amount_minor);
 create index on payments (workspace_id, method, paid_on, number);
 create index on payments (workspace_id, debtor_id);
 create index on payments (workspace_id, invoice_id);
-create index on payments (workspace_id, folded(reference)) where reference is not null;
+-- Not partial: the planner ignores the expression statistics of a partial index.
+create index on payments (workspace_id, folded(reference));
 create unique index one_reversal_per_payment on payments (workspace_id, reversed_payment_id)
   where reversed_payment_id is not null;
 call keep_history('payments');

@@ -1,8 +1,13 @@
 import fc from 'fast-check';
 import {beforeEach, describe, expect, test} from 'vitest';
+import {createInvoices} from '../../server/src/billing/createInvoices';
+import {recordPayments} from '../../server/src/billing/recordPayments';
+import {theServer} from '../../server/src/platform/scopes';
+import {writeIn} from '../../server/src/workspaces/enterWorkspace';
 import {
   createInvoice,
   createInvoiceFixture,
+  invoiceDefaults,
   payInvoice,
   reversePayment,
   voidInvoice,
@@ -77,6 +82,31 @@ test.each([4000, 10_000])(
     expect(await owner.list('/payments')).toEqual([won[0].payment]);
   },
 );
+
+test('one batch records two payments for each of 2,000 invoices', async () => {
+  const {id: workspaceId, unit} = await createInvoiceFixture(server);
+  const {payments, invoices} = await writeIn(
+    server.services,
+    workspaceId,
+    theServer,
+    async tx => {
+      const invoiceIds = await createInvoices(
+        tx,
+        Array(2000).fill({...invoiceDefaults, unitId: unit.id}),
+      );
+      const halfPayments = invoiceIds.map(invoiceId => ({
+        invoiceId,
+        amountMinor: 5000,
+        method: 'transfer',
+      }));
+      return recordPayments(tx, [...halfPayments, ...halfPayments]);
+    },
+  );
+  expect(payments.map(({number}) => number)).toEqual(
+    Array.from({length: 4000}, (_, index) => index + 1),
+  );
+  expect(invoices.map(({status}) => status)).toEqual(Array(2000).fill('paid'));
+});
 
 test('amounts above 32 bits stay exact', async () => {
   const {owner, invoice} = await createInvoiceFixture(server, {

@@ -1,5 +1,6 @@
 import type {InferType} from 'yup';
 import {isDay, isInstant} from '../dates';
+import {paymentMethods} from '../money';
 import {
   W,
   field,
@@ -13,14 +14,6 @@ import {
 import type {RouteTable} from '../wire';
 import {invoiceRecord} from './invoices';
 
-export const invoicePaymentMethods = [
-  'cash',
-  'transfer',
-  'card',
-  'other',
-] as const;
-export type InvoicePaymentMethod = (typeof invoicePaymentMethods)[number];
-
 /** An entry of the append-only payment ledger. A reversal has a negative amount. */
 export const paymentRecord = record({
   number: is.integer,
@@ -28,7 +21,7 @@ export const paymentRecord = record({
   invoiceNumber: is.integer,
   debtorName: is.text,
   amountMinor: is.integer,
-  method: is.oneOf(invoicePaymentMethods),
+  method: is.oneOf(paymentMethods),
   reference: is.text.nullable(),
   paidAt: is.instant,
   /** The day of `paidAt` in the workspace's time zone. */
@@ -44,7 +37,7 @@ export type Payment = InferType<typeof paymentRecord>;
 
 export const paymentBody = field.shape({
   amountMinor: field.amount,
-  method: field.oneOf(invoicePaymentMethods),
+  method: field.oneOf(paymentMethods),
   reference: field.text(140).notRequired(),
   /** A day or an instant. Defaults to the current time. */
   paidAt: field
@@ -71,7 +64,7 @@ export const paymentRoutes = {
     access: 'invoices:readOwn',
     topics: ['invoices'],
     query: listQuery({
-      method: filter.oneOf(invoicePaymentMethods),
+      method: filter.oneOf(paymentMethods),
       from: filter.day,
       to: filter.day,
     }),

@@ -53,7 +53,7 @@ async function buildPaymentSearch(
 ): Promise<Condition> {
   return search
     ? sql`(${await buildDebtorSearch(scope, 'payments', search)}
-        or (reference is not null and folded(reference) = folded(${search})))`
+        or folded(reference) = folded(${search}))`
     : always;
 }
 

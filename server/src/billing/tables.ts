@@ -1,5 +1,5 @@
 import type {Generated, GeneratedAlways} from 'kysely';
-import type {InvoicePaymentMethod, InvoiceStatus} from '@hallkeep/contract';
+import type {PaymentMethod, InvoiceStatus} from '@hallkeep/contract';
 import type {TenantRecord, Timestamp} from '../platform/database/tables';
 
 declare module '../platform/database/tables' {
@@ -28,7 +28,7 @@ declare module '../platform/database/tables' {
       invoiceId: string;
       debtorId: string;
       amountMinor: number;
-      method: InvoicePaymentMethod;
+      method: PaymentMethod;
       reference: string | null;
       paidAt: Timestamp;
       paidOn: string;

@@ -1,4 +1,4 @@
-import {invoicePaymentMethods} from '@hallkeep/contract';
+import {paymentMethods} from '@hallkeep/contract';
 import type {routes} from '@hallkeep/contract';
 import {useWorkspace} from '../../providers/workspaceContext';
 import {useWrite} from '../../store/queries';
@@ -42,7 +42,7 @@ export function PaymentSheet({
       <ChoiceField
         name="method"
         label="Method"
-        options={optionsOf(invoicePaymentMethods)}
+        options={optionsOf(paymentMethods)}
       />
       <DateField name="paidAt" label="Date" max={today} />
       <TextField

@@ -1,4 +1,4 @@
-import {inWords, invoicePaymentMethods, routes} from '@hallkeep/contract';
+import {inWords, paymentMethods, routes} from '@hallkeep/contract';
 import {PaymentCard} from '../../components/billing/PaymentCard';
 import {Notice} from '../../components/common';
 import {ListPage} from '../../components/pages';
@@ -9,7 +9,7 @@ import {getDebtorSearchHint} from './getDebtorSearchHint';
 
 const filters = [
   {label: 'All'},
-  ...invoicePaymentMethods.map(method => ({
+  ...paymentMethods.map(method => ({
     label: inWords(method),
     query: {method},
   })),
