@@ -3,7 +3,15 @@ import type {AuditEntry} from '@hallkeep/contract';
 import type {OpenWorkspace} from '../../providers/workspaceContext';
 import {isSameData} from '../data/isSameData';
 
-const BOOKKEEPING = ['id', 'workspaceId', 'version', 'createdAt'];
+const BOOKKEEPING = [
+  'id',
+  'workspaceId',
+  'version',
+  'createdAt',
+  'debtorId',
+  'mailingId',
+  'sortKey',
+];
 const ENUMERATED =
   /^(role|kind|type|method|module|relation|cycle)$|[sS]tatus$|Method$/;
 
