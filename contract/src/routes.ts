@@ -1,7 +1,7 @@
 import {accountRoutes} from './accounts';
 import {activityRoutes} from './activities';
 import {alertRoutes} from './alerts';
-import {auditRoutes} from './audit';
+import {auditRoutes, sealRoutes} from './audit';
 import {billingRoutes} from './billing';
 import {catalogueRoutes} from './catalogue';
 import {committeeRoutes} from './committee';
@@ -51,6 +51,7 @@ export const routes = {
   ...pollRoutes,
   ...postRoutes,
   ...publicDocumentRoutes,
+  ...sealRoutes,
   ...systemRoutes,
   ...tierRoutes,
   ...unitRoutes,

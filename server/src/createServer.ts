@@ -1,4 +1,3 @@
-import type {Runner} from 'graphile-worker';
 import {identify} from './accounts/identify';
 import {logEvent} from './audit/logEvent';
 import * as allDomains from './domains';
@@ -6,6 +5,7 @@ import type {Database} from './platform/database/connect';
 import {createApp} from './platform/http/createApp';
 import {registerHandler} from './platform/http/registerHandler';
 import {createJobRunner} from './platform/jobs/runner';
+import type {RunningJobs} from './platform/jobs/runner';
 import {ChangeFeed} from './platform/live/changeFeed';
 import {createEventStreams} from './platform/live/eventStreams';
 import type {Services} from './platform/scopes';
@@ -44,7 +44,7 @@ export async function createServer({database, ...parts}: ServerParts) {
   );
   await Promise.all([app.ready(), changes.listen()]);
 
-  let runner: Runner | undefined;
+  let runner: RunningJobs | undefined;
   return {
     app,
     services,

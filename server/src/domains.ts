@@ -23,6 +23,7 @@ export {ordersDomain} from './orders/routes';
 export {peopleDomain} from './people/routes';
 export {pollsDomain} from './polls/routes';
 export {postsDomain} from './posts/routes';
+export {sealsDomain} from './seals/routes';
 export {signingDomain} from './signing/routes';
 export {systemDomain} from './system/routes';
 export {unitsDomain} from './units/routes';

@@ -3,6 +3,7 @@
 // It makes what the request needs, as `office.owner`, so that the request
 // succeeds for any caller whom the route admits. Every caller has a `personId`,
 // and in a property a `unitId`.
+export * from './audit';
 export * from './billing';
 export * from './catalogue';
 export * from './documents';

@@ -8,6 +8,8 @@ const unaudited = {
   alerts: 'bookkeeping',
   anniversary_checkpoints: 'bookkeeping',
   audit_entries: 'the log itself',
+  audit_seal_cursor: 'bookkeeping',
+  audit_seals: 'the seals of the log',
   ballots: 'logged by castBallot, without the receipt or the choice',
   counters: 'bookkeeping',
   file_chunks: 'file bytes',
@@ -93,6 +95,8 @@ test.each([
   "update audit_entries set action = 'nothing'",
   'delete from audit_entries',
   'truncate audit_entries',
+  'update audit_seals set number = 0',
+  'delete from audit_seals',
 ])('"%s" fails in SQL', async statement => {
   await expect(server.sql(statement)).rejects.toThrow('append-only');
 });

@@ -2,6 +2,8 @@ import type {InferType} from 'yup';
 import {W, filter, is, listQuery, pageOf} from '../wire';
 import type {RouteTable} from '../wire';
 
+export * from './seals';
+
 export type AuditValues = Record<string, unknown>;
 
 export const auditEntryRecord = is.shape({

@@ -6,6 +6,8 @@ export const PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 200;
 
 const LIMIT_RULE = `Ask for 1 to ${MAX_PAGE_SIZE} records.`;
+const MAX_INTEGER = 2 ** 31 - 1;
+const INTEGER_RULE = `Send a whole number from 1 to ${MAX_INTEGER}.`;
 
 /** The parts of a query string. Each is optional; a blank one is left out. */
 export const filter = {
@@ -13,6 +15,12 @@ export const filter = {
   id: field.id.optional(),
   day: field.day.optional(),
   flag: boolean().typeError('This must be true or false.'),
+  positiveInteger: number()
+    .typeError(INTEGER_RULE)
+    .integer(INTEGER_RULE)
+    .min(1, INTEGER_RULE)
+    .max(MAX_INTEGER, INTEGER_RULE)
+    .meta({type: 'integer'}),
   oneOf: <T extends string>(values: readonly T[]) =>
     field.oneOf(values).optional(),
 };

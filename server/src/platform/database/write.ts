@@ -9,57 +9,86 @@ import type {
   Write,
 } from '../scopes';
 import {isDeadlock} from './faults';
+import type {Db} from './tables';
+import {WRITE_LOCK_CLASS, getWriteLockKey} from './writeLock';
 
 const DEADLOCK_RETRIES = 2;
 
 export function scopeIn(
   services: Services,
   workspace: WorkspaceFacts,
+  now = services.clock.now(),
 ): WorkspaceScope {
-  const now = services.clock.now();
   const today = dayIn(now, workspace.timeZone);
   return {db: services.db, services, workspace, now, today};
 }
 
-/** One transaction, which the audit trigger credits to the actor. */
-export async function write<T>(
+type EnterWorkspace = (workspace: WorkspaceFacts) => Write;
+
+async function runTransaction<T>(
   services: Services,
-  workspace: WorkspaceFacts,
   actor: Actor,
-  work: (tx: Write) => Promise<T>,
+  lockKey: number | null,
+  work: (db: Db, enterWorkspace: EnterWorkspace) => Promise<T>,
   retries = DEADLOCK_RETRIES,
 ): Promise<T> {
-  const scope = scopeIn(services, workspace);
-  const workspaceId = workspace.id;
+  const now = services.clock.now();
   const changes: Change[] = [];
   try {
     const result = await services.db.transaction().execute(async db => {
       await sql`select
-        set_config('hallkeep.now', ${scope.now.toISOString()}, true),
+        set_config('hallkeep.now', ${now.toISOString()}, true),
         set_config('hallkeep.user_id', ${actor.userId ?? ''}, true),
         set_config('hallkeep.device_id', ${actor.deviceId ?? ''}, true),
-        set_config('hallkeep.ip', ${actor.ip ?? ''}, true)`.execute(db);
-      return work({
-        ...scope,
+        set_config('hallkeep.ip', ${actor.ip ?? ''}, true),
+        pg_advisory_xact_lock_shared(${sql.lit(WRITE_LOCK_CLASS)}, ${lockKey})
+      `.execute(db);
+      return work(db, workspace => ({
+        ...scopeIn(services, workspace, now),
         db,
         actor,
         announce: (topic, to) =>
           changes.push({
             // Account-level topics reach a user in whichever workspace they have open.
             workspaceId:
-              topicAudiences[topic] === 'addressees' ? null : workspaceId,
+              topicAudiences[topic] === 'addressees' ? null : workspace.id,
             topic,
             to,
           }),
-        recheckAccess: to => changes.push({workspaceId, topic: 'access', to}),
-      });
+        recheckAccess: to =>
+          changes.push({workspaceId: workspace.id, topic: 'access', to}),
+      }));
     });
     services.changes.publish(changes);
     return result;
   } catch (error) {
     if (retries > 0 && isDeadlock(error)) {
-      return write(services, workspace, actor, work, retries - 1);
+      return runTransaction(services, actor, lockKey, work, retries - 1);
     }
     throw error;
   }
 }
+
+/**
+ * One transaction, which the audit trigger credits to the actor. It must change
+ * no other workspace's records: sealing relies on its write lock.
+ */
+export const write = <T>(
+  services: Services,
+  workspace: WorkspaceFacts,
+  actor: Actor,
+  work: (tx: Write) => Promise<T>,
+) =>
+  runTransaction(
+    services,
+    actor,
+    getWriteLockKey(workspace.id),
+    (_, enterWorkspace) => work(enterWorkspace(workspace)),
+  );
+
+/** As `write`, for one transaction that changes any number of workspaces. */
+export const writeAcrossWorkspaces = <T>(
+  services: Services,
+  actor: Actor,
+  work: (db: Db, enterWorkspace: EnterWorkspace) => Promise<T>,
+) => runTransaction(services, actor, null, work);

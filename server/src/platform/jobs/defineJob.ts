@@ -6,6 +6,8 @@ export interface Job<Payload> {
   name: string;
   /** A cron pattern in UTC, for a job that also runs by itself. */
   schedule?: string;
+  /** For a job that every server repeats, outside the queue, more often than cron can. */
+  intervalMs?: number;
   /** Lower goes first; the default is 0. */
   priority?: number;
   run(services: Services, payload: Payload): Promise<void>;

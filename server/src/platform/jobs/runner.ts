@@ -9,8 +9,13 @@ import type {RunnerOptions, Task} from 'graphile-worker';
 import type pg from 'pg';
 import type {Services} from '../scopes';
 import type {AnyJob} from './defineJob';
+import {startIntervalJob} from './startIntervalJob';
 
 const CONCURRENCY = 4;
+
+export interface RunningJobs {
+  stop(): Promise<unknown>;
+}
 
 export const migrateJobs = (pgPool: pg.Pool) =>
   runMigrations({pgPool, logger: new Logger(() => () => {})});
@@ -40,12 +45,20 @@ export function createJobRunner(
 
   return {
     /** Works on the queue and the schedules until stopped. */
-    start: () =>
-      run({
+    async start(): Promise<RunningJobs> {
+      const queue = await run({
         ...options,
         concurrency: CONCURRENCY,
         parsedCronItems: parseCronItems(schedules),
-      }),
+      });
+      const intervalJobs = jobs.flatMap(job =>
+        job.intervalMs ? startIntervalJob(services, job, job.intervalMs) : [],
+      );
+      return {
+        stop: () =>
+          Promise.all([queue, ...intervalJobs].map(runner => runner.stop())),
+      };
+    },
     /** Works until nothing in the queue is due. */
     drain: () => runOnce(options),
   };
