@@ -40,6 +40,9 @@ h2 {
   font-size: 1.25rem;
   line-height: 1.3;
 }
+h2:focus-visible {
+  outline: none;
+}
 button,
 input,
 textarea {

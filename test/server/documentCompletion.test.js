@@ -1,5 +1,5 @@
 import {hash} from 'node:crypto';
-import {PdfArray, PdfDict, PdfName, PdfNumber} from '@libpdf/core';
+import {PDF, PdfArray, PdfDict, PdfName, PdfNumber} from '@libpdf/core';
 import {describe, expect, test} from 'vitest';
 import {completeDocumentJob} from '../../server/src/signing/completeDocument';
 import {
@@ -189,6 +189,36 @@ test.each([
   });
   expect(await verifySeals(completedPdf)).toMatchObject([VALID_SEAL]);
   expect(await readPdfText(completedPdf)).toContain('Tenancy agreement');
+});
+
+describe('a completed form', async () => {
+  const bytes = await createPdf([{}], pdf => {
+    const form = pdf.getOrCreateForm();
+    const box = {x: 50, width: 200, height: 60};
+    const rentField = form.createTextField('Rent', {defaultValue: '1,200'});
+    pdf.getPage(0).drawField(rentField, {...box, y: 100});
+    pdf.getPage(0).drawField(form.createTextField('Notes'), {...box, y: 300});
+    pdf
+      .getPage(0)
+      .drawField(form.createTextField('Sign here'), {...box, y: 610});
+  });
+  const {completedPdf} = await createCompletedDocument(office, {bytes});
+  const form = (await PDF.load(completedPdf)).getForm();
+
+  test('keeps its values, read-only', () => {
+    const rentField = form.getTextField('Rent');
+    expect([rentField.getValue(), rentField.isReadOnly()]).toEqual([
+      '1,200',
+      true,
+    ]);
+  });
+
+  test('hides only the empty field that would cover the signature', () => {
+    const hiddenFields = form
+      .getTextFields()
+      .filter(field => field.getWidgets()[0].isHidden());
+    expect(hiddenFields.map(({name}) => name)).toEqual(['Sign here']);
+  });
 });
 
 test('a drawn signature is stamped as an image in place of the name', async () => {

@@ -15,6 +15,8 @@ export interface NewDocument {
   title: string;
   fileName: string;
   bytes: Buffer;
+  /** The result of `inspectUpload`, if the caller already has it. */
+  pageAspectRatios?: number[];
   signers?: NewSigner[];
   fields?: SignatureField[];
 }
@@ -74,7 +76,8 @@ export async function lockDraft(tx: Write, id: string, version?: number) {
 /** Stores a PDF as a draft, or refuses it with the cause. */
 export async function createDocument(tx: Write, document: NewDocument) {
   const {title, fileName, bytes, signers = [], fields = []} = document;
-  const {pageAspectRatios} = await inspectUpload(bytes);
+  const pageAspectRatios =
+    document.pageAspectRatios ?? (await inspectUpload(bytes));
   validateFields(fields, signers.length, pageAspectRatios.length);
   const file = await saveFile(tx, {
     name: fileName,

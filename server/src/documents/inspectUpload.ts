@@ -16,7 +16,7 @@ const rejectionMessages: Record<PdfRejection, string> = {
     'This PDF is already digitally signed, and signing it here would break that signature. Use an unsigned copy.',
 };
 
-/** Returns the page geometry of a PDF that can be signed, and refuses any other file. */
+/** Returns the page aspect ratios of a PDF that can be signed, and refuses any other file. */
 export async function inspectUpload(bytes: Buffer) {
   const inspection = await runPdfTask('inspectPdf', bytes).catch(error => {
     throw error instanceof TaskLimitError
@@ -29,5 +29,5 @@ export async function inspectUpload(bytes: Buffer) {
   if (inspection.rejection) {
     throw invalidField('file', rejectionMessages[inspection.rejection]);
   }
-  return inspection;
+  return inspection.pageAspectRatios;
 }

@@ -2,7 +2,7 @@ import {routes} from '@hallkeep/contract';
 import {notFound, refused} from '../platform/AppError';
 import type {Domain} from '../platform/Domain';
 import {fileReply} from '../platform/files/fileStore';
-import {handle} from '../platform/http/handle';
+import {handle, handleUpload} from '../platform/http/handle';
 import {cancelDocument} from './cancelDocument';
 import {copyToDraft, createDocument, deleteDraft, updateDraft} from './drafts';
 import {
@@ -12,6 +12,7 @@ import {
   signingReminderEmail,
   signingTurnEmail,
 } from './emails';
+import {inspectUpload} from './inspectUpload';
 import {createOwnSigningLink, getSignatureRequest} from './ownSignature';
 import {documentSigners, documents, listDocuments} from './queries';
 import {remindSigner} from './remindSigner';
@@ -63,8 +64,16 @@ export const documentsDomain: Domain = {
       getSignatureRequest(scope, id),
     ),
 
-    handle(routes.createDocument, (tx, {body: {title}, file}) =>
-      createDocument(tx, {title, fileName: file.name, bytes: file.bytes}),
+    handleUpload(
+      routes.createDocument,
+      ({bytes}) => inspectUpload(bytes),
+      (tx, {body, file, parsed}) =>
+        createDocument(tx, {
+          title: body.title,
+          fileName: file.name,
+          bytes: file.bytes,
+          pageAspectRatios: parsed,
+        }),
     ),
 
     handle(routes.updateDocument, (tx, {id, body}) =>

@@ -24,12 +24,13 @@ async function buildSealedPdf(scope: WorkspaceScope, document: DocumentRow) {
   if (Buffer.from(hash).toString('hex') !== document.fileHash) {
     return undefined;
   }
-  return runPdfTask('sealPdf', {
+  const request = {
     ...(await buildSealContent(scope, document)),
     original,
     key: await loadSealKey(scope.services),
     sealedAt: scope.now,
-  });
+  };
+  return runPdfTask('sealPdf', request, {transferList: [original.buffer]});
 }
 
 async function recordHashMismatch(tx: Write, documentId: string) {

@@ -1,6 +1,7 @@
 import type {DocumentSigner} from '@hallkeep/contract';
 import {html} from '../platform/web/html';
 
+// The heading takes the initial focus, so that a phone's keyboard does not cover the pad.
 export const renderSigningForm = (signer: DocumentSigner) => html`
   <div class="action-bar">
     <button id="open-decline" class="button outline">Decline</button>
@@ -9,7 +10,7 @@ export const renderSigningForm = (signer: DocumentSigner) => html`
 
   <dialog id="sign-dialog" aria-labelledby="sign-title">
     <form class="stack">
-      <h2 id="sign-title">Your signature</h2>
+      <h2 id="sign-title" tabindex="-1" autofocus>Your signature</h2>
       <label class="field">
         Full name
         <input

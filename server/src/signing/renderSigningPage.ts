@@ -1,11 +1,10 @@
 import {
-  countOf,
   getSignerFields,
   getSignerStatus,
   pathOf,
   routes,
 } from '@hallkeep/contract';
-import type {DocumentSigner} from '@hallkeep/contract';
+import type {DocumentSigner, SignatureField} from '@hallkeep/contract';
 import {describeCancellation} from '../documents/emails';
 import {documents} from '../documents/queries';
 import type {DocumentRow} from '../documents/queries';
@@ -39,6 +38,14 @@ const renderMessagePage = (scope: Scope, {text, actions, ...page}: Message) =>
     </section>`,
   });
 
+function formatPages(fields: SignatureField[]) {
+  const pages = [...new Set(fields.map(({page}) => page))].sort(
+    (a, b) => a - b,
+  );
+  const list = new Intl.ListFormat('en-GB').format(pages.map(String));
+  return `${pages.length === 1 ? 'page' : 'pages'} ${list}`;
+}
+
 function renderDocumentPage(
   scope: WorkspaceScope,
   document: DocumentRow,
@@ -49,7 +56,7 @@ function renderDocumentPage(
   const fields = getSignerFields(document, signer);
   const {pageAspectRatios} = document;
   const instruction = isDue
-    ? `Read the document, then choose Sign. Your signature goes in ${countOf(fields.length, 'marked place')}.`
+    ? `Read the document, then choose Sign. Your signature goes on ${formatPages(fields)}.`
     : 'It is not your turn yet. You can read the document now, and we will mail you when those before you have signed.';
   return renderPublicPage(scope, {
     title: document.title,

@@ -63,7 +63,7 @@ export function DraftSignersSection({document, refresh}: Props) {
       {signers.map((signer, index) => (
         <RowCard
           key={signer.id}
-          title={`${index + 1}. ${signer.displayName}`}
+          title={`${index + 1}.\u00A0${signer.displayName}`}
           details={[
             signer.name && signer.email,
             countOf(getSignerFields(document, signer).length, 'field'),

@@ -29,7 +29,7 @@ export function FieldToolbar({
         adjustsFontSizeToFit
         className="flex-1">
         {selectedField
-          ? 'Drag the field to move it.'
+          ? 'Drag to move it.'
           : 'Choose a signer, then tap the page where they sign.'}
       </Text>
       {selectedField ? (

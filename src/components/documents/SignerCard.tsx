@@ -18,14 +18,12 @@ export function SignerCard({document, signer}: Props) {
   const {displayName, email, signedAt, viewedAt} = signer;
   const status = getSignerStatus(document, signer);
   const viewDetail = viewedAt ? `Viewed ${instant(viewedAt)}` : 'Not viewed';
+  const activity = signedAt ? instant(signedAt) : viewDetail;
   return (
     <RowCard
       leading={<Avatar name={displayName} />}
       title={displayName}
-      details={[
-        email !== displayName && email,
-        signedAt ? instant(signedAt) : viewDetail,
-      ]}
+      details={[email === displayName ? activity : `${email}\n${activity}`]}
       status={signerStatusPills[status]}>
       {canReplaceLink(document, signer) && (
         <ButtonRow>

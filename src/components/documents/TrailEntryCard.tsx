@@ -30,15 +30,12 @@ const actionStyles: Record<
 
 export function TrailEntryCard({item}: {item: TrailEntry}) {
   const {instant} = useWorkspace();
+  const who = [item.signerEmail, item.actorName].filter(Boolean).join(', by ');
+  const time = instant(item.at);
   return (
     <RowCard
       {...actionStyles[item.action]}
-      details={[
-        item.signerEmail,
-        item.actorName && `By ${item.actorName}`,
-        instant(item.at),
-        item.ip && `IP ${item.ip}`,
-      ]}>
+      details={[who ? `${who}\n${time}` : time, item.ip]}>
       {!!item.reason && <Text size={14}>“{item.reason}”</Text>}
     </RowCard>
   );

@@ -15,7 +15,7 @@ export function DocumentPreviewScreen({
       : document.fileUrl;
   return (
     <Page title={document.title}>
-      <View className="flex-1 bg-well">
+      <View className="flex-1 bg-edge">
         <StoredPdf url={url} />
       </View>
     </Page>

@@ -51,7 +51,7 @@ export function NewDocumentScreen() {
           name="title"
           label="Title"
           placeholder="Tenancy agreement"
-          hint="Signers see this. You add them next, and nothing is sent yet."
+          hint="You add signers next. Nothing is sent yet."
         />
       </Card>
     </FormPage>

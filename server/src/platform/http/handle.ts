@@ -35,8 +35,8 @@ export type RequestOf<R extends Route> = ParamsOf<R> & {
 
 export interface Handler {
   route: Route;
-  /** For a workspace route: runs after validation and before the transaction opens. */
-  beforeAnswer?(scope: WorkspaceScope): Promise<void>;
+  /** For a workspace route: runs after validation and before the transaction opens. `answer` gets its result as `parsed`. */
+  beforeAnswer?(scope: WorkspaceScope, file?: Upload): Promise<unknown>;
   answer(scope: unknown, request: unknown): Promise<unknown>;
 }
 
@@ -51,3 +51,16 @@ export const handle = <R extends Route>(
     request: RequestOf<R>,
   ) => Promise<NoInfer<ReplyOf<R, RawReply>>>,
 ): Handler => ({route, answer});
+
+/**
+ * Answers an upload whose file takes long to parse. `parseFile` runs before the
+ * transaction opens, so it holds no database connection.
+ */
+export const handleUpload = <R extends Route & {upload: object}, Parsed>(
+  route: R,
+  parseFile: (file: Upload) => Promise<Parsed>,
+  answer: (
+    scope: ScopeOf<R>,
+    request: RequestOf<R> & {parsed: Parsed},
+  ) => Promise<NoInfer<ReplyOf<R, RawReply>>>,
+): Handler => ({route, beforeAnswer: (_, file) => parseFile(file!), answer});

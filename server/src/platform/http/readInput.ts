@@ -18,6 +18,7 @@ export interface Input {
   query: unknown;
   body: unknown;
   file?: Upload;
+  parsed?: unknown;
 }
 
 export function headerOf(request: FastifyRequest, name: string) {

@@ -79,7 +79,10 @@ export function registerHandler(
   ) {
     const input = await readInput(route, request);
     const actor = actorOf(request, caller.userId);
-    await handler.beforeAnswer?.(scopeIn(services, workspace));
+    input.parsed = await handler.beforeAnswer?.(
+      scopeIn(services, workspace),
+      input.file,
+    );
     if (route.method === 'GET') {
       const scope = {...scopeIn(services, workspace), actor, caller};
       return answer(scope, input, reply);

@@ -5,7 +5,15 @@ const MAX_THREADS = 2;
 const IDLE_TIMEOUT_MS = 20_000;
 const MAX_HEAP_MB = 256;
 const LIMIT_CHECK_INTERVAL_MS = 100;
-const DEFAULT_LIMITS = {timeoutMs: 60_000, maxMemoryGrowthMb: 768};
+
+interface TaskOptions {
+  /** Includes time in the queue. */
+  timeoutMs?: number;
+  /** Measured on the whole process. */
+  maxMemoryGrowthMb?: number;
+  /** Buffers of the input to move instead of copying. The caller loses them. */
+  transferList?: ArrayBuffer[];
+}
 
 /** A task exceeded its time or memory limit, and its thread was terminated. */
 export class TaskLimitError extends Error {}
@@ -38,7 +46,11 @@ export function createTaskRunner<
   return async function runTask<Name extends keyof Tasks & string>(
     name: Name,
     input: Parameters<Tasks[Name]>[0],
-    {timeoutMs, maxMemoryGrowthMb} = DEFAULT_LIMITS,
+    {
+      timeoutMs = 60_000,
+      maxMemoryGrowthMb = 768,
+      transferList,
+    }: TaskOptions = {},
   ): Promise<Awaited<ReturnType<Tasks[Name]>>> {
     const pool = await (poolPromise ??= createPool(bundleName, preloadedTask));
     const controller = new AbortController();
@@ -51,7 +63,11 @@ export function createTaskRunner<
       }
     }, LIMIT_CHECK_INTERVAL_MS);
     try {
-      return await pool.run(input, {name, signal: controller.signal});
+      return await pool.run(input, {
+        name,
+        transferList,
+        signal: controller.signal,
+      });
     } catch (error) {
       if (controller.signal.aborted || isOutOfMemory(error)) {
         throw new TaskLimitError(

@@ -28,6 +28,13 @@ interface TextRun {
 
 const {resolve} = createRequire(import.meta.url);
 
+const fontFiles: Partial<Record<Face, Buffer>> = {};
+
+const readFontFile = (face: Face) =>
+  (fontFiles[face] ??= readFileSync(
+    resolve(`@expo-google-fonts/${FONT_PATHS[face]}`),
+  ));
+
 const normalizeText = (text: string) =>
   text
     .normalize('NFC')
@@ -106,8 +113,6 @@ export class FontSet {
   }
 
   private getFont(face: Face) {
-    return (this.fonts[face] ??= this.pdf.embedFont(
-      readFileSync(resolve(`@expo-google-fonts/${FONT_PATHS[face]}`)),
-    ));
+    return (this.fonts[face] ??= this.pdf.embedFont(readFontFile(face)));
   }
 }

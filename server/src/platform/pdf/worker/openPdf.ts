@@ -1,5 +1,6 @@
 import {PDF, PdfDict} from '@libpdf/core';
 import type {PdfRejection} from '../types';
+import {lockForm} from './formFields';
 
 const MAX_HEADER_OFFSET = 1024;
 const END_MARKERS = ['trailer', 'startxref', '%%EOF'];
@@ -73,7 +74,6 @@ export async function openPdf(file: Uint8Array) {
   }
   pdf.removeProtection();
   pdf.getPages().forEach(page => copyInheritedAttributes(pdf, page.dict));
-  // Form widgets are painted above page content, and would cover a signature.
-  pdf.getForm()?.flatten();
+  lockForm(pdf);
   return pdf;
 }

@@ -4,6 +4,7 @@ import {palette} from '@hallkeep/contract';
 import type {Signature, SignatureStamp} from '../types';
 import {FontSet} from './FontSet';
 import type {TextStyle} from './FontSet';
+import {hideEmptyTextFields} from './formFields';
 import {PageCanvas} from './PageCanvas';
 import type {Box} from './PageCanvas';
 
@@ -15,6 +16,8 @@ const CAPTION_STYLE: TextStyle = {
 };
 const CAPTION_HEIGHT_RATIO = 0.2;
 const MAX_IMAGE_PIXELS = 4_000_000;
+const PNG_WIDTH_OFFSET = 16;
+const PNG_HEIGHT_OFFSET = 20;
 
 /** Centres one line in `box`, shrinking it to fit. */
 function drawFittedText(
@@ -55,7 +58,8 @@ export function stampSignatures(
   for (const {name, png, caption, fields} of stamps) {
     const image = png && pdf.embedPng(png);
     for (const field of fields) {
-      const canvas = new PageCanvas(pages[field.page - 1]!, fonts);
+      const page = pages[field.page - 1]!;
+      const canvas = new PageCanvas(page, fonts);
       const {viewport} = canvas;
       const fieldHeight = field.height * viewport.height;
       const captionHeight = fieldHeight * CAPTION_HEIGHT_RATIO;
@@ -65,6 +69,7 @@ export function stampSignatures(
         width: field.width * viewport.width,
         height: fieldHeight - captionHeight,
       };
+      hideEmptyTextFields(pdf, page, {...box, height: fieldHeight});
       if (image) {
         drawFittedImage(canvas, image, box);
       } else {
@@ -80,6 +85,14 @@ export function stampSignatures(
   }
 }
 
+// Read from the header, since decoding allocates the whole image.
+function readPngPixelCount(png: Uint8Array) {
+  const bytes = Buffer.from(png);
+  return (
+    bytes.readUInt32BE(PNG_WIDTH_OFFSET) * bytes.readUInt32BE(PNG_HEIGHT_OFFSET)
+  );
+}
+
 /** Checked before a signature is stored, so that it cannot block completion. */
 export function canStampSignature({name, png}: Signature) {
   const pdf = PDF.create();
@@ -87,8 +100,11 @@ export function canStampSignature({name, png}: Signature) {
     return new FontSet(pdf).canRender(name, NAME_STYLE);
   }
   try {
-    const {width, height} = pdf.embedPng(png);
-    return width * height <= MAX_IMAGE_PIXELS;
+    if (readPngPixelCount(png) > MAX_IMAGE_PIXELS) {
+      return false;
+    }
+    pdf.embedPng(png);
+    return true;
   } catch {
     return false;
   }
