@@ -1,5 +1,6 @@
 import {sql} from 'kysely';
 import {dayIn, findTier} from '@hallkeep/contract';
+import {isActivePerson} from '../people/queries';
 import {defineJob, enqueue} from '../platform/jobs/defineJob';
 import {theServer} from '../platform/scopes';
 import type {Write} from '../platform/scopes';
@@ -52,7 +53,7 @@ async function listAnniversaries(
         date_part('year', ${today}::date)::integer) as years (year),
       lateral (select (joined_at + make_interval(
         years => year - date_part('year', joined_at)::integer))::date) as anniversary (day)
-    where workspace_id = ${workspace.id} and status = 'active' and not archived
+    where workspace_id = ${workspace.id} and ${isActivePerson}
       and day > joined_at and day between ${fromDay} and ${today}`.execute(db);
   return rows.filter(
     ({personCreatedAt, day}) =>

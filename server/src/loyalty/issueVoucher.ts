@@ -1,6 +1,7 @@
 import {sql} from 'kysely';
 import {countOf, formatNumber} from '@hallkeep/contract';
 import type {Voucher} from '@hallkeep/contract';
+import {isActivePerson} from '../people/queries';
 import {notPermitted, refused} from '../platform/AppError';
 import {isMember} from '../platform/database/filters';
 import type {Write} from '../platform/scopes';
@@ -82,7 +83,8 @@ export async function issueVoucherToTier(
         where workspace_id = ${workspaceId} and voucher_id = ${voucherId}
           and person_id = people.id and revoked_at is null)`.as('hasVoucher'),
     ])
-    .where(eb => eb.and({workspaceId, status: 'active', archived: false}))
+    .where('workspaceId', '=', workspaceId)
+    .where(isActivePerson)
     .where(isInTier(tx, tierId))
     .execute();
   const personIds = customers
