@@ -1,4 +1,4 @@
-import {routes} from '@hallkeep/contract';
+import {routes, shiftDay} from '@hallkeep/contract';
 import type {Module} from '@hallkeep/contract';
 import {buildDemoVisitor} from '../demo/visitors';
 import type {Client} from '../server/Client';
@@ -8,7 +8,6 @@ interface ActionContext {
   workspaceId: string;
   personId: string;
   today: string;
-  timeZone: string;
   /** How many times the action has run before. It varies the action's data. */
   round: number;
 }
@@ -22,8 +21,18 @@ const MESSAGES = [
   'Has anyone handed in a blue umbrella?',
 ];
 
-const pickItem = <Item>(items: Item[], round: number) =>
-  items[round % items.length]!;
+const INCIDENTS = [
+  {title: 'Corridor light is out', description: 'It is the one by the lift.'},
+  {title: 'Bin room door jams', description: 'It will not close fully.'},
+  {title: 'Intercom is silent', description: 'I cannot hear my visitors.'},
+];
+
+function pickItem<Item>(items: Item[], round: number): Item {
+  if (items.length === 0) {
+    throw new Error('The workspace has no record that this action can use.');
+  }
+  return items[round % items.length]!;
+}
 
 const registerVisitor: ConsumerAction = async context => {
   const {client, workspaceId, today, round} = context;
@@ -48,6 +57,32 @@ const placeOrder: ConsumerAction = async ({client, workspaceId, round}) => {
   return `ordered ${name}`;
 };
 
+const reportIncident: ConsumerAction = async ({client, workspaceId, round}) => {
+  const body = pickItem(INCIDENTS, round);
+  await client.call(routes.reportIncident, {workspaceId, body});
+  return `reported "${body.title}"`;
+};
+
+const requestBooking: ConsumerAction = async context => {
+  const {client, workspaceId, personId, today, round} = context;
+  const facilities = await client.call(routes.listFacilities, {workspaceId});
+  const {id, name} = pickItem(facilities.items, round);
+  const {day, slots} = await client.call(routes.getAvailability, {
+    workspaceId,
+    id,
+    query: {day: shiftDay(today, round + 1)},
+  });
+  const slot = slots.find(({status}) => status === 'available');
+  if (!slot) {
+    return `found ${name} full on ${day}`;
+  }
+  await client.call(routes.createBooking, {
+    workspaceId,
+    body: {facilityId: id, personId, start: slot.start, end: slot.end},
+  });
+  return `requested ${name} on ${day}`;
+};
+
 const sendMessage: ConsumerAction = async context => {
   const {client, workspaceId, personId, round} = context;
   const body = {text: pickItem(MESSAGES, round)};
@@ -59,5 +94,7 @@ const sendMessage: ConsumerAction = async context => {
 export const consumerActions: [Module, ConsumerAction][] = [
   ['property', registerVisitor],
   ['business', placeOrder],
+  ['property', reportIncident],
   ['org', sendMessage],
+  ['property', requestBooking],
 ];

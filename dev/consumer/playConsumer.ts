@@ -19,7 +19,7 @@ export function createConsumerPlayer(server: DevServer) {
     }
     const {id: workspaceId, name, personId, timeZone} = workspace;
     const today = dayIn(server.clock.now(), timeZone);
-    const context = {client, workspaceId, personId, today, timeZone, round};
+    const context = {client, workspaceId, personId, today, round};
     return `${name}: ${await action(context)}`;
   };
 }

@@ -16,6 +16,12 @@ test('the scripted consumer creates its records in the demo workspaces', async (
     select entity from audit_entries join users on users.id = actor_id
     where action = 'create' and email = 'consumer@hallkeep.test'`);
   expect(created.map(({entity}) => entity)).toEqual(
-    expect.arrayContaining(['visitors', 'orders', 'messages']),
+    expect.arrayContaining([
+      'visitors',
+      'orders',
+      'incidents',
+      'messages',
+      'bookings',
+    ]),
   );
 });
