@@ -1,19 +1,18 @@
 import {subHours} from 'date-fns/subHours';
 import {sql} from 'kysely';
 import type {Instant, Interval, QueryOf, routes} from '@hallkeep/contract';
-import {personMatches, personName} from '../people/queries';
+import {personName} from '../people/queries';
 import {
   always,
   duringDays,
   equals,
-  matches,
   ownedByCaller,
-  referencesMatchingRow,
 } from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
 import {recordsIn} from '../platform/database/records';
 import type {WorkspaceScope} from '../platform/scopes';
 import {unitLabel} from '../units/queries';
+import {buildBookingSearch} from './buildBookingSearch';
 
 // Equals the check constraint on `bookings`.
 const MAX_BOOKING_HOURS = 26;
@@ -71,7 +70,7 @@ export const selectBookedIntervals = (
     .select(['id', 'start', 'end'])
     .where(eb => eb.and({workspaceId: workspace.id, facilityId}));
 
-export const listBookings = (
+export const listBookings = async (
   scope: WorkspaceScope,
   query: QueryOf<typeof routes.listBookings>,
 ) =>
@@ -86,30 +85,7 @@ export const listBookings = (
       .where(duringDays(scope, 'start', query))
       .where(query.upcoming === true ? endsAfter(scope.now) : always)
       .where(query.upcoming === false ? endsBy(scope.now) : always)
-      .$if(query.q !== undefined, all =>
-        all.where(eb =>
-          eb.or([
-            referencesMatchingRow(
-              scope,
-              'personId',
-              'people',
-              personMatches(query.q),
-            ),
-            referencesMatchingRow(
-              scope,
-              'unitId',
-              'units',
-              matches(query.q, 'label'),
-            ),
-            referencesMatchingRow(
-              scope,
-              'facilityId',
-              'facilities',
-              matches(query.q, 'name'),
-            ),
-          ]),
-        ),
-      ),
+      .where(await buildBookingSearch(scope, query.q)),
     query,
     {start: 'start', id: 'id'},
     query.upcoming || query.from ? 'asc' : 'desc',
