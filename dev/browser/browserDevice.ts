@@ -15,6 +15,7 @@ const storage: Storage = {
 /** What a browser can offer in place of the phone's own modules. */
 export const browserDevice: Device = {
   deviceId: async () => 'Browser preview',
+  getDeviceName: async () => 'Browser preview',
   storage,
   keychain: {
     read: () => storage.getItem('keychain'),

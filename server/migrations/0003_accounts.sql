@@ -1,22 +1,27 @@
 create table users (
   -- Random, since an id that held a time would tell whether an address was known.
   id uuid primary key default gen_random_uuid(),
+  -- A pseudonym, which is not a valid address, once deleted_at is set.
   email text not null unique,
   display_name text,
-  push_token text
+  push_token text,
+  deleted_at timestamptz
 );
 
 create table one_time_codes (
-  email text primary key,
+  email text not null,
+  purpose text not null check (purpose in ('sign_in', 'delete_account')),
   code_hash bytea not null,
   wrong_tries integer not null,
-  expires_at timestamptz not null
+  expires_at timestamptz not null,
+  primary key (email, purpose)
 );
 
 create table sessions (
   id uuid primary key default new_id(),
   user_id uuid not null references users,
   device_id text,
+  device_name text,
   ip text,
   created_at timestamptz not null,
   refreshed_at timestamptz not null

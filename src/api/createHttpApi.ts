@@ -1,5 +1,5 @@
 import axios from 'axios';
-import {pathOf, routes} from '@hallkeep/contract';
+import {MAX_DEVICE_NAME_LENGTH, pathOf, routes} from '@hallkeep/contract';
 import type {ReplyOf, Route} from '@hallkeep/contract';
 import type {Device} from '../device/Device';
 import type {Api, CallOptions} from './Api';
@@ -97,7 +97,12 @@ export function createHttpApi(baseURL: string, device: Device): Api {
     },
 
     async signIn(email, code) {
-      const reply = await call(routes.verifyCode, {body: {email, code}});
+      const name = await device.getDeviceName();
+      // A name that the server would refuse must not block the sign-in.
+      const deviceName = name.length <= MAX_DEVICE_NAME_LENGTH ? name : null;
+      const reply = await call(routes.verifyCode, {
+        body: {email, code, deviceName},
+      });
       await keeper.keep(reply);
       return reply.user;
     },

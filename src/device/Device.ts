@@ -97,6 +97,8 @@ export interface DatePickerProps {
 /** All that the app needs of the phone. An entry point hands it in. */
 export interface Device {
   deviceId(): Promise<string>;
+  /** The name by which its user knows the phone. */
+  getDeviceName(): Promise<string>;
   keychain: Keychain;
   storage: Storage;
   crashReports: CrashReports;

@@ -6,6 +6,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {RosterSubscription} from '../components/visitors/RosterSubscription';
 import {useDevice} from '../providers/deviceContext';
 import {WorkspaceProvider} from '../providers/WorkspaceProvider';
+import * as accountManagementScreens from '../screens/accountScreens';
 import {Code, SignIn} from '../screens/authScreens';
 import {useAppSelector} from '../store/hooks';
 import {HomeTabs} from './HomeTabs';
@@ -23,6 +24,7 @@ const accountScreens = {
   JoinWorkspace,
   More,
   Profile,
+  ...accountManagementScreens,
 };
 
 type ParamsOf<Screens> = {

@@ -1,4 +1,5 @@
 // The screens of an open workspace. Each folder exports its own under their route names.
+export * from '../screens/accountScreens';
 export * from '../screens/activityScreens';
 export * from '../screens/auditScreens';
 export * from '../screens/billingRunScreens';

@@ -82,7 +82,7 @@ export function phoneOn(page, server, expect) {
       // The test may have just signed this user in through the API.
       await server.sql(
         'delete from rate_limits where key = $1',
-        `code ${email}`,
+        `sign_in code ${email}`,
       );
       await phone.fill('E-mail', email);
       await phone.tap('Send code');

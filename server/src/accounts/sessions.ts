@@ -1,8 +1,11 @@
 import {addMinutes} from 'date-fns/addMinutes';
 import {millisecondsInDay} from 'date-fns/constants';
-import type {Tokens} from '@hallkeep/contract';
-import {unauthenticated} from '../platform/AppError';
-import type {PublicScope} from '../platform/http/handle';
+import {sql} from 'kysely';
+import type {QueryOf, Tokens, routes} from '@hallkeep/contract';
+import {notFound, unauthenticated} from '../platform/AppError';
+import {matches} from '../platform/database/filters';
+import {readPage} from '../platform/database/paging';
+import type {PublicScope, SignedInScope} from '../platform/http/handle';
 import type {Scope} from '../platform/scopes';
 import {randomToken, sha256} from '../platform/secrets';
 
@@ -31,11 +34,15 @@ async function issueTokens(
   return tokens;
 }
 
-export async function startSession(scope: PublicScope, userId: string) {
+export async function startSession(
+  scope: PublicScope,
+  userId: string,
+  deviceName?: string | null,
+) {
   const {db, now, actor} = scope;
   const {id} = await db
     .insertInto('sessions')
-    .values({...actor, userId, createdAt: now, refreshedAt: now})
+    .values({...actor, userId, deviceName, createdAt: now, refreshedAt: now})
     .returning('id')
     .executeTakeFirstOrThrow();
   return issueTokens(scope, id, 1);
@@ -95,4 +102,33 @@ export async function signOut(scope: Scope, refreshToken: string) {
   if (session) {
     await endSession(scope, session.id);
   }
+}
+
+export function listOwnSessions(
+  {db, now, session}: SignedInScope,
+  query: QueryOf<typeof routes.listSessions>,
+) {
+  const isCurrent = sql<boolean>`(id = ${session.sessionId})`;
+  const idleCutoff = new Date(now.getTime() - IDLE_MS).toISOString();
+  return readPage(
+    db
+      .selectFrom('sessions')
+      .selectAll()
+      .select(isCurrent.as('current'))
+      .where('userId', '=', session.userId)
+      .where('refreshedAt', '>=', idleCutoff)
+      .where(matches(query.q, 'deviceName')),
+    query,
+    {current: isCurrent, refreshedAt: 'refreshedAt', id: 'id'},
+    'desc',
+  );
+}
+
+export async function endOwnSession(scope: SignedInScope, id: string) {
+  await scope.db
+    .selectFrom('sessions')
+    .select('id')
+    .where(eb => eb.and({id, userId: scope.session.userId}))
+    .executeTakeFirstOrThrow(() => notFound('device'));
+  await endSession(scope, id);
 }

@@ -1,6 +1,8 @@
 import type {Generated} from 'kysely';
 import type {Timestamp} from '../platform/database/tables';
 
+export type CodePurpose = 'sign_in' | 'delete_account';
+
 declare module '../platform/database/tables' {
   interface Tables {
     users: {
@@ -9,9 +11,11 @@ declare module '../platform/database/tables' {
       displayName: string | null;
       pushToken: string | null;
       pushSessionId: string | null;
+      deletedAt: Timestamp | null;
     };
     oneTimeCodes: {
       email: string;
+      purpose: CodePurpose;
       codeHash: Buffer;
       wrongTries: number;
       expiresAt: Timestamp;
@@ -20,6 +24,7 @@ declare module '../platform/database/tables' {
       id: Generated<string>;
       userId: string;
       deviceId: string | null;
+      deviceName: string | null;
       ip: string | null;
       createdAt: Timestamp;
       refreshedAt: Timestamp;

@@ -77,7 +77,9 @@ export const documents = recordsIn('documents', 'document', scope =>
     'pageAspectRatios',
     'sentBy',
     userName('documents.sentBy').as('senderName'),
-    sql<string | null>`(select email from users where id = sent_by)`.as(
+    sql<
+      string | null
+    >`(select email from users where id = sent_by and deleted_at is null)`.as(
       'senderEmail',
     ),
     sql<string>`(select f.name from files f

@@ -3,14 +3,20 @@ import {CODE_LENGTH} from '@hallkeep/contract';
 import {useFormField} from '../../utils/forms/useFormField';
 import {Text} from '../common';
 
+interface Props {
+  name: string;
+  /** Whether the last digit submits the form. */
+  autoSubmit?: boolean;
+}
+
 /** Six boxes over one hidden input, so that typing, pasting and autofill all work. */
-export function CodeField({name}: {name: string}) {
+export function CodeField({name, autoSubmit = true}: Props) {
   const {value = '', error, setValue, submit} = useFormField<string>(name);
 
   async function enter(typed: string) {
     const code = typed.replace(/\D/g, '').slice(0, CODE_LENGTH);
     await setValue(code);
-    if (code.length === CODE_LENGTH && code !== value) {
+    if (autoSubmit && code.length === CODE_LENGTH && code !== value) {
       await submit();
     }
   }

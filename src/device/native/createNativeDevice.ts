@@ -7,6 +7,7 @@ import {createCrashReports} from './createCrashReports';
 import {createNetworkWatcher} from './createNetworkWatcher';
 import {DatePicker} from './DatePicker';
 import {getCurrentLocation} from './getCurrentLocation';
+import {getDeviceName} from './getDeviceName';
 import {Gradient} from './Gradient';
 import {GradientText} from './GradientText';
 import {keychain} from './keychain';
@@ -22,6 +23,7 @@ export function createNativeDevice(settings: PhoneSettings): Device {
   return {
     crashReports: createCrashReports(settings.sentryDsn),
     deviceId: getUniqueId,
+    getDeviceName,
     keychain,
     // The default instance excludes itself from iCloud backups.
     storage: AsyncStorage,

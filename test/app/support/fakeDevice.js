@@ -7,6 +7,7 @@ export function createFakeDevice() {
   return {
     stored,
     deviceId: async () => 'test-phone',
+    getDeviceName: async () => 'Test phone',
     storage: {
       getItem: async key => stored.get(key) ?? null,
       setItem: async (key, value) => stored.set(key, value),

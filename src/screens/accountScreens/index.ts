@@ -1,0 +1,3 @@
+export {ConfirmDeletionScreen as ConfirmDeletion} from './ConfirmDeletionScreen';
+export {DeleteAccountScreen as DeleteAccount} from './DeleteAccountScreen';
+export {SessionListScreen as SessionList} from './SessionListScreen';

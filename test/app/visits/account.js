@@ -1,0 +1,1 @@
+export const ConfirmDeletion = {params: {waitSeconds: 60}};
