@@ -1,7 +1,7 @@
 import {accountRoutes} from './accounts';
 import {activityRoutes} from './activities';
 import {alertRoutes} from './alerts';
-import {auditRoutes, sealRoutes} from './audit';
+import {auditRoutes, booksRoutes, sealRoutes} from './audit';
 import {billingRoutes} from './billing';
 import {catalogueRoutes} from './catalogue';
 import {committeeRoutes} from './committee';
@@ -34,6 +34,7 @@ export const routes = {
   ...billingRoutes,
   ...badgeRoutes,
   ...bookingRoutes,
+  ...booksRoutes,
   ...catalogueRoutes,
   ...committeeRoutes,
   ...dashboardRoutes,

@@ -4,6 +4,7 @@ export {alertsDomain} from './alerts/routes';
 export {auditDomain} from './audit/routes';
 export {billingDomain} from './billing/routes';
 export {billingRunsDomain} from './billingRuns/routes';
+export {booksDomain} from './books/routes';
 export {catalogueDomain} from './catalogue/routes';
 export {checkDomain} from './check/routes';
 export {committeeDomain} from './committee/routes';

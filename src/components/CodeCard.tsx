@@ -5,11 +5,13 @@ import {Button, Card, Text} from './common';
 interface Props {
   label: string;
   code: string;
+  /** The smaller size fits a long code on one line. */
+  size?: 16 | 30;
   /** Adds a share button that sends this text followed by the code. */
   shareMessage?: string | false;
 }
 
-export function CodeCard({label, code, shareMessage}: Props) {
+export function CodeCard({label, code, size = 30, shareMessage}: Props) {
   const {run} = useTask();
   const shareCode = () => Share.share({message: `${shareMessage} ${code}`});
   return (
@@ -17,7 +19,7 @@ export function CodeCard({label, code, shareMessage}: Props) {
       <Text size={14} tone="muted" className="text-center">
         {label}
       </Text>
-      <Text selectable size={30} weight="figures">
+      <Text selectable size={size} weight="figures">
         {code}
       </Text>
       {!!shareMessage && (

@@ -19,6 +19,12 @@ export const menu: MenuItem[] = [
     to: ['Profile'],
   },
   {
+    label: 'Signed-in devices',
+    icon: 'cellphone-link',
+    access: 'signedIn',
+    to: ['SessionList'],
+  },
+  {
     label: 'Team and roles',
     icon: 'account-key',
     access: 'team:read',
@@ -32,6 +38,18 @@ export const menu: MenuItem[] = [
   },
   {label: 'Audit log', icon: 'history', access: 'audit:read', to: ['AuditLog']},
   {
+    label: 'Verify history',
+    icon: 'shield-check',
+    access: 'audit:read',
+    to: ['VerifyHistory'],
+  },
+  {
+    label: 'Check the books',
+    icon: 'scale-balance',
+    access: 'audit:read',
+    to: ['CheckBooks'],
+  },
+  {
     label: 'Workspace settings',
     icon: 'cog',
     access: 'settings:read',
@@ -42,5 +60,11 @@ export const menu: MenuItem[] = [
     icon: 'swap-horizontal',
     access: 'anyRole',
     to: ['WorkspacePicker'],
+  },
+  {
+    label: 'Delete my account',
+    icon: 'account-remove',
+    access: 'signedIn',
+    to: ['DeleteAccount'],
   },
 ];

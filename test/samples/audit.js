@@ -1,1 +1,2 @@
 export const verifyHistory = () => ({});
+export const checkBooks = () => ({});

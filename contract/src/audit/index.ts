@@ -2,6 +2,7 @@ import type {InferType} from 'yup';
 import {W, filter, is, listQuery, pageOf} from '../wire';
 import type {RouteTable} from '../wire';
 
+export * from './books';
 export * from './seals';
 
 export type AuditValues = Record<string, unknown>;
@@ -37,6 +38,7 @@ export const auditRoutes = {
     access: 'audit:read',
     topics: ['audit'],
     query: listQuery({
+      entryId: filter.text.matches(/^-?\d+$/, 'Send the id of an entry.'),
       actorId: filter.id,
       entity: filter.text,
       entityId: filter.id,

@@ -12,6 +12,7 @@ export const auditDomain: Domain = {
     handle(routes.listAudit, async (scope, {query}) => {
       const page = await readPage(
         selectAuditEntries(scope)
+          .where(equals('auditEntries.id', query.entryId))
           .where(equals('actorId', query.actorId))
           .where(equals('entity', query.entity))
           .where(equals('entityId', query.entityId))

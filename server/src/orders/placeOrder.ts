@@ -10,6 +10,8 @@ import {prepareOrder} from './prepareOrder';
 import type {OrderBody, PreparedOrder} from './prepareOrder';
 import {orders} from './queries';
 
+export const ORDER_SERIES = 'orders';
+
 // Lock order for every order write: order, items, voucher issue, points account, number series.
 
 async function insertOrder(
@@ -17,7 +19,7 @@ async function insertOrder(
   {values, stockChanges}: PreparedOrder,
   state: {status: 'placed'} | Completion,
 ) {
-  const number = await takeNumbers(tx, 'orders');
+  const number = await takeNumbers(tx, ORDER_SERIES);
   const order = await orders.insert(tx, {...values, ...state, number});
   await changeStock(tx, stockChanges, {kind: 'sale', orderId: order.id});
   tx.announce('orders', [order.personId]);

@@ -1,6 +1,6 @@
 import {existsSync} from 'node:fs';
 import {number, object, string} from 'yup';
-import type {InferType} from 'yup';
+import type {AnyObjectSchema, InferType} from 'yup';
 import {check} from '@hallkeep/contract';
 
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
@@ -66,16 +66,27 @@ const schema = object({
 
 export type Settings = InferType<typeof schema>;
 
-/** Reads the settings from environment variables, naming every fault at once. */
-export function readSettings(env: Record<string, string | undefined>) {
-  const given = Object.keys(schema.fields).map(name => [
+type Environment = Record<string, string | undefined>;
+
+/** Throws one error that names every invalid variable. */
+function parseEnvironment<Schema extends AnyObjectSchema>(
+  variables: Schema,
+  env: Environment,
+): InferType<Schema> {
+  const given = Object.keys(variables.fields).map(name => [
     name,
     env[name] || undefined,
   ]);
-  const {value, fields} = check(schema, Object.fromEntries(given));
+  const {value, fields} = check(variables, Object.fromEntries(given));
   if (fields) {
     const faults = Object.entries(fields).map(fault => `${fault.join(' ')}.`);
     throw new Error(faults.join('\n'));
   }
   return value;
 }
+
+export const readSettings = (env: Environment) => parseEnvironment(schema, env);
+
+/** The settings of a command that only reads the database. */
+export const readStorageSettings = (env: Environment) =>
+  parseEnvironment(schema.pick(['DATABASE_URL', 'APP_SECRET']), env);

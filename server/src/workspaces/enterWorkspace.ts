@@ -4,7 +4,7 @@ import type {Actor, Services, Write} from '../platform/scopes';
 
 // For jobs and public pages, which have no caller to bring them into a workspace.
 
-export const selectWorkspaceFacts = ({db}: Services) =>
+export const selectWorkspaceFacts = ({db}: Pick<Services, 'db'>) =>
   db
     .selectFrom('workspaces')
     .select(['id', 'name', 'module', 'currency', 'timeZone']);
