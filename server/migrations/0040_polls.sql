@@ -35,12 +35,14 @@ create table poll_voters (
   voter_id uuid not null references users,
   person_id uuid,
   name text collate natural_order not null,
-  primary key (workspace_id, poll_id, voter_id),
   foreign key (workspace_id, poll_id) references polls,
   foreign key (workspace_id, person_id) references people
 );
 create index on poll_voters (workspace_id, poll_id, name, voter_id);
 create index poll_voters_search on poll_voters using gin (poll_id, searchable(name) gin_trgm_ops);
+-- Added last. A new poll has no statistics, so both B-tree indexes cost the same
+-- for a lookup of one voter, and the planner then picks the newer index.
+alter table poll_voters add primary key (workspace_id, poll_id, voter_id);
 call keep_append_only('poll_voters');
 
 -- No audit trigger: it would copy receipts, and the choices of an open named

@@ -75,6 +75,13 @@ describe('attendance', () => {
   });
 });
 
+test('an open poll can be linked to a meeting', async () => {
+  const {id: meetingId} = await createMeeting(office);
+  const {id, version} = await createScheduledPoll(office);
+  await owner.patch(`/polls/${id}`, {version, meetingId});
+  expect(await owner.list('/polls', {meetingId})).toMatchObject([{id}]);
+});
+
 describe('a member', () => {
   test('cannot read a committee meeting', async () => {
     const meeting = await createMeeting(office, {kind: 'committee'});
@@ -236,6 +243,18 @@ describe('prepared minutes', () => {
     await renderMinutes(office, meeting);
     const error = await server.refusal(() => changeMeeting(meeting));
     expect(error.status).toBe(409);
+  });
+
+  test('keep a poll from being unlinked', async () => {
+    const meeting = await createMeeting(office);
+    const poll = await createScheduledPoll(office, {meetingId: meeting.id});
+    server.clock.set(poll.closesAt);
+    await renderMinutes(office, meeting);
+    const {version} = await owner.get(`/polls/${poll.id}`);
+    const error = await server.refusal(() =>
+      owner.patch(`/polls/${poll.id}`, {version, meetingId: null}),
+    );
+    expect(error.message).toMatch('minutes of this meeting are prepared');
   });
 
   test('unlock the meeting when their draft is deleted', async () => {

@@ -461,6 +461,14 @@ describe('results', () => {
     expect(hash('sha256', file)).toBe(resultHash);
   });
 
+  test('archiving a closed poll keeps its results readable', async () => {
+    const poll = await createScheduledPoll(office);
+    const results = await closePoll(poll);
+    const {version} = await getPoll(owner, poll);
+    await owner.patch(`/polls/${poll.id}`, {version, archived: true});
+    expect(await getResults(ana, poll)).toEqual(results);
+  });
+
   test('an open poll has no result file', async () => {
     const {id} = await createScheduledPoll(office);
     await expect(owner.get(`/polls/${id}/result.txt`)).rejects.toMatchObject({

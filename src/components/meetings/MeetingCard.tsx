@@ -1,4 +1,4 @@
-import {formatMeetingKind} from '@hallkeep/contract';
+import {inWords} from '@hallkeep/contract';
 import type {DocumentStatus, MeetingSummary} from '@hallkeep/contract';
 import {useStack} from '../../navigator/navigation';
 import {useWorkspace} from '../../providers/workspaceContext';
@@ -24,7 +24,7 @@ export function MeetingCard({item: meeting}: {item: MeetingSummary}) {
     <RowCard
       leading={<EventDateBadge eventAt={meeting.startsAt} />}
       title={meeting.title}
-      details={[instant(meeting.startsAt), formatMeetingKind(meeting)]}
+      details={[instant(meeting.startsAt), inWords(meeting.kind)]}
       status={status ? minutesPills[status] : undefined}
       onPress={() => stack.navigate('Meeting', {id: meeting.id})}
     />

@@ -1,8 +1,9 @@
+import {View} from 'react-native';
 import {describeOutcome} from '@hallkeep/contract';
 import type {Poll, PollStatus} from '@hallkeep/contract';
 import {useStack} from '../../navigator/navigation';
 import {useWorkspace} from '../../providers/workspaceContext';
-import {RowCard, Text} from '../common';
+import {Card, Icon, StatusPill, Text} from '../common';
 import {getPollPill} from './pollStatus';
 import {TurnoutBar} from './TurnoutBar';
 
@@ -16,18 +17,25 @@ export function PollCard({item: poll}: {item: Poll}) {
     closed: instant(poll.closesAt),
   };
   return (
-    <RowCard
-      icon="vote"
-      title={poll.question}
-      details={[timeLabels[poll.status]]}
-      status={getPollPill(poll)}
+    <Card
+      className="gap-2 p-4"
       onPress={() => stack.navigate('Poll', {id: poll.id})}>
+      <Text weight="bold" numberOfLines={3}>
+        {poll.question}
+      </Text>
+      <View className="flex-row items-center gap-2">
+        <StatusPill {...getPollPill(poll)} />
+        <Text size={14} tone="muted" className="flex-1">
+          {timeLabels[poll.status]}
+        </Text>
+        <Icon name="chevron-right" />
+      </View>
       {poll.status === 'open' && <TurnoutBar poll={poll} />}
       {poll.status === 'closed' && (
-        <Text size={14} weight="semibold" numberOfLines={3}>
+        <Text size={14} weight="semibold" tone="purple" numberOfLines={3}>
           {describeOutcome(poll)}
         </Text>
       )}
-    </RowCard>
+    </Card>
   );
 }

@@ -18,7 +18,7 @@ export function ResultCheckSection({poll, resultHash}: Props) {
         <Text size={14} tone="muted">
           This is the SHA-256 of the result file, which lists every receipt and
           then the counts for {formatOptionLabels(poll.options)}, in that order.
-          While the two match, nothing has changed since the close.
+          Any later change to the result would give a different hash.
         </Text>
         <ActionButton
           look="outline"

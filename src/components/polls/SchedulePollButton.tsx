@@ -15,6 +15,11 @@ export function SchedulePollButton({poll}: {poll: Poll}) {
     `Voting opens ${opensNow ? 'now' : instant(poll.opensAt)} and closes ${instant(poll.closesAt)}.`,
     'Once it is open, nobody can change it or close it early.',
   ];
+  if (preview) {
+    sentences.push(
+      `As of now, ${countOf(preview.eligible, 'person', 'people')} can vote.`,
+    );
+  }
   if (preview?.withoutAccountCount) {
     sentences.push(
       `${countOf(preview.withoutAccountCount, 'member')} without an account cannot vote.`,
