@@ -1,6 +1,6 @@
 import {Children} from 'react';
 import type {PropsWithChildren, ReactNode} from 'react';
-import {View} from 'react-native';
+import {View, useWindowDimensions} from 'react-native';
 import type {Tone} from '../../constants/theme';
 import {Card} from './Card';
 import {Icon} from './Icon';
@@ -10,6 +10,8 @@ import {StatusPill} from './StatusPill';
 import type {Status} from './StatusPill';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+
+const FIGURE_CHARACTER_WIDTH = 9;
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -31,6 +33,21 @@ interface Props extends PropsWithChildren {
 export function RowCard(props: Props) {
   const {title, icon, figure, status, trailing, onPress, children} = props;
   const details = props.details?.filter(Boolean).join(' · ');
+  const {width, fontScale} = useWindowDimensions();
+  // A figure wider than a third of the screen goes beneath the text.
+  const isFigureWide =
+    (figure?.length ?? 0) * FIGURE_CHARACTER_WIDTH * fontScale > width / 3;
+  const figureAndStatus = (
+    <View
+      className={
+        isFigureWide
+          ? 'mt-1 flex-row flex-wrap items-center justify-between gap-1'
+          : 'items-end gap-1'
+      }>
+      {!!figure && <Text weight="figures">{figure}</Text>}
+      {status && <StatusPill {...status} />}
+    </View>
+  );
   const Row = onPress ? Touchable : View;
   return (
     <Card className="">
@@ -48,15 +65,11 @@ export function RowCard(props: Props) {
                 {details}
               </Text>
             )}
+            {isFigureWide && figureAndStatus}
           </View>
-          {figure || status ? (
-            <View className="items-end gap-1">
-              {!!figure && <Text weight="figures">{figure}</Text>}
-              {status && <StatusPill {...status} />}
-            </View>
-          ) : (
-            onPress && !trailing && <Icon name="chevron-right" />
-          )}
+          {figure || status
+            ? !isFigureWide && figureAndStatus
+            : onPress && !trailing && <Icon name="chevron-right" />}
         </Row>
         {!!trailing && (
           <View className="flex-row items-center pr-2">{trailing}</View>
