@@ -53,12 +53,15 @@ async function buildWebAssets() {
 }
 
 /**
- * Builds the code that runs outside the server's main thread: the PDF worker and
+ * Builds the code that runs outside the server's main thread: the workers and
  * the public pages. The server loads both from dist/, also when it runs from source.
  */
 export async function buildAssets() {
   await Promise.all([
-    bundleForNode({pdfWorker: 'src/platform/pdf/worker/tasks.ts'}),
+    bundleForNode({
+      importWorker: 'src/imports/worker/tasks.ts',
+      pdfWorker: 'src/platform/pdf/worker/tasks.ts',
+    }),
     buildWebAssets(),
   ]);
 }

@@ -9,6 +9,7 @@ import {dashboardRoutes} from './dashboard';
 import {documentRoutes, publicDocumentRoutes} from './documents';
 import {bookingRoutes, facilityRoutes} from './facilities';
 import {imageRoutes} from './images';
+import {importRoutes} from './imports';
 import {incidentRoutes} from './incidents';
 import {joiningRoutes} from './joining';
 import {liveRoutes} from './live';
@@ -41,6 +42,7 @@ export const routes = {
   ...documentRoutes,
   ...facilityRoutes,
   ...imageRoutes,
+  ...importRoutes,
   ...incidentRoutes,
   ...joiningRoutes,
   ...liveRoutes,

@@ -6,6 +6,7 @@ import {seedMemberFees, seedUnitBilling} from './billing';
 import type {DemoOffice} from './DemoOffice';
 import {seedDocuments} from './documents';
 import {seedGovernance} from './governance';
+import {seedBankStatement, seedPriceListImport} from './imports';
 import {seedMemberChanges} from './members';
 import {seedMessages} from './messages';
 import {seedPeople, seedUnits} from './people';
@@ -27,6 +28,7 @@ export const demoWorkspaces: DemoWorkspace[] = [
       seedUnits,
       seedPeople,
       seedUnitBilling,
+      seedBankStatement,
       seedVisitors,
       seedIncidents,
       seedFacilities,
@@ -38,7 +40,14 @@ export const demoWorkspaces: DemoWorkspace[] = [
   {
     name: 'Juniper Café',
     module: 'business',
-    seeds: [seedPeople, seedBusiness, seedPosts, seedMessages, seedDocuments],
+    seeds: [
+      seedPeople,
+      seedBusiness,
+      seedPriceListImport,
+      seedPosts,
+      seedMessages,
+      seedDocuments,
+    ],
   },
   {
     name: 'Riverside Rowing Club',
@@ -46,6 +55,7 @@ export const demoWorkspaces: DemoWorkspace[] = [
     seeds: [
       seedPeople,
       seedMemberFees,
+      seedBankStatement,
       seedPosts,
       seedMessages,
       seedMemberChanges,

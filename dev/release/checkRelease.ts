@@ -8,6 +8,10 @@ const artifacts = [
   {path: iosBundle.path, expectedModule: 'index.js'},
   {path: 'server/dist/main.js', expectedModule: 'server/src/main.ts'},
   {
+    path: 'server/dist/importWorker.js',
+    expectedModule: 'server/src/imports/worker/planImport.ts',
+  },
+  {
     path: 'server/dist/pdfWorker.js',
     expectedModule: 'server/src/platform/pdf/worker/generateSealKey.ts',
   },

@@ -14,6 +14,7 @@ export {documentsDomain} from './documents/routes';
 export {facilitiesDomain} from './facilities/routes';
 export {feesDomain} from './fees/routes';
 export {imagesDomain} from './images/routes';
+export {importsDomain} from './imports/routes';
 export {incidentsDomain} from './incidents/routes';
 export {joiningDomain} from './joining/routes';
 export {liveDomain} from './live/routes';

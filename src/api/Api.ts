@@ -5,6 +5,8 @@ export interface CallOptions {
   idempotencyKey?: string;
   file?: PickedFile;
   onProgress?: OnProgress;
+  /** Replaces the default timeout of a call without a `file`. */
+  timeoutMs?: number;
 }
 
 export interface StreamListener {

@@ -27,6 +27,7 @@ export function createHttpApi(baseURL: string, device: Device): Api {
       params: input.query,
       data: input.body ?? (route.method === 'POST' ? {} : undefined),
       headers: {'Idempotency-Key': input.idempotencyKey},
+      timeout: input.timeoutMs,
       accessToken,
     };
     const reply = await (input.file

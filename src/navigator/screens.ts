@@ -9,6 +9,7 @@ export * from '../screens/committeeScreens';
 export * from '../screens/documentScreens';
 export * from '../screens/facilityScreens';
 export * from '../screens/feeScreens';
+export * from '../screens/importScreens';
 export * from '../screens/incidentScreens';
 export * from '../screens/joinScreens';
 export * from '../screens/loyaltyScreens';

@@ -9,6 +9,7 @@ export * from './catalogue';
 export * from './documents';
 export * from './facilities';
 export * from './images';
+export * from './imports';
 export * from './incidents';
 export * from './joining';
 export * from './loyalty';

@@ -14,6 +14,8 @@ const unaudited = {
   counters: 'bookkeeping',
   file_chunks: 'file bytes',
   idempotent_replies: 'bookkeeping',
+  import_previews: 'derived from the file of an audited import',
+  import_problems: 'derived from the file of an audited import',
   kysely_migration: 'bookkeeping',
   kysely_migration_lock: 'bookkeeping',
   mails: 'bookkeeping',

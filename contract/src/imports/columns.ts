@@ -176,7 +176,7 @@ export type ImportColumnKey = (typeof importColumns)[ImportKind][number]['key'];
 /** A file needs at least one column of each group. */
 export const requiredImportColumns: Record<ImportKind, ImportColumnKey[][]> = {
   units: [['unit']],
-  people: [['name', 'firstName', 'lastName', 'email']],
+  people: [['name', 'firstName', 'lastName']],
   'catalog-items': [['name'], ['price']],
   invoices: [
     ['unit', 'name', 'lastName', 'email'],

@@ -1,2 +1,5 @@
+export * from './bankLines';
 export * from './columns';
 export * from './kinds';
+export * from './records';
+export * from './routes';

@@ -10,9 +10,17 @@ export interface EmptyStateProps {
   title: string;
   message: string;
   action?: ButtonProps | false;
+  /** Shown beneath `action`. */
+  secondaryAction?: ButtonProps | false;
 }
 
-export function EmptyState({icon, title, message, action}: EmptyStateProps) {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  action,
+  secondaryAction,
+}: EmptyStateProps) {
   return (
     <View className="grow items-center justify-center gap-2 px-6 py-10">
       <IconDisc large icon={icon} />
@@ -23,8 +31,9 @@ export function EmptyState({icon, title, message, action}: EmptyStateProps) {
         {message}
       </Text>
       {action && (
-        <View className="mt-4 w-full max-w-sm">
+        <View className="mt-4 w-full max-w-sm gap-3">
           <Button {...action} />
+          {secondaryAction && <Button {...secondaryAction} />}
         </View>
       )}
     </View>

@@ -3,10 +3,12 @@ import type {Dashboard} from '@hallkeep/contract';
 import {checklistOf} from '../../constants/dashboard/checklist';
 import {useOpen} from '../../navigator/navigation';
 import {useWorkspace} from '../../providers/workspaceContext';
-import {Card, Icon, ProgressBar, Text, Touchable} from '../common';
+import {Button, Card, Icon, ProgressBar, Text, Touchable} from '../common';
+import {useImportAction} from '../imports/useImportAction';
 
 export function ChecklistSection({checklist}: Pick<Dashboard, 'checklist'>) {
   const open = useOpen();
+  const importAction = useImportAction();
   const {module, can} = useWorkspace();
   const steps = checklistOf(module);
   const doneCount = checklist.filter(({done}) => done).length;
@@ -14,7 +16,7 @@ export function ChecklistSection({checklist}: Pick<Dashboard, 'checklist'>) {
     return null;
   }
   return (
-    <Card className="gap-2 p-4 pb-2">
+    <Card className="gap-2 p-4">
       <Text role="heading" size={18} weight="bold">
         Get started
       </Text>
@@ -40,6 +42,7 @@ export function ChecklistSection({checklist}: Pick<Dashboard, 'checklist'>) {
           </Touchable>
         ))}
       </View>
+      {importAction && <Button {...importAction} />}
     </Card>
   );
 }

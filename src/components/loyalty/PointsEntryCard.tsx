@@ -9,7 +9,12 @@ function getHeading({kind, orderNumber, voucherCode, reason}: PointsEntry) {
   const headings: Record<PointsEntryKind, {icon: IconName; title: string}> = {
     earned: {icon: 'cart', title: `Earned on order #${orderNumber}`},
     refunded: {icon: 'cash-refund', title: `Order #${orderNumber} refunded`},
-    spent: {icon: 'ticket-percent', title: `Spent on ${voucherCode}`},
+    spent: {
+      icon: 'ticket-percent',
+      title: voucherCode
+        ? `Spent on ${voucherCode}`
+        : 'Spent before the import',
+    },
     returned: {icon: 'undo', title: `${voucherCode} taken back`},
     adjusted: {icon: 'plus-minus-variant', title: reason ?? 'Adjustment'},
     anniversary: {icon: 'cake-variant', title: 'Anniversary reward'},

@@ -33,6 +33,7 @@ interface Props<R extends ListRoute> {
   /** Header buttons, given the filters in force. */
   renderActions?(query: QueryOf<R>): ReactNode;
   summary?: ReactNode;
+  footer?: ReactNode;
 }
 
 /** A whole list screen: search, chips, paging, and every state. */
@@ -57,7 +58,8 @@ export function ListPage<R extends ListRoute>(props: Props<R>) {
     <Page
       title={title}
       actions={props.renderActions?.(query as QueryOf<R>)}
-      reading={listing}>
+      reading={listing}
+      footer={props.footer}>
       <ListControls
         search={{...search, hint: searchHint}}
         action={action}

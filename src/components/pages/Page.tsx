@@ -16,6 +16,8 @@ export interface PageProps extends PropsWithChildren, Partial<PageHeaderProps> {
   white?: boolean;
   /** Decoration behind the page, which reaches under the system's bars. */
   backdrop?: ReactNode;
+  /** Stays in view beneath the content. */
+  footer?: ReactNode;
 }
 
 /** The frame of every screen: clear of the system's bars and of the keyboard. */
@@ -26,6 +28,7 @@ export function Page({
   reading,
   white,
   backdrop,
+  footer,
   children,
 }: PageProps) {
   const {top, bottom, left, right} = useSafeAreaInsets();
@@ -51,6 +54,7 @@ export function Page({
         )}
         <FreshnessNotice reading={reading} />
         {children}
+        {!!footer && <View className="gap-2 px-4 pb-4 pt-2">{footer}</View>}
       </View>
     </KeyboardAvoidingView>
   );

@@ -1,4 +1,5 @@
 import {loyaltyTiles, salesTiles} from './commerceTiles';
+import {importTile} from './importTiles';
 import {createEventsTile, createPostsTile, messagesTile} from './postTiles';
 import {peopleTile} from './sharedTiles';
 import type {TileGroups} from './Tile';
@@ -11,4 +12,5 @@ export const businessTiles: TileGroups = {
     messagesTile,
     createPostsTile('business'),
   ],
+  'From a file': [importTile],
 };

@@ -1,3 +1,4 @@
+import {bankStatementTile, importTile} from './importTiles';
 import {createEventsTile, createPostsTile, messagesTile} from './postTiles';
 import {peopleTile} from './sharedTiles';
 import {governanceTiles} from './governanceTiles';
@@ -13,4 +14,5 @@ export const orgTiles: TileGroups = {
   ],
   Money: [feeSchedulesTile, ...billingTiles],
   Governance: governanceTiles,
+  'From a file': [importTile, bankStatementTile],
 };

@@ -1,4 +1,5 @@
 import {countOf} from '@hallkeep/contract';
+import {bankStatementTile, importTile} from './importTiles';
 import {createPostsTile, messagesTile} from './postTiles';
 import {peopleTile} from './sharedTiles';
 import type {TileGroups} from './Tile';
@@ -56,4 +57,5 @@ export const propertyTiles: TileGroups = {
     messagesTile,
     createPostsTile('property'),
   ],
+  'From a file': [importTile, bankStatementTile],
 };

@@ -2,6 +2,7 @@ import {inWords, invoiceStatuses, routes} from '@hallkeep/contract';
 import type {QueryOf} from '@hallkeep/contract';
 import {InvoiceCard} from '../../components/billing/InvoiceCard';
 import {Notice} from '../../components/common';
+import {useImportAction} from '../../components/imports/useImportAction';
 import {ListPage} from '../../components/pages';
 import {useStack} from '../../navigator/navigation';
 import type {ScreenProps} from '../../navigator/navigation';
@@ -23,6 +24,7 @@ export function InvoiceListScreen({
   route: {params},
 }: ScreenProps<Params | undefined>) {
   const stack = useStack();
+  const importAction = useImportAction('invoices');
   const {can, module} = useWorkspace();
   return (
     <ListPage
@@ -45,6 +47,7 @@ export function InvoiceListScreen({
         icon: 'receipt-text',
         title: 'No invoices',
         message: 'Add one here, or bill everyone at once with a billing run.',
+        secondaryAction: importAction,
       }}
     />
   );

@@ -1,5 +1,6 @@
 import {routes} from '@hallkeep/contract';
 import {CatalogItemCard} from '../../components/catalogue/CatalogItemCard';
+import {useImportAction} from '../../components/imports/useImportAction';
 import {ListPage} from '../../components/pages';
 import {useStack} from '../../navigator/navigation';
 import type {ScreenProps} from '../../navigator/navigation';
@@ -9,6 +10,7 @@ export function CatalogItemListScreen({
   route,
 }: ScreenProps<{lowStock: true} | undefined>) {
   const stack = useStack();
+  const importAction = useImportAction('catalog-items');
   const {can} = useWorkspace();
   return (
     <ListPage
@@ -35,6 +37,7 @@ export function CatalogItemListScreen({
         icon: 'package-variant-closed',
         title: 'No items yet',
         message: 'Add the products and services that you sell.',
+        secondaryAction: importAction,
       }}
     />
   );

@@ -1,5 +1,6 @@
 import {capitalise, mayApprove, personNouns, routes} from '@hallkeep/contract';
 import type {QueryOf} from '@hallkeep/contract';
+import {useImportAction} from '../../components/imports/useImportAction';
 import {ListPage} from '../../components/pages';
 import type {ListFilter} from '../../components/pages';
 import {ApprovalNotice} from '../../components/people/ApprovalNotice';
@@ -54,6 +55,7 @@ export function PersonListScreen({
   route,
 }: ScreenProps<PersonQuery | undefined>) {
   const stack = useStack();
+  const importAction = useImportAction('people');
   const workspace = useWorkspace();
   const {module, can} = workspace;
   const noun = personNouns[module];
@@ -82,6 +84,7 @@ export function PersonListScreen({
         title: `No ${noun}s yet`,
         message:
           'A name is enough. They need no e-mail address and no account.',
+        secondaryAction: importAction,
       }}
     />
   );

@@ -1,4 +1,5 @@
 import {routes} from '@hallkeep/contract';
+import {useImportAction} from '../../components/imports/useImportAction';
 import {ListPage} from '../../components/pages';
 import {UnitCard} from '../../components/units/UnitCard';
 import {useStack} from '../../navigator/navigation';
@@ -6,6 +7,7 @@ import {useWorkspace} from '../../providers/workspaceContext';
 
 export function UnitListScreen() {
   const stack = useStack();
+  const importAction = useImportAction('units');
   const {can} = useWorkspace();
   return (
     <ListPage
@@ -28,6 +30,7 @@ export function UnitListScreen() {
         icon: 'home-city',
         title: 'No units yet',
         message: 'Add each flat, house or lot, and you can bill them together.',
+        secondaryAction: importAction,
       }}
     />
   );

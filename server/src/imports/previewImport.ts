@@ -1,0 +1,117 @@
+import {sql} from 'kysely';
+import {getImportColumns, importKindsByModule} from '@hallkeep/contract';
+import type {BodyOf, ImportKind, routes} from '@hallkeep/contract';
+import {proposeMatches} from '../bankStatements/proposeMatches';
+import {invalidField, refused} from '../platform/AppError';
+import {files, saveFile} from '../platform/files/fileStore';
+import type {Upload} from '../platform/http/readInput';
+import {enforceLimit} from '../platform/rateLimits';
+import type {Write} from '../platform/scopes';
+import {buildPlan} from './buildPlan';
+import {getImport, imports} from './queries';
+import type {StoredImport} from './queries';
+import type {ImportPlan} from './types';
+
+const MAX_UPLOADS_PER_HOUR = 300;
+
+/** Replaces the import's stored preview and, by cascade, its problems. */
+export async function savePreview(
+  {db, workspace}: Write,
+  importId: string,
+  {preview, problems}: ImportPlan,
+) {
+  const key = {workspaceId: workspace.id, importId};
+  await db
+    .deleteFrom('importPreviews')
+    .where(eb => eb.and(key))
+    .execute();
+  await db
+    .insertInto('importPreviews')
+    .values({...key, preview: JSON.stringify(preview)})
+    .execute();
+  await sql`
+    insert into import_problems (workspace_id, import_id, outcome, "row", message)
+    select ${workspace.id}, ${importId}, *
+    from json_to_recordset(${JSON.stringify(problems)})
+      as (outcome text, "row" integer, message text)`.execute(db);
+}
+
+async function refreshPreview(tx: Write, stored: StoredImport) {
+  const plan = await buildPlan(tx, stored);
+  await savePreview(tx, stored.id, plan);
+  if (stored.kind === 'bank-statement') {
+    await proposeMatches(tx, stored.id, plan.changes.credits);
+  }
+  return getImport(tx, stored.id);
+}
+
+export async function createImport(
+  tx: Write,
+  kind: ImportKind,
+  upload: Upload,
+) {
+  const {id: workspaceId, module} = tx.workspace;
+  const allowedKinds = importKindsByModule[module];
+  if (!allowedKinds.includes(kind)) {
+    throw invalidField('kind', `Choose one of: ${allowedKinds.join(', ')}.`);
+  }
+  await enforceLimit(
+    tx,
+    {key: `imports ${workspaceId}`, uses: MAX_UPLOADS_PER_HOUR, seconds: 3600},
+    'Many files have been uploaded here.',
+  );
+  const file = await saveFile(tx, {
+    ...upload,
+    mediaType: 'application/octet-stream',
+  });
+  const stored = await imports.insert(tx, {
+    kind,
+    name: upload.name,
+    fileId: file.id,
+  });
+  return refreshPreview(tx, stored);
+}
+
+async function lockUncommittedImport(tx: Write, id: string, version?: number) {
+  const stored = await imports.lock(tx, id, version);
+  if (stored.status === 'committed') {
+    throw refused('This file has already been imported.');
+  }
+  return stored;
+}
+
+function assertValidColumnKeys(
+  tx: Write,
+  kind: ImportKind,
+  columnKeys: (string | null)[],
+) {
+  const columns = getImportColumns(kind, tx.workspace.module);
+  const unusedKeys = new Set<string>(columns.map(({key}) => key));
+  for (const key of columnKeys) {
+    if (key && !unusedKeys.delete(key)) {
+      throw invalidField('columnKeys', `“${key}” is unknown or is used twice.`);
+    }
+  }
+}
+
+export async function updateImport(
+  tx: Write,
+  id: string,
+  {version, ...options}: BodyOf<typeof routes.updateImport>,
+) {
+  const {kind} = await lockUncommittedImport(tx, id, version);
+  assertValidColumnKeys(tx, kind, options.columnKeys ?? []);
+  const defaults = options.sheetName
+    ? {columnKeys: null, dateOrder: null, decimalMark: null}
+    : {};
+  return refreshPreview(
+    tx,
+    await imports.update(tx, id, {...defaults, ...options}),
+  );
+}
+
+export async function discardImport(tx: Write, id: string) {
+  const {fileId} = await lockUncommittedImport(tx, id);
+  await imports.remove(tx, id);
+  await files.remove(tx, fileId!);
+}

@@ -1,0 +1,48 @@
+import type {ImportKind} from '@hallkeep/contract';
+import type {SheetRow} from './readSheets';
+import type {Table} from './readTable';
+import {skipRow} from './rowResults';
+import type {RowOutcome, RowResult} from './rowResults';
+
+const TOTAL_LABEL = /^(grand |sub[ -]?)?totals?\s*(:.*)?$/i;
+
+const serializeRow = ({cells}: SheetRow) => cells.join('\t').trimEnd();
+
+/** Separates the rows to import from totals, repeats and malformed rows. */
+export function selectDataRows({header, rows}: Table, kind: ImportKind) {
+  const rowNumberByContent = new Map([[serializeRow(header), header.number]]);
+
+  function findExclusion(row: SheetRow): RowOutcome | undefined {
+    if (TOTAL_LABEL.test(String(row.cells.find(cell => cell !== '')))) {
+      return skipRow('A row of totals.');
+    }
+    if (row.cells.slice(header.cells.length).some(cell => cell !== '')) {
+      return {
+        outcome: 'error',
+        message:
+          'There are more cells than column names. Put quotation marks around any value that contains the separator.',
+      };
+    }
+    const content = serializeRow(row);
+    if (rowNumberByContent.has(content)) {
+      return skipRow(`Repeats row ${rowNumberByContent.get(content)}.`);
+    }
+    // Identical lines of a statement are separate transfers.
+    if (kind !== 'bank-statement') {
+      rowNumberByContent.set(content, row.number);
+    }
+    return undefined;
+  }
+
+  const dataRows: SheetRow[] = [];
+  const exclusions: RowResult[] = [];
+  for (const row of rows) {
+    const exclusion = findExclusion(row);
+    if (exclusion) {
+      exclusions.push({row: row.number, ...exclusion});
+    } else {
+      dataRows.push(row);
+    }
+  }
+  return {dataRows, exclusions};
+}
