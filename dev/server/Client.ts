@@ -1,5 +1,6 @@
 import {pathOf, routes} from '@hallkeep/contract';
 import type {InputOf, ReplyOf, Route, Tokens, User} from '@hallkeep/contract';
+import {buildFormData} from './buildFormData';
 import type {DevServer} from './startDevServer';
 
 export interface Sent {
@@ -7,13 +8,6 @@ export interface Sent {
   body?: object;
   file?: File;
   headers?: Record<string, string>;
-}
-
-function multipart(file: File, fields: object = {}) {
-  const form = new FormData();
-  Object.entries(fields).forEach(([name, value]) => form.append(name, value));
-  form.append('file', file);
-  return form;
 }
 
 /** One user of the public API, in the server's own process. Refusals throw. */
@@ -39,7 +33,7 @@ export class Client {
       url,
       query: {...query},
       headers: {...bearer, ...headers},
-      body: file ? multipart(file, body) : body,
+      body: file ? buildFormData(file, body) : body,
     });
   }
 
