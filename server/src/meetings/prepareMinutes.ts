@@ -1,6 +1,5 @@
 import {getMinutesFileName} from '@hallkeep/contract';
 import {createDocument} from '../documents/drafts';
-import {inspectUpload} from '../documents/inspectUpload';
 import {refused} from '../platform/AppError';
 import {renderPdf} from '../platform/pdf/renderPdf';
 import type {Write} from '../platform/scopes';
@@ -41,7 +40,7 @@ async function linkDocument(tx: Write, meetingId: string, documentId: string) {
 
 /**
  * Stores the meeting's record as a drafted document with signers and fields.
- * With `uploadedPdf`, the record follows that file's pages.
+ * The pages of `uploadedPdf`, which must have passed `inspectUpload`, come first.
  */
 export async function prepareMinutes(
   tx: Write,
@@ -61,9 +60,6 @@ export async function prepareMinutes(
     polls: await getClosedPolls(tx, meetingId),
     attendees: await listAttendees(tx, meetingId),
   });
-  if (uploadedPdf) {
-    await inspectUpload(uploadedPdf);
-  }
   const document = await createDocument(tx, {
     ...(await renderPdf({...content, basePdf: uploadedPdf})),
     title: content.title,

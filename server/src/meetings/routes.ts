@@ -1,6 +1,7 @@
 import {routes} from '@hallkeep/contract';
+import {inspectUpload} from '../documents/inspectUpload';
 import type {Domain} from '../platform/Domain';
-import {handle} from '../platform/http/handle';
+import {handle, handleUpload} from '../platform/http/handle';
 import {withDuePollsAdvanced} from '../polls/advancePoll';
 import {listAttendance, setAttendance} from './attendance';
 import {downloadMinutes} from './downloadMinutes';
@@ -33,8 +34,10 @@ export const meetingsDomain: Domain = {
     ),
 
     withDuePollsAdvanced(
-      handle(routes.uploadMinutes, (tx, {id, file}) =>
-        prepareMinutes(tx, id, file.bytes),
+      handleUpload(
+        routes.uploadMinutes,
+        ({bytes}) => inspectUpload(bytes),
+        (tx, {id, file}) => prepareMinutes(tx, id, file.bytes),
       ),
     ),
 

@@ -91,5 +91,8 @@ export async function advanceDuePolls(scope: WorkspaceScope) {
 /** Makes a route see polls as of the clock, whether or not the job has run. */
 export const withDuePollsAdvanced = (handler: Handler): Handler => ({
   ...handler,
-  beforeAnswer: advanceDuePolls,
+  async beforeAnswer(scope, file) {
+    await advanceDuePolls(scope);
+    return handler.beforeAnswer?.(scope, file);
+  },
 });
