@@ -120,7 +120,7 @@ test('Ordered signing', async () => {
     .getByRole('heading', {name: 'Audit trail'})
     .locator('../..');
   await expect(trail).toContainText(
-    /Sent for signing.*Viewed.*Viewed.*Signed.*mira\.tan.*Signed.*lucja/,
+    /Sent for signing.*Viewed.*Viewed.*Signed.*mira\.tan.*Signed.*lucja/s,
   );
   await trail.scrollIntoViewIfNeeded();
   await phone.screenshot('document-trail');
