@@ -65,6 +65,7 @@ describe('billing', () => {
         {name: 'billing_run_totals', checkedCount: 1},
         {name: 'invoice_numbers', checkedCount: 4},
         {name: 'receipt_numbers', checkedCount: 3},
+        {name: 'incident_numbers', checkedCount: 0},
       ],
     });
   });

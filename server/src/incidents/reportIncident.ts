@@ -11,6 +11,8 @@ import {raiseReportAlert} from './alerts';
 import {replacePhotos} from './photos';
 import {incidents} from './queries';
 
+export const INCIDENT_SERIES = 'incidents';
+
 const MAX_MEMBER_REPORTS_PER_HOUR = 30;
 
 async function assertMemberCanReport(tx: CallerWrite) {
@@ -50,7 +52,7 @@ export async function reportIncident(
     // An explicit null means a common area.
     unitId: report.unitId === undefined ? person?.unitId : report.unitId,
     reporterId: tx.caller.userId,
-    number: await takeNumbers(tx, 'incidents'),
+    number: await takeNumbers(tx, INCIDENT_SERIES),
   });
   await replacePhotos(tx, incident.id, photoIds);
   await raiseReportAlert(tx, incident);
