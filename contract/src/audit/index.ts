@@ -25,7 +25,7 @@ export const auditEntryRecord = is.shape({
 });
 
 const namedAuditEntry = auditEntryRecord.shape({
-  /** The names of the users, people and units whose ids are among the values. */
+  /** The names of the users and records whose ids are among the values. */
   names: is.json<Record<string, string>>(),
 });
 export type AuditEntry = InferType<typeof namedAuditEntry>;

@@ -1,39 +1,39 @@
-import {sql} from 'kysely';
 import {isId} from '@hallkeep/contract';
 import type {AuditEntry} from '@hallkeep/contract';
 import type {WorkspaceScope} from '../platform/scopes';
-import {holderName} from '../workspaces/queries';
+import {findNames} from './findNames';
+import type {Reference} from './findNames';
 
 type Entry = Omit<AuditEntry, 'names'>;
 
-const idsIn = ({before, after}: Entry) =>
+const OWN_ID_FIELDS = ['id', 'workspaceId'];
+
+const isIdValue = (value: unknown): value is string =>
+  typeof value === 'string' && isId(value);
+
+const listReferences = ({before, after}: Entry): Reference[] =>
   [before, after]
-    .flatMap(values => Object.values(values ?? {}))
-    .filter(value => typeof value === 'string' && isId(value));
+    .flatMap(values => Object.entries(values ?? {}))
+    .filter(([field]) => !OWN_ID_FIELDS.includes(field))
+    .flatMap(([field, value]) =>
+      [value]
+        .flat()
+        .filter(isIdValue)
+        .map(id => ({field, id})),
+    );
 
 /** Adds what a reader needs in place of ids. */
 export async function withNames(
-  {db, workspace}: WorkspaceScope,
+  scope: WorkspaceScope,
   entries: Entry[],
 ): Promise<AuditEntry[]> {
-  const ids = entries.flatMap(idsIn);
-  const {rows} = await sql<{id: string; name: string}>`
-    select id, name from (
-      select workspace_id, id, name from people
-      union all
-      select workspace_id, id, label from units
-      union all
-      select workspace_id, user_id, coalesce(${holderName}, email)
-      from memberships join users on users.id = user_id
-    ) named
-    where workspace_id = ${workspace.id} and id = any(${ids})`.execute(db);
-
-  return entries.map(entry => {
-    const own = idsIn(entry);
-    const named = rows.filter(({id}) => own.includes(id));
+  const references = entries.map(listReferences);
+  const names = await findNames(scope, references.flat());
+  return entries.map((entry, index) => {
+    const named = references[index]!.filter(({id}) => names.has(id));
     return {
       ...entry,
-      names: Object.fromEntries(named.map(({id, name}) => [id, name])),
+      names: Object.fromEntries(named.map(({id}) => [id, names.get(id)!])),
     };
   });
 }

@@ -1,7 +1,9 @@
+import {formatNameList} from '@hallkeep/contract';
 import type {AuditEntry} from '@hallkeep/contract';
 import type {Tone} from '../../constants/theme';
 import {useStack} from '../../navigator/navigation';
 import {useWorkspace} from '../../providers/workspaceContext';
+import {listChangedLabels} from '../../utils/audit/changedFields';
 import {describeEntry} from '../../utils/audit/describeEntry';
 import {RowCard} from '../common';
 import type {IconName} from '../common';
@@ -15,13 +17,16 @@ const marks: Record<string, {icon: IconName; tone: Tone}> = {
 
 export function AuditEntryCard({item}: {item: AuditEntry}) {
   const stack = useStack();
-  const {instant} = useWorkspace();
+  const workspace = useWorkspace();
   return (
     <RowCard
       icon="history"
       {...marks[item.action]}
-      title={describeEntry(item)}
-      details={[instant(item.at)]}
+      title={describeEntry(item, workspace)}
+      details={[
+        workspace.instant(item.at),
+        item.action === 'update' && formatNameList(listChangedLabels(item)),
+      ]}
       onPress={() => stack.navigate('AuditEntry', {entry: item})}
     />
   );

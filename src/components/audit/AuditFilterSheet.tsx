@@ -2,6 +2,7 @@ import {useRef} from 'react';
 import type {InferType} from 'yup';
 import {field, inWords, routes} from '@hallkeep/contract';
 import {useRead} from '../../store/queries';
+import {getEntityLabel} from '../../utils/audit/describeEntry';
 import {DateField, LongChoiceField, RecordField} from '../fields';
 import type {RecordSource} from '../fields';
 import {FormSheet} from '../pages';
@@ -34,7 +35,9 @@ interface Props {
 export function AuditFilterSheet({filters, onApply, onClose}: Props) {
   const actorName = useRef(filters.actorName);
   const logged = useRead(routes.listAuditEntities, {});
-  const entities = logged.data?.entities.map(id => ({id, title: inWords(id)}));
+  const entities = logged.data?.entities
+    .map(id => ({id, title: getEntityLabel(id)}))
+    .sort((a, b) => a.title.localeCompare(b.title));
   return (
     <FormSheet
       title="Filter the log"

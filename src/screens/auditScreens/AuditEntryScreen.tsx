@@ -15,7 +15,7 @@ export function AuditEntryScreen({route}: ScreenProps<{entry: AuditEntry}>) {
     <ScrollPage title="Audit entry">
       <Card>
         <Text size={18} weight="bold">
-          {describeEntry(entry)}
+          {describeEntry(entry, workspace)}
         </Text>
         <Facts
           of={{

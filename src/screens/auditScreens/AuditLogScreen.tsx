@@ -1,11 +1,12 @@
 import {useState} from 'react';
-import {inWords, routes} from '@hallkeep/contract';
+import {routes} from '@hallkeep/contract';
 import {AuditEntryCard} from '../../components/audit/AuditEntryCard';
 import {AuditFilterSheet} from '../../components/audit/AuditFilterSheet';
 import type {AuditFilters} from '../../components/audit/AuditFilterSheet';
 import {IconButton, Notice} from '../../components/common';
 import {ListPage} from '../../components/pages';
 import {useWorkspace} from '../../providers/workspaceContext';
+import {getEntityLabel} from '../../utils/audit/describeEntry';
 
 export function AuditLogScreen() {
   const {day} = useWorkspace();
@@ -14,7 +15,7 @@ export function AuditLogScreen() {
   const {actorName, ...query} = filters;
   const inForce = [
     query.actorId && actorName,
-    query.entity && inWords(query.entity),
+    query.entity && getEntityLabel(query.entity),
     query.from && `from ${day(query.from)}`,
     query.to && `to ${day(query.to)}`,
   ].filter(Boolean);

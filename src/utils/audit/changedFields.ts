@@ -1,19 +1,50 @@
-import {inWords, isDay, isId, isInstant} from '@hallkeep/contract';
-import type {AuditEntry} from '@hallkeep/contract';
+import {inWords} from '@hallkeep/contract';
+import type {AuditEntry, AuditValues} from '@hallkeep/contract';
 import type {OpenWorkspace} from '../../providers/workspaceContext';
 import {isSameData} from '../data/isSameData';
+import {formatAuditValue} from './formatAuditValue';
 
-const BOOKKEEPING = [
+// Bookkeeping columns, and columns that repeat another in a less readable form.
+const HIDDEN_FIELDS = new Set([
   'id',
   'workspaceId',
   'version',
   'createdAt',
-  'debtorId',
+  'attempted',
+  'columnKeys',
+  'completedHash',
+  'fileHash',
+  'fingerprint',
+  'importId',
   'mailingId',
+  'mediaType',
+  'pageAspectRatios',
+  'position',
+  'resultHash',
+  'sha256',
+  'signerIdx',
   'sortKey',
-];
-const ENUMERATED =
-  /^(role|kind|type|method|module|relation|cycle)$|[sS]tatus$|Method$/;
+  'voucherIssueId',
+]);
+
+const fieldLabels: Record<string, string> = {
+  areaSqm: 'Area in m²',
+  balanceDelta: 'Points to spend',
+  byUserId: 'Author',
+  created: 'Invoices created',
+  eligible: 'Eligible voters',
+  email: 'E-mail',
+  fields: 'Signature fields',
+  hashMismatch: 'Stored PDF altered',
+  minPoints: 'Minimum points',
+  pointsDelta: 'Points earned',
+  ratePerSqm: 'Rate per m²',
+  regDeadline: 'Sign-up deadline',
+  signedIp: 'Signed from',
+  signerEmail: 'Signer',
+  unbillable: 'Not billed',
+  value: 'Percent off',
+};
 
 export interface ChangedField {
   label: string;
@@ -21,53 +52,43 @@ export interface ChangedField {
   after?: string;
 }
 
-const labelOf = (field: string) =>
-  inWords(field.replace(/(Minor|Id|Ids)$/, ''));
+const getFieldLabel = (field: string) =>
+  fieldLabels[field] ?? inWords(field.replace(/Minor$|Id(?=s?$)/, ''));
+
+function getShownValue(values: AuditValues | null, field: string) {
+  const value = values?.[field] ?? null;
+  const repeatsDebtor =
+    field === 'debtorId' && (values?.unitId ?? values?.personId) === value;
+  const repeatsAmount = field === 'value' && values?.kind === 'amount';
+  const isEmptyList = Array.isArray(value) && value.length === 0;
+  return repeatsDebtor || repeatsAmount || isEmptyList ? null : value;
+}
+
+const listChangedFieldNames = ({before, after}: AuditEntry) =>
+  Object.keys({...before, ...after}).filter(
+    field =>
+      !HIDDEN_FIELDS.has(field) &&
+      !isSameData(getShownValue(before, field), getShownValue(after, field)),
+  );
+
+export const listChangedLabels = (entry: AuditEntry) =>
+  listChangedFieldNames(entry).map(getFieldLabel);
 
 /** The fields that an entry changed, as people write them. */
 export function changedFields(
   entry: AuditEntry,
   workspace: OpenWorkspace,
 ): ChangedField[] {
-  function spokenText(field: string, text: string) {
-    if (isId(text)) {
-      return entry.names[text] ?? 'A linked record';
-    }
-    if (isDay(text) || isInstant(text)) {
-      return isDay(text) ? workspace.day(text) : workspace.instant(text);
-    }
-    return ENUMERATED.test(field) ? inWords(text) : text;
-  }
-
-  function spoken(field: string, value: unknown): string {
-    if (Array.isArray(value)) {
-      return value.map(each => spoken(field, each)).join('\n') || 'None';
-    }
-    switch (typeof value) {
-      case 'string':
-        return spokenText(field, value);
-      case 'boolean':
-        return value ? 'Yes' : 'No';
-      case 'number':
-        return field.endsWith('Minor') ? workspace.money(value) : String(value);
-      default:
-        return (
-          Object.entries(value ?? {})
-            .map(([name, part]) => `${labelOf(name)}: ${spoken(name, part)}`)
-            .join(', ') || 'None'
-        );
-    }
-  }
-
-  const {before, after} = entry;
-  return Object.keys({...before, ...after})
-    .filter(field => !BOOKKEEPING.includes(field))
-    .filter(
-      field => !isSameData(before?.[field] ?? null, after?.[field] ?? null),
-    )
-    .map(field => ({
-      label: labelOf(field),
-      before: before ? spoken(field, before[field]) : undefined,
-      after: after ? spoken(field, after[field]) : undefined,
-    }));
+  const formatField = (values: AuditValues | null, field: string) =>
+    values
+      ? formatAuditValue(field, getShownValue(values, field), {
+          entry,
+          workspace,
+        }) || 'None'
+      : undefined;
+  return listChangedFieldNames(entry).map(field => ({
+    label: getFieldLabel(field),
+    before: formatField(entry.before, field),
+    after: formatField(entry.after, field),
+  }));
 }

@@ -1,53 +1,77 @@
 import {inWords} from '@hallkeep/contract';
 import type {AuditEntry} from '@hallkeep/contract';
+import {
+  defaultActions,
+  defaultToggles,
+  entityWordings,
+} from '../../constants/auditWording';
+import type {OpenWorkspace} from '../../providers/workspaceContext';
+import {
+  formatAuditValue,
+  getEntryValues,
+  isEnumField,
+} from './formatAuditValue';
 
-const verbs: Record<string, string> = {
-  create: 'added',
-  update: 'changed',
-  delete: 'removed',
-};
+// The sort order and parameters that follow the action in a route's summary.
+const API_DETAILS =
+  /(;|, (\w+ )+first|, (as|with) | by (name|label)| whose ).*/;
 
-// The first of these that a record has says which one it is.
-const NAMING_FIELDS = ['name', 'label', 'title', 'code', 'question', 'number'];
-const OWNING_FIELDS = ['personId', 'unitId', 'userId'];
+export const getEntityLabel = (entity: string) =>
+  entityWordings[entity]?.label ?? inWords(entity);
 
-const nounOf = (entity: string) =>
-  inWords(entity)
-    .toLowerCase()
-    .replace(/people$/, 'person')
-    .replace(/ies$/, 'y')
-    .replace(/s$/, '');
+function getActorName(entry: AuditEntry) {
+  if (entry.actorName || !entry.ip) {
+    return entry.actorName ?? 'Hallkeep';
+  }
+  // Only a signing link writes from an IP address without an account.
+  const {signerEmail, email} = getEntryValues(entry);
+  return String(signerEmail ?? email ?? 'A signer');
+}
 
-const withArticle = (noun: string) =>
-  `${/^[aeio]/.test(noun) ? 'an' : 'a'} ${noun}`;
+function findToggleTemplate({entity, before, after}: AuditEntry) {
+  if (!after) {
+    return undefined;
+  }
+  const toggles = {...entityWordings[entity]?.toggles, ...defaultToggles};
+  // Null, false and absent all mean "not set".
+  const toggle = Object.entries(toggles).find(
+    ([field]) => (after[field] || null) !== (before?.[field] || null),
+  );
+  if (!toggle) {
+    return undefined;
+  }
+  const [field, [whenSet, whenCleared]] = toggle;
+  return after[field] ? whenSet : whenCleared;
+}
 
-const formatStatus = (status: unknown) => inWords(String(status)).toLowerCase();
+function getDefaultTemplate({action, before, after}: AuditEntry) {
+  if (action === 'update') {
+    return before?.status === after?.status
+      ? 'changed {record}'
+      : 'changed {record} to {status}';
+  }
+  return defaultActions[action] ?? `${inWords(action).toLowerCase()} {record}`;
+}
+
+function describeAction(entry: AuditEntry, workspace: OpenWorkspace) {
+  const values = getEntryValues(entry);
+  if (entry.action === 'denied') {
+    const attempt = String(values.attempted).replace(API_DETAILS, '');
+    return `was not permitted to ${attempt.charAt(0).toLowerCase()}${attempt.slice(1)}`;
+  }
+  const wording = entityWordings[entry.entity];
+  const template =
+    findToggleTemplate(entry) ??
+    wording?.actions?.[entry.action] ??
+    getDefaultTemplate(entry);
+  return template
+    .replace('{record}', wording?.record ?? inWords(entry.entity).toLowerCase())
+    .replace(/\{(\w+)\}/g, (_, field: string) => {
+      const text = formatAuditValue(field, values[field], {entry, workspace});
+      return isEnumField(field) ? text.toLowerCase() : text;
+    });
+}
 
 /** An audit entry as a sentence: "Ana added unit A-2". */
-export function describeEntry(entry: AuditEntry): string {
-  const actor =
-    entry.actorName ?? (entry.ip ? 'Someone with a link' : 'Hallkeep');
-  const values = entry.after ?? entry.before ?? {};
-  if (entry.action === 'denied') {
-    const [attempt] = String(values.attempted).toLowerCase().split(';');
-    return `${actor} was not permitted to ${attempt}`;
-  }
-  const noun = nounOf(entry.entity);
-  const name = NAMING_FIELDS.map(field => values[field]).find(Boolean);
-  const owner = OWNING_FIELDS.map(
-    field => entry.names[String(values[field])],
-  ).find(Boolean);
-  const record = name
-    ? `${noun} ${name}`
-    : withArticle(noun) + (owner ? ` for ${owner}` : '');
-  if (entry.action === 'conflict') {
-    return `${actor} was too late to mark ${record} ${formatStatus(values.requestedStatus)}`;
-  }
-  if (entry.action === 'update' && values.status !== entry.before?.status) {
-    return `${actor} changed ${record} to ${formatStatus(values.status)}`;
-  }
-  const verb = verbs[entry.action];
-  return verb
-    ? `${actor} ${verb} ${record}`
-    : `${actor}: ${inWords(entry.action).toLowerCase()}, ${record}`;
-}
+export const describeEntry = (entry: AuditEntry, workspace: OpenWorkspace) =>
+  `${getActorName(entry)} ${describeAction(entry, workspace)}`;
