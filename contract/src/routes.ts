@@ -17,6 +17,7 @@ import {badgeRoutes, pointsRoutes, tierRoutes, voucherRoutes} from './loyalty';
 import {meetingRoutes} from './meetings';
 import {messageRoutes} from './messages';
 import {orderRoutes} from './orders';
+import {outboxRoutes} from './outbox';
 import {peopleRoutes} from './people';
 import {pollRoutes} from './polls';
 import {postRoutes} from './posts';
@@ -49,6 +50,7 @@ export const routes = {
   ...meetingRoutes,
   ...messageRoutes,
   ...orderRoutes,
+  ...outboxRoutes,
   ...peopleRoutes,
   ...pointsRoutes,
   ...pollRoutes,

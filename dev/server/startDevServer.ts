@@ -1,6 +1,5 @@
 import {createServer} from '../../server/src/createServer';
-import {connectDatabase} from '../../server/src/platform/database/connect';
-import {migrate} from '../../server/src/platform/database/migrate';
+import {openDatabase} from '../../server/src/platform/database/openDatabase';
 import type {PushSender} from '../../server/src/platform/push/PushSender';
 import {readSettings} from '../../server/src/platform/settings';
 import {Mailbox} from './Mailbox';
@@ -20,11 +19,7 @@ export async function startDevServer(
   push?: PushSender,
 ) {
   const settings = readSettings({...devSettings, ...env});
-  const database = connectDatabase(
-    settings.DATABASE_URL,
-    settings.DATABASE_POOL_SIZE,
-  );
-  await migrate(database);
+  const database = await openDatabase(settings);
   const mailbox = new Mailbox();
   const clock = new MovableClock();
   const server = await createServer({

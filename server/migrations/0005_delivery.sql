@@ -6,12 +6,14 @@ create table mails (
   recipient text not null,
   status text not null default 'queued'
     check (status in ('queued', 'held', 'failing', 'sent', 'dropped')),
+  failure_count integer not null default 0,
   last_error text,
   created_at timestamptz not null default write_time(),
   sent_at timestamptz,
   primary key (workspace_id, id)
 );
 create index on mails (workspace_id, source_id);
+create index on mails (workspace_id, id) where status in ('queued', 'held', 'failing');
 
 create table alerts (
   workspace_id uuid not null,

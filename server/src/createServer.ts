@@ -24,7 +24,7 @@ export async function createServer({database, ...parts}: ServerParts) {
   const constraints = domains.flatMap(domain =>
     Object.entries(domain.constraints ?? {}),
   );
-  const app = createApp(parts.settings, Object.fromEntries(constraints));
+  const app = await createApp(parts.settings, Object.fromEntries(constraints));
   const changes = new ChangeFeed(database.pool, app.log);
   const services: Services = {
     ...parts,
@@ -54,7 +54,9 @@ export async function createServer({database, ...parts}: ServerParts) {
     },
     /** Lets the requests and jobs under way finish, then closes the database. */
     async close() {
-      await Promise.all([changes.stop(), app.close(), runner?.stop()]);
+      await Promise.all([changes.stop(), app.close()]);
+      await runner?.stop();
+      await changes.flush();
       await database.pool.end();
     },
   };

@@ -50,6 +50,12 @@ export const menu: MenuItem[] = [
     to: ['CheckBooks'],
   },
   {
+    label: 'Unsent mail',
+    icon: 'email-alert',
+    access: 'oversight:full',
+    to: ['UnsentMailList'],
+  },
+  {
     label: 'Workspace settings',
     icon: 'cog',
     access: 'settings:read',

@@ -13,6 +13,7 @@ export * from '../screens/importScreens';
 export * from '../screens/incidentScreens';
 export * from '../screens/joinScreens';
 export * from '../screens/loyaltyScreens';
+export * from '../screens/mailScreens';
 export * from '../screens/meetingScreens';
 export * from '../screens/messageScreens';
 export * from '../screens/orderScreens';

@@ -16,6 +16,7 @@ export * from './loyalty';
 export * from './meetings';
 export * from './messages';
 export * from './orders';
+export * from './outbox';
 export * from './people';
 export * from './polls';
 export * from './posts';

@@ -16,6 +16,7 @@ const unaudited = {
   idempotent_replies: 'bookkeeping',
   import_previews: 'derived from the file of an audited import',
   import_problems: 'derived from the file of an audited import',
+  job_heartbeats: 'bookkeeping',
   kysely_migration: 'bookkeeping',
   kysely_migration_lock: 'bookkeeping',
   mails: 'bookkeeping',

@@ -10,7 +10,7 @@ import type {Scope} from '../platform/scopes';
 import {randomToken, sha256} from '../platform/secrets';
 
 const ACCESS_MINUTES = 15;
-const IDLE_MS = 60 * millisecondsInDay;
+export const SESSION_IDLE_MS = 60 * millisecondsInDay;
 
 async function issueTokens(
   {db, now}: Scope,
@@ -74,7 +74,8 @@ async function rotate(scope: PublicScope, refreshToken: string) {
     .where('sessionId', '=', session.id)
     .where('generation', '=', session.generation + 2)
     .executeTakeFirst();
-  const lapsed = now.getTime() - Date.parse(session.refreshedAt) > IDLE_MS;
+  const lapsed =
+    now.getTime() - Date.parse(session.refreshedAt) > SESSION_IDLE_MS;
   if (successorWasUsed || lapsed) {
     await endSession(scope, session.id);
     return undefined;
@@ -109,7 +110,7 @@ export function listOwnSessions(
   query: QueryOf<typeof routes.listSessions>,
 ) {
   const isCurrent = sql<boolean>`(id = ${session.sessionId})`;
-  const idleCutoff = new Date(now.getTime() - IDLE_MS).toISOString();
+  const idleCutoff = new Date(now.getTime() - SESSION_IDLE_MS).toISOString();
   return readPage(
     db
       .selectFrom('sessions')

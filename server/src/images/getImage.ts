@@ -43,7 +43,6 @@ export async function getImage(scope: CallerScope, id: string) {
       ...headers,
       // The bytes behind an id never change.
       'cache-control': 'private, max-age=86400, immutable',
-      'x-content-type-options': 'nosniff',
     },
   };
 }

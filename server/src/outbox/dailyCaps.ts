@@ -1,7 +1,7 @@
 import {secondsInDay} from 'date-fns/constants';
-import {raiseAlert} from '../alerts/raiseAlert';
 import {countUse} from '../platform/rateLimits';
 import type {Write} from '../platform/scopes';
+import {alertOffice} from './alertOffice';
 
 const countToday = (tx: Write, key: string, uses: number) =>
   countUse(tx, {key, uses, seconds: secondsInDay});
@@ -27,13 +27,11 @@ export async function waitForCaps(tx: Write): Promise<number> {
       settings.MAIL_DAILY_CAP_PER_CREATOR,
     ));
 
-  if (wait > 0 && (await countToday(tx, `mail held ${id}`, 1)) === 0) {
-    await raiseAlert(tx, {
+  if (wait > 0) {
+    await alertOffice(tx, {
       kind: 'mail_held',
-      entityId: id,
       title: 'Some mail is waiting',
       body: 'The daily mail limit is reached. The rest goes out within a day.',
-      to: {roles: ['owner', 'manager']},
     });
   }
   return wait;

@@ -1,14 +1,14 @@
 import {sql} from 'kysely';
-import type {Updateable} from 'kysely';
-import type {Db, Tables} from '../platform/database/tables';
+import type {Db} from '../platform/database/tables';
 import {enqueue} from '../platform/jobs/defineJob';
 import type {Job} from '../platform/jobs/defineJob';
 import {renderLetter} from '../platform/mail/renderLetter';
 import type {Letter} from '../platform/mail/renderLetter';
 import {theServer} from '../platform/scopes';
-import type {Write} from '../platform/scopes';
+import type {Services, Write} from '../platform/scopes';
 import {writeIn} from '../workspaces/enterWorkspace';
 import {waitForCaps} from './dailyCaps';
+import {recordFailure} from './recordFailure';
 
 interface MailKey {
   workspaceId: string;
@@ -24,12 +24,10 @@ type Compose = (
   recipient: string,
 ) => Promise<Letter | undefined>;
 
-const mark = (db: Db, key: MailKey, changes: Updateable<Tables['mails']>) =>
-  db
-    .updateTable('mails')
-    .set(changes)
-    .where(eb => eb.and(key))
-    .execute();
+export const getMailJobKey = ({id}: {id: string}) => `mail ${id}`;
+
+export const updateMail = (db: Db, {workspaceId, id}: MailKey) =>
+  db.updateTable('mails').where(eb => eb.and({workspaceId, id}));
 
 /** A kind of mail. List it among its domain's jobs. */
 export function defineLetter(name: string, compose: Compose): LetterJob {
@@ -38,41 +36,54 @@ export function defineLetter(name: string, compose: Compose): LetterJob {
       .selectFrom('mails')
       .selectAll()
       .where(eb => eb.and(key))
+      .forNoKeyUpdate()
       .executeTakeFirstOrThrow();
     if (status === 'sent' || status === 'dropped') {
       return undefined;
     }
     const wait = status === 'failing' ? 0 : await waitForCaps(tx);
     if (wait > 0) {
-      await mark(tx.db, key, {status: 'held'});
+      await updateMail(tx.db, key).set({status: 'held'}).execute();
       await enqueue(tx, job, [key], wait);
       return undefined;
     }
     const letter = await compose(tx, sourceId, recipient);
     if (!letter) {
-      await mark(tx.db, key, {status: 'dropped'});
+      await updateMail(tx.db, key).set({status: 'dropped'}).execute();
     }
     return letter && renderLetter(recipient, letter);
+  }
+
+  async function deliver(services: Services, key: MailKey) {
+    const {db, mailer, clock, settings} = services;
+    const mail = await writeIn(services, key.workspaceId, theServer, tx =>
+      prepare(tx, key),
+    );
+    if (!mail) {
+      return;
+    }
+    const messageId = `<${key.id}@${new URL(settings.PUBLIC_URL).hostname}>`;
+    try {
+      await mailer.send({...mail, messageId});
+    } catch (error) {
+      await writeIn(services, key.workspaceId, theServer, tx =>
+        recordFailure(tx, key.id, error),
+      );
+      throw error;
+    }
+    await updateMail(db, key)
+      .set({status: 'sent', sentAt: clock.now()})
+      .execute();
   }
 
   const job: LetterJob = {
     name: `mail_${name}`,
     // A mailing to thousands must not hold up other work.
     priority: 10,
+    getKey: getMailJobKey,
     async run(services, key) {
-      const {db, mailer, clock} = services;
-      const mail = await writeIn(services, key.workspaceId, theServer, tx =>
-        prepare(tx, key),
-      );
-      if (!mail) {
-        return;
-      }
       try {
-        await mailer.send(mail);
-        await mark(db, key, {status: 'sent', sentAt: clock.now()});
-      } catch (error) {
-        await mark(db, key, {status: 'failing', lastError: String(error)});
-        throw error;
+        await deliver(services, key);
       } finally {
         services.changes.publish([
           {workspaceId: key.workspaceId, topic: 'mail'},

@@ -1,5 +1,5 @@
 import type {Generated, GeneratedAlways} from 'kysely';
-import type {MailStatus} from '@hallkeep/contract';
+import type {MailError, MailStatus} from '@hallkeep/contract';
 import type {Timestamp} from '../platform/database/tables';
 
 declare module '../platform/database/tables' {
@@ -11,7 +11,8 @@ declare module '../platform/database/tables' {
       sourceId: string;
       recipient: string;
       status: Generated<MailStatus>;
-      lastError: string | null;
+      failureCount: Generated<number>;
+      lastError: MailError | null;
       createdAt: GeneratedAlways<string>;
       sentAt: Timestamp | null;
     };

@@ -30,6 +30,7 @@ const schema = object({
     'must begin with postgres://',
   ),
   DATABASE_POOL_SIZE: count(16, 1000),
+  STATEMENT_TIMEOUT_SECONDS: count(60, 86_400),
   APP_SECRET: required.min(32, 'must have 32 characters or more'),
   PUBLIC_URL: address(
     'must be an https:// address, unless its host is loopback',
@@ -56,6 +57,8 @@ const schema = object({
   HOST: string().default('127.0.0.1'),
   PORT: count(3000, 65_535),
   TRUSTED_PROXIES: string(),
+  REQUESTS_PER_MINUTE_PER_IP: count(180_000),
+  CONNECTION_TIMEOUT_SECONDS: count(180, 86_400),
   LOG_LEVEL: string()
     .oneOf(
       ['silent', 'error', 'warn', 'info'],

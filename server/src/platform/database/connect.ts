@@ -19,7 +19,11 @@ types.setTypeParser(builtins.DATE, day => day);
 types.setTypeParser(builtins.TIME, time => time.slice(0, 5));
 types.setTypeParser(builtins.TIMESTAMPTZ, at => new Date(at).toISOString());
 
-export function connectDatabase(url: string, poolSize = 16): Database {
+export function connectDatabase(
+  url: string,
+  poolSize = 16,
+  config?: pg.PoolConfig,
+): Database {
   const pool = new pg.Pool({
     connectionString: url,
     max: poolSize,
@@ -27,6 +31,9 @@ export function connectDatabase(url: string, poolSize = 16): Database {
     idleTimeoutMillis: 300_000,
     options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
     types,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    ...config,
   });
   // A dropped connection fails its own query; unheard, it would end the process.
   pool.on('error', () => {});

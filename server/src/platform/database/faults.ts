@@ -12,9 +12,16 @@ const DEADLOCK = '40P01';
 const FOREIGN_KEY_VIOLATION = '23503';
 const DATA_EXCEPTION = /^22/;
 const INTEGRITY_VIOLATION = /^23/;
-const OUT_OF_SERVICE = /^(08|40|53|57)/;
-const CONNECTION_LOST =
-  /ECONNREFUSED|ECONNRESET|EPIPE|Connection terminated|connection error|timeout exceeded when trying to connect/;
+// 25006 is a write on a standby, as happens during a failover.
+const OUT_OF_SERVICE = /^(08|25006|40|53|57)/;
+const NETWORK_ERROR_CODE =
+  /^(ECONN\w+|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN)$/;
+// pg's own connection errors have no code.
+const CONNECTION_ERROR_MESSAGE =
+  /^connect E|Connection terminated|not queryable|timeout exceeded when trying to connect/;
+
+const isConnectionError = ({code = '', message}: NodeJS.ErrnoException) =>
+  NETWORK_ERROR_CODE.test(code) || CONNECTION_ERROR_MESSAGE.test(message);
 
 export const isDeadlock = (error: unknown) =>
   error instanceof pg.DatabaseError && error.code === DEADLOCK;
@@ -25,7 +32,7 @@ export function refusalOfDatabase(
   constraints: ConstraintRefusals,
 ): AppError | undefined {
   if (!(error instanceof pg.DatabaseError)) {
-    return CONNECTION_LOST.test(error.message) ? unavailable() : undefined;
+    return isConnectionError(error) ? unavailable() : undefined;
   }
   const {code = '', constraint = ''} = error;
   const named = constraints[constraint];
@@ -41,5 +48,7 @@ export function refusalOfDatabase(
   if (DATA_EXCEPTION.test(code)) {
     return invalid({}, 'A value is out of range or in the wrong form.');
   }
-  return OUT_OF_SERVICE.test(code) ? unavailable() : undefined;
+  return error.severity === 'FATAL' || OUT_OF_SERVICE.test(code)
+    ? unavailable()
+    : undefined;
 }

@@ -109,6 +109,10 @@ export function registerHandler(
       if (!stored) {
         throw error;
       }
+      // The first attempt may have ended between its commit and its notification.
+      services.changes.publish(
+        (route.topics ?? []).map(topic => ({workspaceId: workspace.id, topic})),
+      );
       return stored.reply;
     }
   }

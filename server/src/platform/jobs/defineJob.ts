@@ -10,6 +10,8 @@ export interface Job<Payload> {
   intervalMs?: number;
   /** Lower goes first; the default is 0. */
   priority?: number;
+  /** Identifies a queued run, for `runQueuedJobsNow`. */
+  getKey?(payload: Payload): string;
   run(services: Services, payload: Payload): Promise<void>;
 }
 
@@ -27,12 +29,23 @@ export async function enqueue<Payload>(
   if (payloads.length === 0) {
     return;
   }
+  const runs = payloads.map(payload => ({payload, key: job.getKey?.(payload)}));
   await sql`select count(*) from graphile_worker.add_jobs(array(
     select (
       ${job.name}::text, payload, null, now() + make_interval(secs => ${delaySeconds}),
-      null, null, ${job.priority ?? 0}::integer, null
+      null, key, ${job.priority ?? 0}::integer, null
     )::graphile_worker.job_spec
-    from json_array_elements(${JSON.stringify(payloads)}) payload))`.execute(
+    from json_to_recordset(${JSON.stringify(runs)}) runs(payload json, key text)))`.execute(
     db,
   );
+}
+
+/** Ends the delay of queued runs and resets their attempts. It skips a run in progress. */
+export async function runQueuedJobsNow(
+  {db}: Pick<Scope, 'db'>,
+  keys: string[],
+) {
+  await sql`select count(*) from graphile_worker.reschedule_jobs(
+    array(select id from graphile_worker.jobs where key = any(${keys})),
+    run_at => now(), attempts => 0)`.execute(db);
 }

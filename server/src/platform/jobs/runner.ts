@@ -1,15 +1,15 @@
-import {
-  Logger,
-  parseCronItems,
-  run,
-  runMigrations,
-  runOnce,
-} from 'graphile-worker';
-import type {RunnerOptions, Task} from 'graphile-worker';
+import {Logger, parseCronItems, runMigrations, runOnce} from 'graphile-worker';
+import type {Job, RunnerOptions, Task} from 'graphile-worker';
 import type pg from 'pg';
 import type {Services} from '../scopes';
 import type {AnyJob} from './defineJob';
 import {startIntervalJob} from './startIntervalJob';
+import {startQueue} from './startQueue';
+import {
+  HEARTBEAT_INTERVAL_MS,
+  recordHeartbeats,
+  unlockAbandonedJobs,
+} from './unlockAbandonedJobs';
 
 const CONCURRENCY = 4;
 
@@ -25,17 +25,39 @@ export function createJobRunner(
   services: Services,
   jobs: AnyJob[],
 ) {
+  const activeRuns = new Set<Job>();
   const tasks = jobs.map((job): [string, Task] => [
     job.name,
-    payload => job.run(services, payload),
+    async (payload, helpers) => {
+      activeRuns.add(helpers.job);
+      try {
+        await job.run(services, payload);
+      } finally {
+        activeRuns.delete(helpers.job);
+      }
+    },
   ]);
+  const recoveryJob: AnyJob = {
+    name: 'unlock_abandoned_jobs',
+    intervalMs: HEARTBEAT_INTERVAL_MS,
+    async run({db}) {
+      const poolIds = [...activeRuns].flatMap(run => run.locked_by ?? []);
+      await recordHeartbeats(db, poolIds);
+      await unlockAbandonedJobs(db);
+    },
+  };
   const options: RunnerOptions = {
     pgPool,
     noHandleSignals: true,
     taskList: Object.fromEntries(tasks),
-    logger: new Logger(() => (level, message) => {
+    // The library's message quotes the error's, so it is not logged.
+    logger: new Logger(() => (level, _message, meta) => {
       if (level === 'error') {
-        services.log.warn(message);
+        const run = meta?.job as Job | undefined;
+        services.log.warn(
+          {err: meta?.error, job: run?.task_identifier, attempt: run?.attempts},
+          run ? 'Job failed' : 'Job queue error',
+        );
       }
     }),
   };
@@ -46,12 +68,15 @@ export function createJobRunner(
   return {
     /** Works on the queue and the schedules until stopped. */
     async start(): Promise<RunningJobs> {
-      const queue = await run({
-        ...options,
-        concurrency: CONCURRENCY,
-        parsedCronItems: parseCronItems(schedules),
-      });
-      const intervalJobs = jobs.flatMap(job =>
+      const queue = await startQueue(
+        {
+          ...options,
+          concurrency: CONCURRENCY,
+          parsedCronItems: parseCronItems(schedules),
+        },
+        services.log,
+      );
+      const intervalJobs = [...jobs, recoveryJob].flatMap(job =>
         job.intervalMs ? startIntervalJob(services, job, job.intervalMs) : [],
       );
       return {

@@ -62,7 +62,7 @@ export class ChangeFeed extends EventEmitter<{change: [Change]; gap: []}> {
   }
 
   async listen() {
-    const client = new pg.Client({...this.pool.options, keepAlive: true});
+    const client = new pg.Client(this.pool.options);
     client.on('notification', ({payload = ''}) =>
       this.emit('change', JSON.parse(payload) as Change),
     );
@@ -80,10 +80,10 @@ export class ChangeFeed extends EventEmitter<{change: [Change]; gap: []}> {
     }
   }
 
+  /** Stops listening, which ends every event stream. Publishing still works. */
   async stop() {
     this.stopped = true;
     clearTimeout(this.retry);
-    await this.flush();
     await this.listener?.end();
   }
 
@@ -102,7 +102,7 @@ export class ChangeFeed extends EventEmitter<{change: [Change]; gap: []}> {
     notifications.forEach(notification => this.batch.add(notification));
   }
 
-  private async flush() {
+  async flush() {
     const notifications = [...this.batch];
     this.batch.clear();
     if (notifications.length === 0) {

@@ -5,6 +5,8 @@ export interface Attachment {
 }
 
 export interface Mail {
+  /** The same for every attempt, so that a mailbox can discard a duplicate. */
+  messageId?: string;
   to: string;
   subject: string;
   text: string;

@@ -5,7 +5,6 @@ import {palette, pathOf, routes} from '@hallkeep/contract';
 import {notFound} from '../AppError';
 import type {RawReply} from '../http/rawReply';
 import {serverPath} from '../paths';
-import {publicPageHeaders} from './securityHeaders';
 
 const MEDIA_TYPES: Record<string, string> = {
   '.css': 'text/css; charset=utf-8',
@@ -50,7 +49,6 @@ export function buildAssetReply(name: string): RawReply {
   return {
     body: isPalette ? buildPaletteCss() : createReadStream(getFilePath(name)),
     headers: {
-      ...publicPageHeaders,
       'content-type': MEDIA_TYPES[extname(name)] ?? 'application/octet-stream',
       'cache-control': 'public, max-age=31536000, immutable',
     },

@@ -3,7 +3,6 @@ import type {Scope} from '../scopes';
 import {getAssetPath} from './assets';
 import {html} from './html';
 import type {Html} from './html';
-import {publicPageHeaders} from './securityHeaders';
 
 interface PublicPage {
   title: string;
@@ -46,6 +45,6 @@ export function renderPublicPage(scope: Scope, page: PublicPage): RawReply {
   return {
     status: page.status,
     body: markup,
-    headers: {...publicPageHeaders, 'content-type': 'text/html; charset=utf-8'},
+    headers: {'content-type': 'text/html; charset=utf-8'},
   };
 }

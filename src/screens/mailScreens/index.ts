@@ -1,0 +1,1 @@
+export {UnsentMailListScreen as UnsentMailList} from './UnsentMailListScreen';
