@@ -62,6 +62,7 @@ export const entityWordings: Record<string, EntityWording> = {
       completed: 'completed and sealed {record}',
     },
   },
+  exports: {record: '{name}', actions: {export: 'exported {record}'}},
   facilities: {record: 'facility {name}'},
   facility_closures: {record: 'a closure of {facilityId}'},
   fee_assignments: {record: 'fee {feeScheduleId} for {personId}'},
@@ -95,6 +96,7 @@ export const entityWordings: Record<string, EntityWording> = {
       delete: 'turned off {record}',
     },
   },
+  mails: {record: 'a mail to {email}', label: 'Mail'},
   meeting_attendees: {
     record: 'meeting “{meetingId}”',
     actions: {
@@ -134,7 +136,7 @@ export const entityWordings: Record<string, EntityWording> = {
   },
   payments: {
     record: 'a payment of {amountMinor} on {invoiceId}',
-    actions: {create: 'recorded {record}'},
+    actions: {create: 'recorded {record}', mailed: 'mailed receipt {number}'},
     toggles: {
       reversedPaymentId: [
         'reversed payment {reversedPaymentId} on {invoiceId}',

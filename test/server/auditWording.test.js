@@ -18,7 +18,7 @@ const UNREADABLE_PATTERNS = {
   hash: /[\da-f]{64}/,
   'ISO date': /\s\d{4}-\d\d-\d\d/,
   JSON: /[{}]|\[object|\b(null|undefined|NaN)\b/,
-  'raw enum': /\b[a-z]+_[a-z]+\b|: [a-z]+$/,
+  'raw enum': /\b[a-z]+_[a-z]+\b|: [a-z]+([A-Z][a-z]+)*$/,
 };
 
 const server = await startTestServer();

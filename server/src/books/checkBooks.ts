@@ -52,6 +52,8 @@ export const checkBooks = (
     .setIsolationLevel('repeatable read')
     .setAccessMode('read only')
     .execute(async snapshot => {
+      // With the default, the hash joins of a large workspace spill to disk.
+      await sql`set local work_mem = '64MB'`.execute(snapshot);
       const checks: BookCheckResult[] = [];
       for (const check of allBookChecks) {
         if (check.modules.includes(workspace.module)) {

@@ -6,19 +6,6 @@ import {ORDER_SERIES} from './placeOrder';
 
 export const orderBookChecks: BookCheck[] = [
   {
-    name: 'order_totals',
-    title: 'Order totals',
-    modules: ['business'],
-    select: workspaceId => sql`
-      select id, number, total_minor, (
-        select coalesce(sum((line -> 'qty')::bigint * (line -> 'priceMinor')::bigint), 0)
-        from jsonb_array_elements(lines) line
-      ) - promotion_discount_minor - voucher_discount_minor
-      from orders where workspace_id = ${workspaceId}`,
-    describe: ({label, recorded, expected}, formatAmount) =>
-      `Order #${label} shows ${formatAmount(recorded)}, but its lines and discounts come to ${formatAmount(expected)}.`,
-  },
-  {
     name: 'order_numbers',
     title: 'Order numbers',
     modules: ['business'],

@@ -76,7 +76,9 @@ function formatText(
   if (field === 'openFrom' || field === 'openTo') {
     return text.slice(0, 'HH:mm'.length);
   }
-  return isEnumField(field) ? inWords(text) : text;
+  // In every other entity, `reason` is text that a user typed.
+  const isMatchReason = entry.entity === 'bank_lines' && field === 'reason';
+  return isEnumField(field) || isMatchReason ? inWords(text) : text;
 }
 
 function formatList(field: string, items: unknown[], context: AuditContext) {
@@ -85,6 +87,9 @@ function formatList(field: string, items: unknown[], context: AuditContext) {
       return formatOrderLines(items as OrderLine[]);
     case 'fields':
       return countOf(items.length, 'field');
+    case 'agenda':
+    case 'resolutions':
+      return (items as {text: string}[]).map(({text}) => text).join('\n');
     case 'options':
       return (items as {label: string}[]).map(({label}) => label).join('\n');
     default:
