@@ -5,7 +5,7 @@ import {
   ageingBands,
   allocatePayment,
   calculateAreaChargeMinor,
-  calculateLateChargeMinor,
+  calculatePercentageMinor,
   formatInvoiceNumber,
   getAgeingBand,
   getDueDateRange,
@@ -53,7 +53,7 @@ test('a late charge equals the exact percentage, rounded half up', () => {
       generatePositiveInteger(10_000),
       (outstandingMinor, basisPoints) => {
         expect(
-          calculateLateChargeMinor(outstandingMinor, basisPoints / 100),
+          calculatePercentageMinor(outstandingMinor, basisPoints / 100),
         ).toBe(multiplyAndRound(outstandingMinor, basisPoints, 10_000n));
       },
     ),

@@ -7,14 +7,3 @@ export const calculateAreaChargeMinor = (
   ratePerSqm: string,
   currency: string,
 ): number => toMinor(Big(ratePerSqm).times(areaSqm), currency);
-
-/** `percent` of `outstandingMinor`, rounded half up. */
-export const calculateLateChargeMinor = (
-  outstandingMinor: number,
-  percent: number,
-): number =>
-  Big(outstandingMinor)
-    .times(percent)
-    .div(100)
-    .round(0, Big.roundHalfUp)
-    .toNumber();

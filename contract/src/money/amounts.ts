@@ -44,3 +44,10 @@ export const formatMoneyShort = (minor: number, currency: string): string =>
 // Hermes on iOS has no `formatToParts` for numbers.
 export const currencySymbol = (currency: string): string =>
   formatMoney(0, currency).replace(/\s*0[.0]*$/, '');
+
+/** `percent` of `amountMinor`, rounded half up. */
+export const calculatePercentageMinor = (
+  amountMinor: number,
+  percent: number,
+): number =>
+  Big(amountMinor).times(percent).div(100).round(0, Big.roundHalfUp).toNumber();

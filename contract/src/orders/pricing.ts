@@ -1,5 +1,5 @@
-import Big from 'big.js';
 import type {Promotion} from '../catalogue';
+import {calculatePercentageMinor} from '../money';
 import type {Order, OrderLine} from './records';
 
 type PromotionTerms = Pick<Promotion, 'name' | 'kind' | 'value'>;
@@ -18,11 +18,11 @@ function calculateDiscount(subtotalMinor: number, promotion: PromotionTerms) {
   if (promotion.kind === 'amount') {
     return Math.min(promotion.value, subtotalMinor);
   }
-  return Big(subtotalMinor)
-    .times(promotion.value)
-    .div(100)
-    .round(0, Big.roundHalfUp)
-    .toNumber();
+  // The amount to pay is rounded half up, and the discount is the difference.
+  return (
+    subtotalMinor -
+    calculatePercentageMinor(subtotalMinor, 100 - promotion.value)
+  );
 }
 
 /** Applies the promotion that saves most, then the voucher, down to zero at most. */

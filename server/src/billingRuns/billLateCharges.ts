@@ -1,7 +1,7 @@
 import {sql} from 'kysely';
 import {
   LATE_CHARGE_FEE_TYPE,
-  calculateLateChargeMinor,
+  calculatePercentageMinor,
   shiftDay,
 } from '@hallkeep/contract';
 import type {BodyOf, routes} from '@hallkeep/contract';
@@ -42,7 +42,7 @@ async function loadLateCharges(
     ...invoice,
     amountMinor:
       amountMinor ??
-      calculateLateChargeMinor(invoice.outstandingMinor, percent!),
+      calculatePercentageMinor(invoice.outstandingMinor, percent!),
   }));
 }
 
