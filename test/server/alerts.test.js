@@ -153,3 +153,22 @@ describe('push', () => {
     expect(await pushArrival()).toEqual([]);
   });
 });
+
+test('a guard who is also a resident gets no push about a message', async () => {
+  const {office, owner} = await createFixture();
+  const guard = await office.hire('guard', {name: 'Hassan Idris'});
+  const pushToken = unique('token-');
+  await guard.account.patch('/me', {pushToken});
+  await owner.post(`/threads/${guard.personId}/messages`, {text: 'Hello'});
+  await server.runJobs();
+  expect(pushedMessages.filter(({token}) => token === pushToken)).toEqual([]);
+});
+
+test('moving out hides the alerts about the unit’s visitors', async () => {
+  const {office, owner, unit, admitVisitor} = await createFixture();
+  const resident = await office.hire('member', {unitId: unit.id});
+  await admitVisitor();
+  const [residency] = await owner.list('/residencies');
+  await owner.delete(`/residencies/${residency.id}`);
+  expect(await listAlerts(resident)).toEqual([]);
+});

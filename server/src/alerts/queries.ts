@@ -11,6 +11,7 @@ import type {Module, Permission, QueryOf, routes} from '@hallkeep/contract';
 import {notFound} from '../platform/AppError';
 import {equals, matches} from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
+import type {Db} from '../platform/database/tables';
 import type {SignedInScope} from '../platform/http/handle';
 
 const getReaderRoles = (module: Module, permission: Permission | 'anyRole') =>
@@ -25,8 +26,22 @@ const allowedCombinations = modules.flatMap(module =>
   ),
 );
 
-/** Filters by the user's current role, so a demotion or suspension hides older alerts. */
-const selectVisibleAlerts = ({db, session}: SignedInScope) =>
+/** False once a member's visitor or incident is no longer theirs to read. */
+const isRecordStillReadable = sql<boolean>`case
+  when memberships.role <> 'member' then true
+  when alerts.kind = 'visitor_arrived' then exists (
+    select from visitors v
+    join residencies r on r.workspace_id = v.workspace_id and r.unit_id = v.unit_id
+    where v.workspace_id = alerts.workspace_id and v.id = alerts.entity_id
+      and r.person_id = memberships.person_id)
+  when alerts.kind = 'incident_updated' then exists (
+    select from incidents i
+    where i.workspace_id = alerts.workspace_id and i.id = alerts.entity_id
+      and i.person_id = memberships.person_id)
+  else true end`;
+
+/** Filters by each recipient's current access, so a demotion or suspension hides older alerts. */
+export const selectVisibleAlerts = (db: Db) =>
   db
     .selectFrom('alerts')
     .innerJoin('workspaces', 'workspaces.id', 'alerts.workspaceId')
@@ -37,14 +52,17 @@ const selectVisibleAlerts = ({db, session}: SignedInScope) =>
     )
     .selectAll('alerts')
     .select('workspaces.name as workspaceName')
-    .where('alerts.userId', '=', session.userId)
     .where('memberships.status', '=', 'active')
     .where(
       sql<boolean>`concat_ws(' ', module, role, kind) = any(${allowedCombinations})`,
-    );
+    )
+    .where(isRecordStillReadable);
+
+const selectOwnAlerts = ({db, session}: SignedInScope) =>
+  selectVisibleAlerts(db).where('alerts.userId', '=', session.userId);
 
 export const getAlert = (scope: SignedInScope, id: string) =>
-  selectVisibleAlerts(scope)
+  selectOwnAlerts(scope)
     .where('alerts.id', '=', id)
     .executeTakeFirstOrThrow(() => notFound('alert'));
 
@@ -53,7 +71,7 @@ export const listAlerts = (
   query: QueryOf<typeof routes.listAlerts>,
 ) =>
   readPage(
-    selectVisibleAlerts(scope)
+    selectOwnAlerts(scope)
       .where(equals('read', query.read))
       .where(equals('alerts.workspaceId', query.workspaceId))
       .where(matches(query.q, 'title', 'body')),
@@ -65,7 +83,7 @@ export const listAlerts = (
 export const countUnreadAlerts = (scope: SignedInScope) =>
   scope.db
     .selectFrom(
-      selectVisibleAlerts(scope)
+      selectOwnAlerts(scope)
         .where(equals('read', false))
         .limit(sql.lit(MAX_UNREAD_COUNT))
         .as('unread'),
