@@ -123,6 +123,11 @@ export async function getBillingRun(office) {
   return {id};
 }
 
+export const updateBillingRun = addBody(getBillingRun, {
+  version: 1,
+  dueDate: '2025-07-15',
+});
+
 export const voidBillingRun = addBody(getBillingRun, billing.REASON);
 
 export const createLateChargeRun = office => ({

@@ -53,6 +53,11 @@ export const updateVoucher = async office => ({
 
 export const listVoucherIssues = getVoucher;
 
+export async function getVoucherIssue(office, {personId}) {
+  const issue = await createBusinessFixtures(office).issueVoucher(personId);
+  return {id: issue.voucherId, issueId: issue.id};
+}
+
 export const listCustomerVouchers = buildCustomerRequest;
 
 export async function issueVoucher(office, {personId}) {

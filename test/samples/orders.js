@@ -22,6 +22,11 @@ export async function recordCounterSale(office, caller) {
   return {body: {...body, paymentMethod: 'card'}};
 }
 
+export const updateOrder = async (office, caller) => ({
+  ...(await getOrder(office, caller)),
+  body: {version: 1, note: 'Oat milk'},
+});
+
 export const changeOrderStatus = async (office, caller) => ({
   ...(await getOrder(office, caller)),
   body: {status: 'cancelled'},

@@ -1,3 +1,4 @@
+import {can} from '@hallkeep/contract';
 import {unique} from '../support/unique';
 
 const nothing = () => ({});
@@ -21,12 +22,18 @@ export const invite = () => ({
   body: {email: `${unique('invited')}@example.com`, role: 'member'},
 });
 
-export async function getMembership({owner}) {
-  const {id} = await owner.post('/memberships', invite().body);
+/** Another member's membership if the caller manages members, otherwise their own. */
+const findMembership = ({owner, module}, {role, membershipId}) =>
+  can({module, role}, 'people:work')
+    ? owner.post('/memberships', invite().body)
+    : owner.get(`/memberships/${membershipId}`);
+
+export async function getMembership(office, caller) {
+  const {id} = await findMembership(office, caller);
   return {id};
 }
 
-export const updateMembership = async office => ({
-  ...(await getMembership(office)),
-  body: {version: 1, status: 'suspended'},
-});
+export async function updateMembership(office, caller) {
+  const {id, version} = await findMembership(office, caller);
+  return {id, body: {version, status: 'left'}};
+}

@@ -342,3 +342,43 @@ describe('engagement', () => {
     });
   });
 });
+
+describe('a member who becomes inactive', () => {
+  async function updatePerson({personId}, changes) {
+    const {version} = await owner.get(`/people/${personId}`);
+    await owner.patch(`/people/${personId}`, {version, ...changes});
+  }
+
+  test.each([{status: 'suspended'}, {status: 'left'}, {archived: true}])(
+    'by %j frees their capacity',
+    async changes => {
+      const {activity, registrations} = await createFullActivity(2);
+      await updatePerson(registrations[0], changes);
+      expect((await getActivity(activity)).registeredCount).toBe(1);
+    },
+  );
+
+  test('by leaving the workspace frees their capacity', async () => {
+    const {member, activity} = await createRegisteredMember({
+      eventAt: TOMORROW,
+    });
+    await member.post('/leave');
+    expect((await getActivity(activity)).registeredCount).toBe(0);
+  });
+
+  test('keeps a registration for an activity that has started', async () => {
+    const {member, activity} = await createRegisteredMember({eventAt: NOW});
+    await updatePerson(member, {status: 'left'});
+    expect((await getActivity(activity)).registeredCount).toBe(1);
+  });
+});
+
+test('a start time with microseconds does not repeat on the next page', async () => {
+  await createActivityAs(owner, {eventAt: '2025-06-01T10:00:00.123456Z'});
+  const later = await createActivityAs(owner, {eventAt: '2025-06-02T10:00Z'});
+  const query = {when: 'upcoming', limit: 1};
+  const {nextCursor: cursor} = await owner.get('/posts', query);
+  expect(await owner.list('/posts', {...query, cursor})).toMatchObject([
+    {id: later.id},
+  ]);
+});

@@ -233,3 +233,16 @@ describe('a late-charge run', () => {
     },
   );
 });
+
+test('changing the due date of a run moves only its open invoices', async () => {
+  const {owner} = await createThreeUnitFixture();
+  const {id, version, dueDate: originalDate} = await runBilling(owner);
+  const [first] = await owner.list('/invoices');
+  await payInvoice(owner, first, first.amountMinor);
+  await owner.patch(`/billing-runs/${id}`, {version, dueDate: '2025-07-15'});
+  expect((await owner.list('/invoices')).map(({dueDate}) => dueDate)).toEqual([
+    originalDate,
+    '2025-07-15',
+    '2025-07-15',
+  ]);
+});

@@ -1,8 +1,9 @@
 import {describe, expect, test} from 'vitest';
-import {shiftDay} from '@hallkeep/contract';
+import {instantAt, shiftDay} from '@hallkeep/contract';
 import {addFacility, buildInterval} from '../support/facilities';
 import {hireCaller} from '../support/staffedOffice';
 import {race, startTestServer} from '../support/testServer';
+import {unique} from '../support/unique';
 
 const server = await startTestServer();
 const office = await server.openOffice('property');
@@ -414,4 +415,71 @@ test('the dashboard counts a resident who booked as engaged', async () => {
   const member = await building.hire('member', {});
   await bookFacility(await addFacility(building), '10:00-11:00', member);
   expect((await building.owner.get('/dashboard')).engagedPeople).toBe(1);
+});
+
+describe('a booking across midnight', () => {
+  const ALWAYS_OPEN = {openFrom: '00:00', openTo: '00:00'};
+
+  const bookOvernight = (facility, endTime) =>
+    bookFacility(facility, '23:00-00:00', owner, {
+      end: instantAt(shiftDay(office.today(), 2), endTime, office.timeZone),
+    });
+
+  test('is accepted by a facility that never closes', async () => {
+    const facility = await addFacility(office, ALWAYS_OPEN);
+    expect((await bookOvernight(facility, '01:00')).status).toBe('confirmed');
+  });
+
+  test('is refused beyond 24 hours', async () => {
+    const facility = await addFacility(office, ALWAYS_OPEN);
+    expect(
+      await getRefusalMessage(() => bookOvernight(facility, '23:01')),
+    ).toContain('24 hours');
+  });
+
+  test('is refused by a facility that closes at midnight', async () => {
+    const facility = await addFacility(office, {openTo: '00:00'});
+    expect(
+      await getRefusalMessage(() => bookOvernight(facility, '01:00')),
+    ).toContain('is open from 07:00 to 00:00');
+  });
+});
+
+test('a closing time of 24:00 is stored as midnight', async () => {
+  expect((await addFacility(office, {openTo: '24:00'})).openTo).toBe('00:00');
+});
+
+describe('the list of a resident’s second unit', () => {
+  async function listSecondUnitBookings(startsOn) {
+    const {personId} = await hireCaller(office, 'member');
+    const {id: unitId} = await owner.post('/units', {label: unique('B-')});
+    await owner.post('/residencies', {
+      unitId,
+      personId,
+      relation: 'owner',
+      startsOn,
+    });
+    await bookFacility(await addFacility(office), '10:00-11:00', owner, {
+      personId,
+    });
+    return owner.list('/bookings', {unitId});
+  }
+
+  test('includes their booking', async () => {
+    expect(await listSecondUnitBookings(office.today())).toHaveLength(1);
+  });
+
+  test('omits a booking from before they moved in', async () => {
+    expect(await listSecondUnitBookings(shiftDay(office.today(), 2))).toEqual(
+      [],
+    );
+  });
+});
+
+test('archiving a resident cancels their future bookings', async () => {
+  const {id: personId, version} = await owner.post('/people', {name: 'Omar'});
+  const facility = await addFacility(office);
+  const {id} = await bookFacility(facility, '10:00-11:00', owner, {personId});
+  await owner.patch(`/people/${personId}`, {version, archived: true});
+  expect((await owner.get(`/bookings/${id}`)).status).toBe('cancelled');
 });

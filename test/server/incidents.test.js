@@ -320,3 +320,62 @@ describe('dashboard', () => {
     expect((await building.owner.get('/dashboard')).engagedPeople).toBe(1);
   });
 });
+
+test('the assignee list does not name a user who never accepted', async () => {
+  const outsider = await server.signIn();
+  await outsider.patch('/me', {displayName: 'Private Name'});
+  const {id} = await owner.post('/memberships', {
+    email: outsider.email,
+    role: 'staff',
+  });
+  await owner.patch(`/memberships/${id}`, {version: 1, status: 'suspended'});
+  await owner.patch(`/memberships/${id}`, {version: 2, status: 'active'});
+  expect(await owner.list('/incident-assignees', {q: 'Private'})).toEqual([]);
+});
+
+test('an edit may send back an unassigned incident as it was read', async () => {
+  const incident = await reportIncident(staff);
+  const body = {...incident, title: 'Burst pipe'};
+  expect(await owner.patch(`/incidents/${incident.id}`, body)).toMatchObject({
+    title: 'Burst pipe',
+    status: 'open',
+  });
+});
+
+test('an assigned incident cannot lose its assignee', async () => {
+  const incident = await createIncidentInStatus('assigned');
+  expect(
+    await server.refusal(() => assignIncident(incident, {userId: null})),
+  ).toMatchObject({status: 409, fields: {assigneeId: expect.any(String)}});
+});
+
+test('correcting the resident hides the alerts of the previous one', async () => {
+  const incident = await advanceIncident(await reportIncident(), 'assigned');
+  await owner.patch(`/incidents/${incident.id}`, {
+    version: incident.version,
+    personId: neighbour.personId,
+  });
+  expect(await listAlertKinds(resident, incident)).toEqual([]);
+});
+
+describe('an incident in a list', () => {
+  async function listLatestCommentTexts(user) {
+    const [{comments}] = await user.list('/incidents');
+    return comments.map(({text}) => text);
+  }
+
+  test('has its latest five comments, oldest first', async () => {
+    const incident = await reportIncident(staff);
+    for (const text of 'abcdef') {
+      await addComment(incident, {text});
+    }
+    expect(await listLatestCommentTexts(owner)).toEqual([...'bcdef']);
+  });
+
+  test('has only shared comments for a resident', async () => {
+    const incident = await reportIncident();
+    await addComment(incident, {text: 'Shared', visibleToResident: true});
+    await addComment(incident, {text: 'Internal'});
+    expect(await listLatestCommentTexts(resident)).toEqual(['Shared']);
+  });
+});

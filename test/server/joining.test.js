@@ -104,3 +104,29 @@ test('ten wrong codes block the user, even for the right code', async () => {
     retryAfterSeconds: 3600,
   });
 });
+
+test('an applicant can withdraw', async () => {
+  const {id, owner, consumer, join} = await createFixture('org');
+  await join();
+  await consumer.post(`/invitations/${id}`, {accept: false});
+  expect(await owner.list('/people', {needsApproval: true})).toEqual([]);
+});
+
+test('an applicant cannot accept their own application', async () => {
+  const {id, consumer, join} = await createFixture('org');
+  await join();
+  expect(
+    await server.refusal(() =>
+      consumer.post(`/invitations/${id}`, {accept: true}),
+    ),
+  ).toMatchObject({status: 404});
+});
+
+test('an applicant is not told the payment instructions', async () => {
+  const {owner, consumer, join} = await createFixture('org');
+  await owner.patch('', {version: 1, paymentInstructions: 'Account 1234'});
+  await join();
+  expect(await consumer.list('/workspaces')).toMatchObject([
+    {paymentInstructions: null},
+  ]);
+});

@@ -159,3 +159,15 @@ describe('lists', () => {
     ]);
   });
 });
+
+test.each(['active', 'suspended'])(
+  'staff cannot make a declined applicant %s',
+  async status => {
+    const applicant = await staff.post('/people', {name: 'Mira Tan'});
+    const path = `/people/${applicant.id}`;
+    const {version} = await owner.patch(path, {version: 1, status: 'left'});
+    expect(
+      await server.refusal(() => staff.patch(path, {version, status})),
+    ).toMatchObject({status: 403});
+  },
+);

@@ -312,3 +312,19 @@ describe('the dashboard', () => {
     });
   });
 });
+
+describe('the note of an order', () => {
+  const updateNote = ({id, version}) =>
+    shop.owner.patch(`/orders/${id}`, {version, note: 'Oat milk'});
+
+  test('can change while the order is open', async () => {
+    expect((await updateNote(await shop.placeOrder())).note).toBe('Oat milk');
+  });
+
+  test('is fixed after completion', async () => {
+    const order = await shop.recordSale();
+    expect(await server.refusal(() => updateNote(order))).toMatchObject({
+      status: 409,
+    });
+  });
+});

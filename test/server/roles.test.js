@@ -64,7 +64,7 @@ describe.each(workspaceRoutes)('%s', (name, route) => {
       );
       for (const role of admitted) {
         const caller =
-          route === routes.leaveWorkspace
+          route === routes.leaveWorkspace || route === routes.updateMembership
             ? await hireCaller(office, role)
             : office.callers[role];
         const reply =

@@ -145,3 +145,69 @@ describe('roles', () => {
     expect(won).toHaveLength(1);
   });
 });
+
+describe('a user’s own membership', () => {
+  test('is named by their workspace record', async () => {
+    const {hire} = await server.openOffice('business');
+    const member = await hire('member');
+    expect((await member.get('')).membershipId).toBe(member.membershipId);
+  });
+
+  test.each(['manager', 'guard', 'member'])(
+    'can be set to left by a %s',
+    async role => {
+      const {hire} = await server.openOffice('property');
+      const user = await hire(role);
+      expect((await change(user, user, {status: 'left'})).status).toBe('left');
+    },
+  );
+
+  test.each([
+    {role: 'owner'},
+    {role: 'owner', status: 'left'},
+    {personId: null},
+    {status: 'suspended'},
+  ])('cannot be changed by a member with %j', async changes => {
+    const {hire} = await server.openOffice('property');
+    const member = await hire('member');
+    expect(await statusOf(() => change(member, member, changes))).toBe(403);
+  });
+});
+
+describe.each(['guard', 'committee', 'member'])('a property’s %s', role => {
+  test.each(['GET', 'PATCH'])(
+    'gets a logged 403 for %s of another membership',
+    async method => {
+      const {owner, hire} = await server.openOffice('property');
+      const [user, other] = await Promise.all([hire(role), hire('member')]);
+      const path = `/memberships/${other.membershipId}`;
+      const body = {version: 2, status: 'left'};
+      expect((await user.raw(method, path, {body})).statusCode).toBe(403);
+      expect(await owner.list('/audit', {action: 'denied'})).toHaveLength(1);
+    },
+  );
+});
+
+describe.each([{archived: true}, {status: 'suspended'}])(
+  'a person with %j',
+  changes => {
+    async function createFixture() {
+      const {owner, hire} = await server.openOffice('org');
+      const {id, version} = await owner.post('/people', {name: 'Mira Tan'});
+      await owner.patch(`/people/${id}`, {version, ...changes});
+      return {owner, hire, personId: id};
+    }
+
+    test('cannot be invited', async () => {
+      const {owner, personId} = await createFixture();
+      const body = {email: 'mira@example.com', role: 'member', personId};
+      expect(await statusOf(() => owner.post('/memberships', body))).toBe(409);
+    });
+
+    test('cannot be linked to an account', async () => {
+      const {owner, hire, personId} = await createFixture();
+      const member = await hire('member');
+      expect(await statusOf(() => change(owner, member, {personId}))).toBe(409);
+    });
+  },
+);

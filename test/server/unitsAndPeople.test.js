@@ -1,4 +1,6 @@
 import {expect, test} from 'vitest';
+import {listenAs} from '../support/eventStream';
+import {hireCaller} from '../support/staffedOffice';
 import {race, startTestServer} from '../support/testServer';
 
 const server = await startTestServer();
@@ -136,4 +138,28 @@ test('the dashboard starts at zero, and its checklist ticks itself', async () =>
     units: 1,
     activePeople: 0,
   });
+});
+
+test('moving a person to another unit makes their previous version stale', async () => {
+  const {owner} = await server.openOffice('property');
+  const unit = await owner.post('/units', {label: 'A-1'});
+  const {id, version} = await owner.post('/people', {name: 'Mira Tan'});
+  await owner.patch(`/people/${id}`, {version, unitId: unit.id});
+  expect(
+    await server.refusal(() =>
+      owner.patch(`/people/${id}`, {version, unitId: null}),
+    ),
+  ).toMatchObject({code: 'stale', current: {unitId: unit.id}});
+});
+
+test('postponing the start of a residency closes the resident’s event stream', async () => {
+  const office = await server.openOffice('property');
+  const resident = await hireCaller(office, 'member');
+  const [{id, version}] = await resident.list('/residencies');
+  const stream = await listenAs(resident, office);
+  await office.owner.patch(`/residencies/${id}`, {
+    version,
+    startsOn: '2099-01-01',
+  });
+  await expect(stream.closed).resolves.toBeUndefined();
 });

@@ -282,3 +282,19 @@ describe('the roster', async () => {
     expect(getNames(searchVisitors(roster, q))).toEqual(expected);
   });
 });
+
+test('a guard cannot move a visit to yesterday, for a backdated approval', async () => {
+  const {id, version} = await createVisitor({expectedDate: TOMORROW});
+  await expectRefusal(
+    () => guard.patch(`/visitors/${id}`, {version, expectedDate: YESTERDAY}),
+    {status: 403},
+  );
+});
+
+test('a visitor is approved in a time zone alias that PostgreSQL lacks', async () => {
+  const fixture = await createGateFixture(server);
+  await fixture.owner.patch('', {version: 1, timeZone: 'CTT'});
+  await fixture.owner.post('/people', {name: 'Lena', unitId: fixture.unit.id});
+  const visitor = await fixture.createVisitor({walkIn: true});
+  expect(visitor.status).toBe('approved');
+});

@@ -96,3 +96,24 @@ test('the OpenAPI file describes every route', async () => {
 test('health answers while the database does', async () => {
   expect(await server.anonymous.get('/health')).toEqual({healthy: true});
 });
+
+test('a POST without a body may have the form content type', async () => {
+  const headers = {'content-type': 'application/x-www-form-urlencoded'};
+  expect((await owner.raw('POST', '/join-code', {headers})).statusCode).toBe(
+    200,
+  );
+});
+
+test('the current record of a stale write equals the reply to a read', async () => {
+  const {current} = await server.refusal(() => owner.patch('', {version: 99}));
+  expect(current).toEqual(await owner.get(''));
+});
+
+test('the audit date filter accepts inclusive instants', async () => {
+  const {id: entityId, createdAt} = await owner.post('/units', {label: 'Z-9'});
+  const countEntries = async range =>
+    (await owner.list('/audit', {entityId, ...range})).length;
+  const later = new Date(Date.parse(createdAt) + 1).toISOString();
+  expect(await countEntries({from: createdAt, to: createdAt})).toBe(1);
+  expect(await countEntries({from: later})).toBe(0);
+});

@@ -1,6 +1,7 @@
 import type {InferType} from 'yup';
 import {
   W,
+  changesTo,
   field,
   filter,
   is,
@@ -128,6 +129,15 @@ export const billingRunRoutes = {
       feeScheduleId: field.id.notRequired(),
     }),
     reply: billingRunResult,
+  },
+  updateBillingRun: {
+    method: 'PATCH',
+    path: `${W}/billing-runs/:id`,
+    summary: 'Change the due date of a billing run; its open invoices follow',
+    access: 'billing:full',
+    topics: ['invoices'],
+    body: changesTo({dueDate: invoiceFields.dueDate}),
+    reply: billingRunDetailRecord,
   },
   createLateChargeRun: {
     method: 'POST',

@@ -1,5 +1,4 @@
 import type {InferType} from 'yup';
-import {isDay, isInstant} from '../dates';
 import {paymentMethods} from '../money';
 import {
   W,
@@ -40,14 +39,7 @@ export const paymentBody = field.shape({
   method: field.oneOf(paymentMethods),
   reference: field.text(140).notRequired(),
   /** A day or an instant. Defaults to the current time. */
-  paidAt: field
-    .text(40)
-    .test(
-      'dayOrInstant',
-      'Enter a real date.',
-      value => !value || isDay(value) || isInstant(value),
-    )
-    .notRequired(),
+  paidAt: field.dayOrInstant.notRequired(),
 });
 export type PaymentBody = InferType<typeof paymentBody>;
 

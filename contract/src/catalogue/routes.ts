@@ -1,4 +1,3 @@
-import {isDay, isInstant} from '../dates';
 import {W, changesTo, field, filter, isId, listQuery, pageOf} from '../wire';
 import type {RouteTable} from '../wire';
 import {
@@ -25,21 +24,12 @@ export const catalogItemFields = {
   lowStockThreshold: field.integer(0, MAX_STOCK).optional(),
 };
 
-const dayOrInstant = field
-  .text(40)
-  .test(
-    'dayOrInstant',
-    'Enter a real date.',
-    value => !value || isDay(value) || isInstant(value),
-  )
-  .required('Choose a date.');
-
 const promotionFields = {
   name: field.text(120),
   kind: field.oneOf(promotionKinds),
   value: field.amount,
-  startsAt: dayOrInstant,
-  endsAt: dayOrInstant,
+  startsAt: field.dayOrInstant,
+  endsAt: field.dayOrInstant,
 };
 
 const commaSeparatedIds = field

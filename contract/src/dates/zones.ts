@@ -1,5 +1,6 @@
 import {tzOffset} from '@date-fns/tz/tzOffset';
 import {millisecondsInDay, millisecondsInMinute} from 'date-fns/constants';
+import {isDay, shiftDay} from './days';
 
 export type Instant = Date | string | number;
 
@@ -33,6 +34,20 @@ export function instantAt(day: string, time: string, zone: string): string {
 
 export const startOfDayIn = (day: string, zone: string): string =>
   instantAt(day, '00:00', zone);
+
+/** An instant as it is, or the first millisecond of a day. */
+export const resolveRangeStart = (dayOrInstant: string, zone: string): Date =>
+  new Date(
+    isDay(dayOrInstant) ? startOfDayIn(dayOrInstant, zone) : dayOrInstant,
+  );
+
+/** An instant as it is, or the last millisecond of a day. */
+export const resolveRangeEnd = (dayOrInstant: string, zone: string): Date =>
+  new Date(
+    isDay(dayOrInstant)
+      ? Date.parse(startOfDayIn(shiftDay(dayOrInstant, 1), zone)) - 1
+      : dayOrInstant,
+  );
 
 /** The zone's distance from UTC at an instant, as "+08:00". */
 export function utcOffsetIn(instant: Instant, zone: string): string {

@@ -8,7 +8,9 @@ const facilityFields = {
   slotMinutes: field.integer(5, 1440),
   capacity: field.integer(1, 10_000),
   openFrom: field.timeOfDay,
-  openTo: field.timeOfDay,
+  openTo: field.timeOfDay.transform((time: unknown) =>
+    time === '24:00' ? '00:00' : time,
+  ),
 };
 
 export const facilityRoutes = {

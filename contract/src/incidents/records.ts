@@ -3,6 +3,8 @@ import {roles} from '../access';
 import {is, record} from '../wire';
 import {incidentStatuses} from './statusMachine';
 
+export const LISTED_COMMENT_COUNT = 5;
+
 export const incidentCommentRecord = record({
   byUserId: is.id,
   /** Null when the caller is a member. */
@@ -13,8 +15,7 @@ export const incidentCommentRecord = record({
 });
 export type IncidentComment = InferType<typeof incidentCommentRecord>;
 
-/** An incident without its comments, as lists return it. */
-export const incidentSummaryRecord = record({
+export const incidentRecord = record({
   workspaceId: is.id,
   number: is.integer,
   title: is.text,
@@ -33,10 +34,7 @@ export const incidentSummaryRecord = record({
   personName: is.text.nullable(),
   unitId: is.id.nullable(),
   unitLabel: is.text.nullable(),
-});
-export type IncidentSummary = InferType<typeof incidentSummaryRecord>;
-
-export const incidentRecord = incidentSummaryRecord.shape({
+  /** Oldest first. A list has only the latest `LISTED_COMMENT_COUNT`. */
   comments: is.listOf(incidentCommentRecord),
 });
 export type Incident = InferType<typeof incidentRecord>;

@@ -10,10 +10,10 @@ import {
 } from '../wire';
 import type {RouteTable} from '../wire';
 import {
+  LISTED_COMMENT_COUNT,
   assigneeRecord,
   incidentCommentRecord,
   incidentRecord,
-  incidentSummaryRecord,
 } from './records';
 import {incidentStatuses} from './statusMachine';
 
@@ -35,7 +35,7 @@ export const incidentRoutes = {
   listIncidents: {
     method: 'GET',
     path: `${W}/incidents`,
-    summary: 'List incidents, newest first',
+    summary: `List incidents, newest first; each has its latest ${LISTED_COMMENT_COUNT} comments`,
     access: 'incidents:readOwn',
     topics: ['incidents'],
     query: listQuery({
@@ -45,7 +45,7 @@ export const incidentRoutes = {
       personId: filter.id,
       unitId: filter.id,
     }),
-    reply: pageOf(incidentSummaryRecord),
+    reply: pageOf(incidentRecord),
   },
   getIncident: {
     method: 'GET',
@@ -70,7 +70,7 @@ export const incidentRoutes = {
     summary: 'Correct or assign an incident',
     access: 'incidents:work',
     topics: ['incidents'],
-    body: changesTo({...incidentFields, assigneeId: field.id}),
+    body: changesTo({...incidentFields, assigneeId: field.id.notRequired()}),
     reply: incidentRecord,
   },
   changeIncidentStatus: {

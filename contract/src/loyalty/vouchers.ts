@@ -112,6 +112,14 @@ export const voucherRoutes = {
     query: issueQuery,
     reply: pageOf(voucherIssueRecord),
   },
+  getVoucherIssue: {
+    method: 'GET',
+    path: `${W}/vouchers/:id/issues/:issueId`,
+    summary: 'Read an issue of a voucher',
+    access: 'orders:readOwn',
+    topics: ['loyalty'],
+    reply: voucherIssueRecord,
+  },
   listCustomerVouchers: {
     method: 'GET',
     path: `${W}/people/:id/vouchers`,

@@ -3,6 +3,7 @@ import {paymentMethods} from '../money';
 import {
   W,
   buildStatusChangeBody,
+  changesTo,
   field,
   filter,
   is,
@@ -67,6 +68,15 @@ export const orderRoutes = {
     access: 'orders:workOwn',
     topics: orderWriteTopics,
     body: field.shape(orderFields),
+    reply: orderRecord,
+  },
+  updateOrder: {
+    method: 'PATCH',
+    path: `${W}/orders/:id`,
+    summary: 'Change the note of an open order',
+    access: 'orders:work',
+    topics: ['orders'],
+    body: changesTo({note: orderFields.note}),
     reply: orderRecord,
   },
   recordCounterSale: {

@@ -1,7 +1,8 @@
 import type {InferType} from 'yup';
-import {roles} from '../access';
+import {can, roles} from '../access';
+import type {Seat} from '../access';
 import {is, record} from '../wire';
-import {membershipStatuses} from '../workspaces';
+import {mayApprove, membershipStatuses} from '../workspaces';
 
 /** Follows the person's membership where there is one. */
 export const personStatuses = [
@@ -43,3 +44,9 @@ export type Person = InferType<typeof personRecord>;
 export const needsApproval = (person: Person): boolean =>
   !person.archived &&
   (person.status === 'waiting' || person.membershipNeedsApproval === true);
+
+/** Admitting someone who is waiting, was declined or has left is an approval. */
+export const canChangePersonStatus = (seat: Seat, {status}: Person): boolean =>
+  status === 'waiting' || status === 'left'
+    ? mayApprove(seat)
+    : can(seat, 'people:work');

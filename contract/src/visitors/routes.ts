@@ -74,7 +74,8 @@ export const visitorRoutes = {
   updateVisitor: {
     method: 'PATCH',
     path: `${W}/visitors/:id`,
-    summary: 'Correct a visitor; moving a visit to today needs a manager',
+    summary:
+      'Correct a visitor; moving a visit to today or earlier needs a manager',
     access: 'visitors:work',
     topics: ['visitors'],
     body: changesTo(visitorFields),

@@ -26,6 +26,11 @@ const tidied = (tidy: (sent: string) => string | null) =>
 const plain = tidied(sent => sent || null);
 const lowerCase = tidied(sent => sent.toLowerCase() || null);
 
+// Page cursors and JavaScript dates hold milliseconds; PostgreSQL would store more.
+const millisecondText = tidied(
+  sent => sent.replace(/(\.\d{3})\d+/, '$1') || null,
+);
+
 const passes = (check: (value: string) => boolean) => (value?: string | null) =>
   !value || check(value);
 
@@ -69,10 +74,17 @@ export const field = {
     .test('day', 'Enter a real date.', passes(isDay))
     .meta({format: 'date'})
     .required('Choose a date.'),
-  instant: plain
+  instant: millisecondText
     .test('instant', 'Enter a real date and time.', passes(isInstant))
     .meta({format: 'date-time'})
     .required('Choose a date and time.'),
+  dayOrInstant: millisecondText
+    .test(
+      'dayOrInstant',
+      'Enter a real date.',
+      passes(value => isDay(value) || isInstant(value)),
+    )
+    .required('Choose a date.'),
   timeOfDay: plain
     .matches(TIME_OF_DAY, 'Enter a time such as 09:30.')
     .required('Choose a time.'),

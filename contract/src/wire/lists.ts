@@ -14,6 +14,7 @@ export const filter = {
   text: field.text(200).optional(),
   id: field.id.optional(),
   day: field.day.optional(),
+  dayOrInstant: field.dayOrInstant.optional(),
   flag: boolean().typeError('This must be true or false.'),
   positiveInteger: number()
     .typeError(INTEGER_RULE)

@@ -18,8 +18,10 @@ export const workspaceRecord = record({
   currency: is.text,
   timeZone: is.text,
   utcOffset: is.text,
+  /** Null unless the membership is active, as is `paymentInstructions`. */
   address: is.text.nullable(),
   paymentInstructions: is.text.nullable(),
+  membershipId: is.id,
   role: is.oneOf(roles),
   status: is.oneOf(membershipStatuses),
   personId: is.id.nullable(),

@@ -65,7 +65,8 @@ export const workspaceRoutes = {
   answerInvitation: {
     method: 'POST',
     path: '/invitations/:workspaceId',
-    summary: 'Accept an invitation to be owner, or decline any',
+    summary:
+      'Accept an invitation to be owner, decline any, or withdraw an application',
     access: 'signedIn',
     topics: ['workspace'],
     body: field.shape({accept: field.flag}),
@@ -95,8 +96,9 @@ export const workspaceRoutes = {
   getMembership: {
     method: 'GET',
     path: `${W}/memberships/:id`,
-    summary: 'Read a membership; below manager, only that of a member',
-    access: 'people:work',
+    summary:
+      'Read a membership; below manager, only your own or one you manage',
+    access: 'anyRole',
     topics: ['memberships'],
     reply: membershipRecord,
   },
@@ -116,8 +118,9 @@ export const workspaceRoutes = {
   updateMembership: {
     method: 'PATCH',
     path: `${W}/memberships/:id`,
-    summary: 'Change a role, a status or the linked person',
-    access: 'people:work',
+    summary:
+      'Change a role, a status or the linked person; anyone may set their own to `left`',
+    access: 'anyRole',
     topics: ['memberships', 'people'],
     body: changesTo({
       role: field.oneOf(roles),

@@ -1,5 +1,6 @@
 import {getRegistrationState} from '@hallkeep/contract';
 import type {Post, RegistrationState} from '@hallkeep/contract';
+import {assertPersonActive} from '../people/assertPersonStatus';
 import {people} from '../people/queries';
 import {refused} from '../platform/AppError';
 import type {Write} from '../platform/scopes';
@@ -18,13 +19,12 @@ export async function registerPerson(
   activity: Post,
   personId: string,
 ) {
-  const person = await people.get(tx, personId);
+  // Locked, so that a concurrent suspension finds and cancels this registration.
+  const person = await people.lock(tx, personId);
   if (activity.kind !== 'event') {
     throw refused('Only an activity takes sign-ups.');
   }
-  if (person.status !== 'active' || person.archived) {
-    throw refused(`${person.name} is not an active member.`, 'personId');
-  }
+  assertPersonActive(tx, person);
   const existing = await registrations
     .select(tx)
     .where('postId', '=', activity.id)

@@ -1,13 +1,13 @@
 import {sql} from 'kysely';
 import type {QueryOf, routes} from '@hallkeep/contract';
 import {personName} from '../people/queries';
-import {equals, onDays} from '../platform/database/filters';
+import {equals, hideFromMembers, onDays} from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
 import {recordsIn} from '../platform/database/records';
 import type {WorkspaceScope} from '../platform/scopes';
 import {unitLabel} from '../units/queries';
 import {buildDebtorSearch} from './debtorSearch';
-import {isInvoiceVisible, selectStaffNote} from './memberAccess';
+import {isInvoiceVisible} from './memberAccess';
 
 export const selectDebtorName = (scope: WorkspaceScope, debtorColumn: string) =>
   sql<string>`coalesce(${unitLabel(scope, debtorColumn)}, ${personName(scope, debtorColumn)})`;
@@ -48,7 +48,7 @@ export const invoices = recordsIn('invoices', 'invoice', scope =>
     'billingRunId',
     'overdueInvoiceId',
     'voidedAt',
-    selectStaffNote(scope, 'voidReason').as('voidReason'),
+    hideFromMembers<string>(scope, 'voidReason').as('voidReason'),
   ]),
 );
 

@@ -19,7 +19,3 @@ export function isInvoiceVisible(scope: WorkspaceScope): Condition {
     and (invoices.unit_id is null
       or ${inCallersUnit(scope, 'invoices.unitId', sql.ref('invoices.issuedOn'))}))`;
 }
-
-/** Selects a column that holds a staff note, or null if the caller is a member. */
-export const selectStaffNote = (scope: WorkspaceScope, column: string) =>
-  isMember(scope) ? sql<string | null>`null` : sql.ref<string | null>(column);

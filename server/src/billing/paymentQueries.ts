@@ -1,13 +1,18 @@
 import {sql} from 'kysely';
 import type {QueryOf, routes} from '@hallkeep/contract';
-import {always, equals, isMember, onDays} from '../platform/database/filters';
+import {
+  always,
+  equals,
+  hideFromMembers,
+  isMember,
+  onDays,
+} from '../platform/database/filters';
 import type {Condition} from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
 import {recordsIn} from '../platform/database/records';
 import type {WorkspaceScope} from '../platform/scopes';
 import {buildDebtorSearch} from './debtorSearch';
 import {queryInvoices, selectDebtorName} from './invoiceQueries';
-import {selectStaffNote} from './memberAccess';
 
 const invoiceNumber = sql<number>`(select invoices.number from invoices
   where invoices.workspace_id = payments.workspace_id
@@ -35,7 +40,7 @@ export const payments = recordsIn('payments', 'payment', scope =>
       invoiceNumber.as('invoiceNumber'),
       isPaymentReversed.as('reversed'),
       selectDebtorName(scope, 'payments.debtorId').as('debtorName'),
-      selectStaffNote(scope, 'reversalReason').as('reversalReason'),
+      hideFromMembers<string>(scope, 'reversalReason').as('reversalReason'),
     ])
     .where('workspaceId', '=', scope.workspace.id)
     .$if(isMember(scope), query =>

@@ -3,6 +3,7 @@ import {isAnnualPeriod} from '@hallkeep/contract';
 import type {FeeSchedule} from '@hallkeep/contract';
 import {hasFeeType, isNotVoid} from '../billing/invoiceConditions';
 import {isFeeAssigned} from '../fees/queries';
+import {isActivePerson} from '../people/queries';
 import {invalidField, refused} from '../platform/AppError';
 import {always, equals} from '../platform/database/filters';
 import type {Write} from '../platform/scopes';
@@ -36,8 +37,7 @@ async function loadMemberCharges(
       isBilled.as('alreadyBilled'),
     ])
     .where('workspaceId', '=', tx.workspace.id)
-    .where(equals('archived', false))
-    .where('status', '=', 'active')
+    .where(isActivePerson)
     .where(
       schedule.appliesToAll
         ? always

@@ -10,6 +10,7 @@ import {billFeeSchedule} from './billFeeSchedule';
 import {billLateCharges} from './billLateCharges';
 import {billUnits} from './billUnits';
 import {billingRuns, listBillingRuns} from './queries';
+import {updateBillingRun} from './updateBillingRun';
 import {voidBillingRun} from './voidBillingRun';
 
 export const billingRunsDomain: Domain = {
@@ -34,6 +35,10 @@ export const billingRunsDomain: Domain = {
         automatic: false,
       });
     }),
+
+    handle(routes.updateBillingRun, (tx, {id, body}) =>
+      updateBillingRun(tx, id, body),
+    ),
 
     handle(routes.createLateChargeRun, (tx, {body}) =>
       billLateCharges(tx, body),

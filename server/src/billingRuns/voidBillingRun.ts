@@ -6,12 +6,13 @@ import type {Write} from '../platform/scopes';
 import {billingRuns} from './queries';
 
 export async function voidBillingRun(tx: Write, id: string, reason: string) {
+  const isInRun = equals('billingRunId', id);
+  // Voiding a single invoice also locks the invoice before its run.
+  const voidedCount = await voidUnpaidInvoices(tx, isInRun, reason);
   const {voidReason} = await billingRuns.lock(tx, id);
   if (voidReason) {
     throw refused('This run is already void.');
   }
-  const isInRun = equals('billingRunId', id);
-  const voidedCount = await voidUnpaidInvoices(tx, isInRun, reason);
   const keptInvoices = await selectInvoices(tx)
     .where(isInRun)
     .where('paidMinor', '>', 0)

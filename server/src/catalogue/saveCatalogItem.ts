@@ -40,5 +40,6 @@ export async function restockCatalogItem(
     throw refused(`The stock of ${item.name} is not counted.`, 'quantity');
   }
   await changeStock(tx, [{itemId, quantity}]);
+  tx.announce('catalogue', 'everyone');
   return catalogItems.get(tx, itemId);
 }

@@ -1,4 +1,4 @@
-import {isDay, shiftDay, startOfDayIn} from '@hallkeep/contract';
+import {resolveRangeEnd, resolveRangeStart} from '@hallkeep/contract';
 import type {BodyOf, Promotion, routes} from '@hallkeep/contract';
 import {invalidField} from '../platform/AppError';
 import type {Write} from '../platform/scopes';
@@ -9,16 +9,8 @@ type Terms = Pick<Promotion, 'kind' | 'value' | 'startsAt' | 'endsAt'>;
 /** Validates the cross-field rules, and expands days to their first and last millisecond. */
 function normalizeTerms(terms: Terms, timeZone: string) {
   const {kind, value} = terms;
-  const startsAt = new Date(
-    isDay(terms.startsAt)
-      ? startOfDayIn(terms.startsAt, timeZone)
-      : terms.startsAt,
-  );
-  const endsAt = new Date(
-    isDay(terms.endsAt)
-      ? Date.parse(startOfDayIn(shiftDay(terms.endsAt, 1), timeZone)) - 1
-      : terms.endsAt,
-  );
+  const startsAt = resolveRangeStart(terms.startsAt, timeZone);
+  const endsAt = resolveRangeEnd(terms.endsAt, timeZone);
   if (kind === 'percent' && value > 100) {
     throw invalidField('value', 'A discount cannot be more than 100%.');
   }

@@ -1,3 +1,4 @@
+import {addHours} from 'date-fns/addHours';
 import {isAfter} from 'date-fns/isAfter';
 import {isBefore} from 'date-fns/isBefore';
 import {
@@ -11,6 +12,8 @@ import {refused} from '../platform/AppError';
 import type {WorkspaceScope, Write} from '../platform/scopes';
 import {occupiesInterval, selectBookedIntervals} from './bookingQueries';
 import {closures, facilities} from './queries';
+
+const MAX_OVERNIGHT_HOURS = 24;
 
 const getOpeningInterval = (
   {workspace}: WorkspaceScope,
@@ -54,6 +57,26 @@ export async function getAvailability(
   return {day, slots};
 }
 
+function assertWithinOpeningHours(
+  scope: WorkspaceScope,
+  facility: Facility,
+  {start, end}: Interval,
+) {
+  const {name, openFrom, openTo} = facility;
+  const day = dayIn(start, scope.workspace.timeZone);
+  const opening = getOpeningInterval(scope, facility, day);
+  if (!isBefore(start, opening.start) && !isAfter(end, opening.end)) {
+    return;
+  }
+  const isAlwaysOpen = openFrom === '00:00' && openTo === '00:00';
+  if (!isAlwaysOpen) {
+    throw refused(`${name} is open from ${openFrom} to ${openTo}.`);
+  }
+  if (isAfter(end, addHours(start, MAX_OVERNIGHT_HOURS))) {
+    throw refused(`A booking can last ${MAX_OVERNIGHT_HOURS} hours at most.`);
+  }
+}
+
 /**
  * Throws unless `interval` can be booked. It locks the facility until commit,
  * so concurrent bookings are checked one at a time.
@@ -65,18 +88,11 @@ export async function reserveCapacity(
   excludedBookingId?: string,
 ) {
   const facility = await facilities.lock(tx, facilityId);
-  const {name, openFrom, openTo} = facility;
+  const {name} = facility;
   if (facility.archived) {
     throw refused(`${name} is archived and takes no bookings.`);
   }
-  const day = dayIn(interval.start, tx.workspace.timeZone);
-  const opening = getOpeningInterval(tx, facility, day);
-  if (
-    isBefore(interval.start, opening.start) ||
-    isAfter(interval.end, opening.end)
-  ) {
-    throw refused(`${name} is open from ${openFrom} to ${openTo}.`);
-  }
+  assertWithinOpeningHours(tx, facility, interval);
 
   const occupancy = await readOccupancy(tx, facility, interval);
   const bookings = occupancy.bookings.filter(

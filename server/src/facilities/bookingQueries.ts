@@ -13,6 +13,7 @@ import {recordsIn} from '../platform/database/records';
 import type {WorkspaceScope} from '../platform/scopes';
 import {unitLabel} from '../units/queries';
 import {buildBookingSearch} from './buildBookingSearch';
+import {buildUnitFilter} from './buildUnitFilter';
 
 // Equals the check constraint on `bookings`.
 const MAX_BOOKING_HOURS = 26;
@@ -81,7 +82,7 @@ export const listBookings = async (
       .where(equals(isCancelled, query.cancelled))
       .where(equals('facilityId', query.facilityId))
       .where(equals('personId', query.personId))
-      .where(equals('unitId', query.unitId))
+      .where(await buildUnitFilter(scope, query.unitId))
       .where(duringDays(scope, 'start', query))
       .where(query.upcoming === true ? endsAfter(scope.now) : always)
       .where(query.upcoming === false ? endsBy(scope.now) : always)

@@ -1,4 +1,5 @@
 import type {BodyOf, routes} from '@hallkeep/contract';
+import {assertPersonActive} from '../people/assertPersonStatus';
 import {people} from '../people/queries';
 import {refused} from '../platform/AppError';
 import {isMember} from '../platform/database/filters';
@@ -26,9 +27,7 @@ export async function createBooking(
 ) {
   const interval = parseInterval(bounds);
   const person = await people.lock(tx, personId);
-  if (person.archived || person.status !== 'active') {
-    throw refused(`${person.name} is not an active resident.`, 'personId');
-  }
+  assertPersonActive(tx, person);
   const isRequest = isMember(tx);
   if (isRequest) {
     await enforceRequestLimit(tx);

@@ -3,10 +3,7 @@ import {refused} from '../platform/AppError';
 import type {CallerWrite} from '../platform/scopes';
 import {raiseCommentAlert} from './alerts';
 import {lockEditableIncident} from './lockEditableIncident';
-import {incidentComments, includeComments} from './queries';
-
-// Bounds the size of an incident, whose reply contains all its comments.
-const MAX_COMMENTS = 200;
+import {MAX_COMMENTS, incidentComments} from './queries';
 
 export async function addComment(
   tx: CallerWrite,
@@ -14,8 +11,7 @@ export async function addComment(
   body: BodyOf<typeof routes.addIncidentComment>,
 ) {
   const incident = await lockEditableIncident(tx, incidentId);
-  const {comments} = await includeComments(tx, incident);
-  if (comments.length >= MAX_COMMENTS) {
+  if (incident.comments.length >= MAX_COMMENTS) {
     throw refused(`An incident takes at most ${MAX_COMMENTS} comments.`);
   }
   const comment = await incidentComments.insert(tx, {

@@ -1,10 +1,10 @@
 import {inWords, rolesThatCan} from '@hallkeep/contract';
-import type {IncidentComment, IncidentSummary} from '@hallkeep/contract';
+import type {IncidentComment, Incident} from '@hallkeep/contract';
 import {raiseAlert} from '../alerts/raiseAlert';
 import type {Write} from '../platform/scopes';
 import {selectAssignees} from './queries';
 
-const formatAlertBody = ({title, unitLabel}: IncidentSummary) =>
+const formatAlertBody = ({title, unitLabel}: Incident) =>
   [title, unitLabel].filter(Boolean).join(' · ');
 
 /** Filters out users who have since lost their office role. */
@@ -15,7 +15,7 @@ async function filterOfficeUserIds(tx: Write, userIds: (string | null)[]) {
   return users.map(({id}) => id);
 }
 
-export const raiseReportAlert = (tx: Write, incident: IncidentSummary) =>
+export const raiseReportAlert = (tx: Write, incident: Incident) =>
   raiseAlert(tx, {
     kind: 'incident_reported',
     entityId: incident.id,
@@ -24,7 +24,7 @@ export const raiseReportAlert = (tx: Write, incident: IncidentSummary) =>
     to: {roles: rolesThatCan(tx.workspace.module, 'incidents:work')},
   });
 
-export const raiseAssignmentAlert = (tx: Write, incident: IncidentSummary) =>
+export const raiseAssignmentAlert = (tx: Write, incident: Incident) =>
   raiseAlert(tx, {
     kind: 'incident_assigned',
     entityId: incident.id,
@@ -33,7 +33,7 @@ export const raiseAssignmentAlert = (tx: Write, incident: IncidentSummary) =>
     to: {userIds: [incident.assigneeId]},
   });
 
-export async function raiseStatusAlert(tx: Write, incident: IncidentSummary) {
+export async function raiseStatusAlert(tx: Write, incident: Incident) {
   const {reporterId, assigneeId, personId, status} = incident;
   const userIds = await filterOfficeUserIds(tx, [reporterId, assigneeId]);
   await raiseAlert(tx, {
@@ -51,7 +51,7 @@ export async function raiseStatusAlert(tx: Write, incident: IncidentSummary) {
 
 export async function raiseCommentAlert(
   tx: Write,
-  {id, number, reporterId, assigneeId, personId}: IncidentSummary,
+  {id, number, reporterId, assigneeId, personId}: Incident,
   {text, visibleToResident}: IncidentComment,
 ) {
   await raiseAlert(tx, {

@@ -1,11 +1,12 @@
 import {sql} from 'kysely';
-import {rolesThatCan} from '@hallkeep/contract';
-import type {IncidentSummary, QueryOf, routes} from '@hallkeep/contract';
+import {LISTED_COMMENT_COUNT, rolesThatCan} from '@hallkeep/contract';
+import type {IncidentComment, QueryOf, routes} from '@hallkeep/contract';
 import {userName} from '../accounts/queries';
 import {selectImageUrl} from '../images/queries';
 import {personName} from '../people/queries';
 import {
   equals,
+  hideFromMembers,
   isMember,
   matches,
   ownedByCaller,
@@ -16,38 +17,28 @@ import {recordsIn} from '../platform/database/records';
 import type {WorkspaceScope} from '../platform/scopes';
 import {unitLabel} from '../units/queries';
 
+// Bounds the size of an incident, whose reply contains all its comments.
+export const MAX_COMMENTS = 200;
+
 export const isUnresolved = sql<boolean>`resolved_at is null`;
 
-function selectUserName(scope: WorkspaceScope, userColumn: string) {
-  // The name can fall back to an e-mail address, which members must not see.
-  if (isMember(scope)) {
-    return sql<string | null>`null`;
-  }
-  return sql<string | null>`coalesce(
-    (select ${personName(scope, 'm.personId')} from memberships m
-      where m.workspace_id = ${scope.workspace.id} and m.user_id = ${sql.ref(userColumn)}),
-    ${userName(userColumn)})`;
-}
+// The name can fall back to an e-mail address, which members must not see.
+const selectUserName = (scope: WorkspaceScope, userColumn: string) =>
+  hideFromMembers<string>(
+    scope,
+    sql`coalesce(
+      (select ${personName(scope, 'm.personId')} from memberships m
+        where m.workspace_id = ${scope.workspace.id} and m.user_id = ${sql.ref(userColumn)}),
+      ${userName(userColumn)})`,
+  );
 
 const selectPhotoUrls = (scope: WorkspaceScope) => sql<string[]>`array(
   select ${selectImageUrl(scope, 'photo.fileId')} from incident_photos photo
   where photo.workspace_id = incidents.workspace_id and photo.incident_id = incidents.id
   order by photo.position)`;
 
-export const incidents = recordsIn('incidents', 'incident', scope =>
-  scope.db
-    .selectFrom('incidents')
-    .selectAll()
-    .select([
-      selectPhotoUrls(scope).as('photoUrls'),
-      selectUserName(scope, 'incidents.reporterId').as('reporterName'),
-      selectUserName(scope, 'incidents.assigneeId').as('assigneeName'),
-      personName(scope, 'incidents.personId').as('personName'),
-      unitLabel(scope, 'incidents.unitId').as('unitLabel'),
-    ])
-    .where('workspaceId', '=', scope.workspace.id)
-    .where(ownedByCaller(scope, 'personId')),
-);
+// Formatted in SQL, because the driver does not parse a timestamp inside JSON.
+const commentTime = sql<string>`to_char(incident_comments.created_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
 export const incidentComments = recordsIn(
   'incidentComments',
@@ -55,34 +46,55 @@ export const incidentComments = recordsIn(
   scope =>
     scope.db
       .selectFrom('incidentComments')
-      .selectAll()
       .select([
-        'createdAt as at',
+        'id',
+        'version',
+        'byUserId',
+        'text',
+        'visibleToResident',
+        commentTime.as('createdAt'),
+        commentTime.as('at'),
         selectUserName(scope, 'incidentComments.byUserId').as('byName'),
       ])
       .where('workspaceId', '=', scope.workspace.id)
       .$if(isMember(scope), all => all.where('visibleToResident', '=', true)),
 );
 
-export async function includeComments(
-  scope: WorkspaceScope,
-  incident: IncidentSummary,
-) {
-  const comments = await incidentComments
+function selectComments(scope: WorkspaceScope, limit: number) {
+  const latestComments = incidentComments
     .select(scope)
-    .where('incidentId', '=', incident.id)
-    .orderBy('id')
-    .execute();
-  return {...incident, comments};
+    .where('incidentId', '=', sql.ref<string>('incidents.id'))
+    .orderBy('id', 'desc')
+    .limit(sql.lit(limit));
+  return sql<IncidentComment[]>`(
+    select coalesce(json_agg(latest order by id), '[]') from ${latestComments} latest)`;
 }
+
+const selectIncidents = (scope: WorkspaceScope, commentLimit: number) =>
+  scope.db
+    .selectFrom('incidents')
+    .selectAll()
+    .select([
+      selectPhotoUrls(scope).as('photoUrls'),
+      selectComments(scope, commentLimit).as('comments'),
+      selectUserName(scope, 'incidents.reporterId').as('reporterName'),
+      selectUserName(scope, 'incidents.assigneeId').as('assigneeName'),
+      personName(scope, 'incidents.personId').as('personName'),
+      unitLabel(scope, 'incidents.unitId').as('unitLabel'),
+    ])
+    .where('workspaceId', '=', scope.workspace.id)
+    .where(ownedByCaller(scope, 'personId'));
+
+export const incidents = recordsIn('incidents', 'incident', scope =>
+  selectIncidents(scope, MAX_COMMENTS),
+);
 
 export const listIncidents = (
   scope: WorkspaceScope,
   query: QueryOf<typeof routes.listIncidents>,
 ) =>
   readPage(
-    incidents
-      .select(scope)
+    selectIncidents(scope, LISTED_COMMENT_COUNT)
       .where(equals('status', query.status))
       .where(equals(isUnresolved, query.unresolved))
       .where(equals('assigneeId', query.assigneeId))
@@ -115,6 +127,8 @@ export const selectAssignees = ({db, workspace}: WorkspaceScope) =>
     .select(['userId as id', 'role', assigneeName.as('name')])
     .where('workspaceId', '=', workspace.id)
     .where('status', '=', 'active')
+    // Inviting an address must not reveal its user's name.
+    .where('accepted', '=', true)
     .where('role', 'in', rolesThatCan(workspace.module, 'incidents:work'));
 
 export const listAssignees = (

@@ -3,12 +3,7 @@ import type {Domain} from '../platform/Domain';
 import {handle} from '../platform/http/handle';
 import {addComment} from './addComment';
 import {changeIncidentStatus} from './changeIncidentStatus';
-import {
-  incidents,
-  includeComments,
-  listAssignees,
-  listIncidents,
-} from './queries';
+import {incidents, listAssignees, listIncidents} from './queries';
 import {reportIncident} from './reportIncident';
 import {updateIncident} from './updateIncident';
 
@@ -18,21 +13,16 @@ export const incidentsDomain: Domain = {
       listIncidents(scope, query),
     ),
 
-    handle(routes.getIncident, async (scope, {id}) =>
-      includeComments(scope, await incidents.get(scope, id)),
+    handle(routes.getIncident, (scope, {id}) => incidents.get(scope, id)),
+
+    handle(routes.reportIncident, (tx, {body}) => reportIncident(tx, body)),
+
+    handle(routes.updateIncident, (tx, {id, body}) =>
+      updateIncident(tx, id, body),
     ),
 
-    handle(routes.reportIncident, async (tx, {body}) => ({
-      ...(await reportIncident(tx, body)),
-      comments: [],
-    })),
-
-    handle(routes.updateIncident, async (tx, {id, body}) =>
-      includeComments(tx, await updateIncident(tx, id, body)),
-    ),
-
-    handle(routes.changeIncidentStatus, async (tx, {id, body}) =>
-      includeComments(tx, await changeIncidentStatus(tx, id, body)),
+    handle(routes.changeIncidentStatus, (tx, {id, body}) =>
+      changeIncidentStatus(tx, id, body),
     ),
 
     handle(routes.addIncidentComment, (tx, {id, body}) =>

@@ -20,6 +20,12 @@ export async function updateIncident(
   {version, photoUrls, ...changes}: BodyOf<typeof routes.updateIncident>,
 ) {
   const current = await lockEditableIncident(tx, id, version);
+  if (changes.assigneeId === null && current.assigneeId) {
+    throw refused(
+      'An incident can be reassigned, but not unassigned.',
+      'assigneeId',
+    );
+  }
   if (changes.assigneeId) {
     await assertAssignable(tx, changes.assigneeId);
   }

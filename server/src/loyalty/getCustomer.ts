@@ -1,4 +1,5 @@
-import {notFound, refused} from '../platform/AppError';
+import {assertPersonActive} from '../people/assertPersonStatus';
+import {notFound} from '../platform/AppError';
 import {ownedByCaller} from '../platform/database/filters';
 import type {WorkspaceScope} from '../platform/scopes';
 
@@ -12,8 +13,5 @@ export const getCustomer = (scope: WorkspaceScope, id: string) =>
     .executeTakeFirstOrThrow(() => notFound('customer'));
 
 export async function assertCustomerActive(scope: WorkspaceScope, id: string) {
-  const {name, status, archived} = await getCustomer(scope, id);
-  if (archived || status !== 'active') {
-    throw refused(`${name} is not an active customer.`, 'personId');
-  }
+  assertPersonActive(scope, await getCustomer(scope, id));
 }

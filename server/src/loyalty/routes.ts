@@ -1,13 +1,11 @@
-import {MAX_TIERS, routes} from '@hallkeep/contract';
-import {refused} from '../platform/AppError';
+import {routes} from '@hallkeep/contract';
 import {matches} from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
 import type {Domain} from '../platform/Domain';
 import {handle} from '../platform/http/handle';
-import {lockWorkspace} from '../workspaces/lockWorkspace';
 import {adjustPoints} from './adjustPoints';
+import {awardBadge, revokeBadgeAward} from './awardBadge';
 import {
-  badgeAwards,
   badges,
   listBadgeAwards,
   listBadges,
@@ -17,13 +15,14 @@ import {
   creditAnniversariesJob,
   enqueueAnniversariesJob,
 } from './creditAnniversaries';
-import {assertCustomerActive} from './getCustomer';
 import {issueVoucher, issueVoucherToTier} from './issueVoucher';
 import {listPointsEntries} from './pointsQueries';
 import {revokeVoucherIssue} from './revokeVoucherIssue';
 import {createBadge, updateBadge} from './saveBadge';
-import {listAllTiers, tiers} from './tierQueries';
+import {createTier, deleteTier, updateTier} from './saveTier';
+import {tiers} from './tierQueries';
 import {
+  getVoucherIssue,
   listCustomerVouchers,
   listVoucherIssues,
   listVouchers,
@@ -37,17 +36,9 @@ const tierHandlers = [
     }),
   ),
   handle(routes.getTier, (scope, {id}) => tiers.get(scope, id)),
-  handle(routes.createTier, async (tx, {body}) => {
-    await lockWorkspace(tx);
-    if ((await listAllTiers(tx)).length >= MAX_TIERS) {
-      throw refused(`A workspace can have ${MAX_TIERS} tiers at most.`);
-    }
-    return tiers.insert(tx, body);
-  }),
-  handle(routes.updateTier, (tx, {id, body}) => tiers.patch(tx, id, body)),
-  handle(routes.deleteTier, async (tx, {id}) => {
-    await tiers.remove(tx, id);
-  }),
+  handle(routes.createTier, (tx, {body}) => createTier(tx, body)),
+  handle(routes.updateTier, (tx, {id, body}) => updateTier(tx, id, body)),
+  handle(routes.deleteTier, (tx, {id}) => deleteTier(tx, id)),
 ];
 
 const pointsHandlers = [
@@ -60,12 +51,19 @@ const pointsHandlers = [
 const voucherHandlers = [
   handle(routes.listVouchers, (scope, {query}) => listVouchers(scope, query)),
   handle(routes.getVoucher, (scope, {id}) => vouchers.get(scope, id)),
-  handle(routes.createVoucher, (tx, {body}) => vouchers.insert(tx, body)),
-  handle(routes.updateVoucher, (tx, {id, body}) =>
-    vouchers.patch(tx, id, body),
-  ),
+  handle(routes.createVoucher, (tx, {body}) => {
+    tx.announce('loyalty', 'everyone');
+    return vouchers.insert(tx, body);
+  }),
+  handle(routes.updateVoucher, (tx, {id, body}) => {
+    tx.announce('loyalty', 'everyone');
+    return vouchers.patch(tx, id, body);
+  }),
   handle(routes.listVoucherIssues, (scope, {id, query}) =>
     listVoucherIssues(scope, id, query),
+  ),
+  handle(routes.getVoucherIssue, (scope, {id, issueId}) =>
+    getVoucherIssue(scope, id, issueId),
   ),
   handle(routes.listCustomerVouchers, (scope, {id, query}) =>
     listCustomerVouchers(scope, id, query),
@@ -90,19 +88,10 @@ const badgeHandlers = [
   handle(routes.listCustomerBadges, (scope, {id, query}) =>
     listCustomerBadges(scope, id, query),
   ),
-  handle(routes.awardBadge, async (tx, {id, body: {personId}}) => {
-    const badge = await badges.get(tx, id);
-    if (badge.archived) {
-      throw refused(`${badge.name} is archived.`);
-    }
-    await assertCustomerActive(tx, personId);
-    tx.announce('loyalty', [personId]);
-    return badgeAwards.insert(tx, {badgeId: id, personId});
-  }),
-  handle(routes.revokeBadgeAward, async (tx, {id}) => {
-    const {personId} = await badgeAwards.remove(tx, id);
-    tx.announce('loyalty', [personId]);
-  }),
+  handle(routes.awardBadge, (tx, {id, body}) =>
+    awardBadge(tx, id, body.personId),
+  ),
+  handle(routes.revokeBadgeAward, (tx, {id}) => revokeBadgeAward(tx, id)),
 ];
 
 export const loyaltyDomain: Domain = {

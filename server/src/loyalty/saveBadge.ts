@@ -7,6 +7,7 @@ export async function createBadge(
   tx: Write,
   {name, iconUrl}: BodyOf<typeof routes.createBadge>,
 ) {
+  tx.announce('loyalty', 'everyone');
   return badges.insert(tx, {name, iconId: await resolveImageId(tx, iconUrl)});
 }
 
@@ -17,5 +18,6 @@ export async function updateBadge(
 ) {
   const current = await badges.lock(tx, id, version);
   const iconId = await resolveImageId(tx, iconUrl, current.iconUrl);
+  tx.announce('loyalty', 'everyone');
   return badges.update(tx, id, {...changes, iconId});
 }

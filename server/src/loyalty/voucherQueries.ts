@@ -6,6 +6,7 @@ import type {
   routes,
 } from '@hallkeep/contract';
 import {referencesMatchingPerson, personName} from '../people/queries';
+import {notFound} from '../platform/AppError';
 import {
   always,
   equals,
@@ -97,6 +98,17 @@ export const voucherIssues = recordsIn('voucherIssues', 'voucher', scope =>
     .where('voucherIssues.workspaceId', '=', scope.workspace.id)
     .where(ownedByCaller(scope, 'personId')),
 );
+
+export const getVoucherIssue = (
+  scope: WorkspaceScope,
+  voucherId: string,
+  issueId: string,
+) =>
+  voucherIssues
+    .select(scope)
+    .where('voucherId', '=', voucherId)
+    .where('voucherIssues.id', '=', issueId)
+    .executeTakeFirstOrThrow(() => notFound('voucher'));
 
 const readIssuePage = (
   scope: WorkspaceScope,

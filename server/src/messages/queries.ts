@@ -5,6 +5,7 @@ import {people, personMatches} from '../people/queries';
 import {notFound} from '../platform/AppError';
 import {
   equals,
+  hideFromMembers,
   isMember,
   matches,
   ownedByCaller,
@@ -68,8 +69,10 @@ export const messages = recordsIn('messages', 'message', scope =>
     .selectFrom('messages')
     .selectAll()
     .select(
-      sql<string | null>`case when sender = 'office' and ${!isMember(scope)}
-        then ${userName('messages.authorId')} end`.as('authorName'),
+      hideFromMembers<string>(
+        scope,
+        sql`case when sender = 'office' then ${userName('messages.authorId')} end`,
+      ).as('authorName'),
     )
     .where('workspaceId', '=', scope.workspace.id)
     .where(ownedByCaller(scope, 'personId')),

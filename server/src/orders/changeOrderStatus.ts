@@ -1,8 +1,9 @@
 import {canChangeOrderStatus, formatOrderLines} from '@hallkeep/contract';
 import type {BodyOf, Order, routes} from '@hallkeep/contract';
 import {raiseAlert} from '../alerts/raiseAlert';
-import {notPermitted, refused, stale} from '../platform/AppError';
+import {notPermitted, refused} from '../platform/AppError';
 import {isMember} from '../platform/database/filters';
+import {assertExpectedStatus} from '../platform/database/records';
 import type {Write} from '../platform/scopes';
 import {cancelOrder} from './cancelOrder';
 import {buildCompletion, creditOrderPoints} from './completion';
@@ -18,9 +19,7 @@ function assertChangeAllowed(
   if (isMember(tx) && status !== 'cancelled') {
     throw notPermitted();
   }
-  if (from && from !== order.status) {
-    throw stale(order, `This order is now ${order.status}.`);
-  }
+  assertExpectedStatus(order, from);
   if (order.status === 'completed' && status === 'cancelled') {
     throw refused(
       'A completed order cannot be cancelled. A manager can refund it.',

@@ -6,6 +6,7 @@ import {changeOrderStatus} from './changeOrderStatus';
 import {placeOrder, recordCounterSale} from './placeOrder';
 import {listOrders, orders} from './queries';
 import {listBestSellers} from './salesQueries';
+import {updateOrder} from './updateOrder';
 
 const BEST_SELLER_COUNT = 5;
 
@@ -14,6 +15,7 @@ export const ordersDomain: Domain = {
     handle(routes.listOrders, (scope, {query}) => listOrders(scope, query)),
     handle(routes.getOrder, (scope, {id}) => orders.get(scope, id)),
     handle(routes.placeOrder, (tx, {body}) => placeOrder(tx, body)),
+    handle(routes.updateOrder, (tx, {id, body}) => updateOrder(tx, id, body)),
     handle(routes.recordCounterSale, (tx, {body}) =>
       recordCounterSale(tx, body),
     ),

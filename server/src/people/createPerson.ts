@@ -3,7 +3,7 @@ import type {BodyOf, routes} from '@hallkeep/contract';
 import type {CallerWrite} from '../platform/scopes';
 import {moveIn} from '../units/moves';
 import {people} from './queries';
-import {standingAs} from './setPersonStatus';
+import {buildStatusColumns} from './setPersonStatus';
 
 export async function createPerson(
   tx: CallerWrite,
@@ -12,7 +12,7 @@ export async function createPerson(
   const {unitId, relation = 'owner', status = 'active', ...details} = body;
   const {id, joinedAt} = await people.insert(tx, {
     ...details,
-    ...standingAs(tx, mayApprove(tx.caller) ? status : 'waiting'),
+    ...buildStatusColumns(tx, mayApprove(tx.caller) ? status : 'waiting'),
     joinedAt: details.joinedAt ?? tx.today,
   });
   if (unitId) {

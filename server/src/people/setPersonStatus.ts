@@ -1,7 +1,8 @@
 import type {PersonStatus} from '@hallkeep/contract';
+import {cancelFutureRegistrations} from '../activities/cancelFutureRegistrations';
 import type {Write} from '../platform/scopes';
 
-export const standingAs = ({today}: Write, status: PersonStatus) => ({
+export const buildStatusColumns = ({today}: Write, status: PersonStatus) => ({
   status,
   leftAt: status === 'left' ? today : null,
 });
@@ -13,9 +14,12 @@ export async function setPersonStatus(
 ) {
   await tx.db
     .updateTable('people')
-    .set(standingAs(tx, status))
+    .set(buildStatusColumns(tx, status))
     .where(eb => eb.and({workspaceId: tx.workspace.id, id}))
     .where('status', '!=', status)
     .execute();
+  if (status !== 'active') {
+    await cancelFutureRegistrations(tx, [id]);
+  }
   tx.announce('people', [id]);
 }

@@ -2,6 +2,7 @@ import {sql} from 'kysely';
 import {formatInstant} from '@hallkeep/contract';
 import type {Post} from '@hallkeep/contract';
 import {defineLetter, queueMail} from '../outbox/letters';
+import {isActivePerson} from '../people/queries';
 import {always, amongIds} from '../platform/database/filters';
 import type {WorkspaceScope, Write} from '../platform/scopes';
 import type {PostRow} from './postDetails';
@@ -44,7 +45,7 @@ export async function mailAnnouncement(tx: Write, post: PostRow) {
   const {rows} = await sql<{email: string}>`
     select email from people
     where workspace_id = ${tx.workspace.id} and email is not null
-      and status = 'active' and not archived and ${isInAudience}
+      and ${isActivePerson} and ${isInAudience}
     except
     select recipient from mails
     where workspace_id = ${tx.workspace.id} and source_id = ${post.id}

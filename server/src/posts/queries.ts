@@ -2,7 +2,13 @@ import {sql} from 'kysely';
 import {startOfDayIn} from '@hallkeep/contract';
 import type {Post, QueryOf, routes} from '@hallkeep/contract';
 import {selectImageUrl} from '../images/queries';
-import {always, equals, isMember, matches} from '../platform/database/filters';
+import {
+  always,
+  equals,
+  equalsEnum,
+  isMember,
+  matches,
+} from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
 import {recordsIn} from '../platform/database/records';
 import type {WorkspaceScope} from '../platform/scopes';
@@ -76,7 +82,7 @@ export function listPosts(
       .select(sortTime.as('sortTime'))
       .where(equals('archived', query.archived ?? false))
       .where(equals('kind', query.kind))
-      .where(equals('status', query.status && sql.lit(query.status)))
+      .where(equalsEnum('status', query.status))
       .where(equals(isCallerRegistered(scope), query.registered))
       .where(when ? filterEventsByDate(scope, when) : always)
       .where(matches(query.q, 'title', 'venue')),

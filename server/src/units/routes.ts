@@ -46,9 +46,11 @@ export const unitsDomain: Domain = {
 
     handle(routes.moveIn, (tx, {body}) => moveIn(tx, body)),
 
-    handle(routes.updateResidency, (tx, {id, body}) =>
-      residencies.patch(tx, id, body),
-    ),
+    handle(routes.updateResidency, async (tx, {id, body}) => {
+      const residency = await residencies.patch(tx, id, body);
+      tx.recheckAccess([residency.personId]);
+      return residency;
+    }),
 
     handle(routes.moveOut, async (tx, {id}) =>
       moveOut(tx, await residencies.get(tx, id)),

@@ -1,8 +1,8 @@
 import {sql} from 'kysely';
-import {MAX_ROSTER_SIZE, shiftDay} from '@hallkeep/contract';
+import {MAX_ROSTER_SIZE, shiftDay, utcOffsetIn} from '@hallkeep/contract';
 import type {QueryOf, routes} from '@hallkeep/contract';
 import {userName} from '../accounts/queries';
-import {equals, isMember, onDays} from '../platform/database/filters';
+import {equals, hideFromMembers, onDays} from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
 import {recordsIn} from '../platform/database/records';
 import type {WorkspaceScope} from '../platform/scopes';
@@ -10,17 +10,19 @@ import {inCallersUnit, unitLabel} from '../units/queries';
 import {matchesUnitLabel, matchesVisitor} from './search';
 
 /** A resident sees a visitor only if they had moved in by this day. */
-export const getVisibilityDate = ({workspace}: WorkspaceScope) =>
-  sql<string>`least(visitors.expected_date,
-    (visitors.created_at at time zone ${workspace.timeZone})::date)`;
+export function getVisibilityDate({workspace, now}: WorkspaceScope) {
+  // An offset, because PostgreSQL does not know every zone name that `Intl` accepts.
+  const utcOffset = utcOffsetIn(now, workspace.timeZone);
+  return sql<string>`least(visitors.expected_date,
+    (visitors.created_at at time zone ${utcOffset}::interval)::date)`;
+}
 
 // Residents are not shown staff names, nor guards the name of a resident who cancelled.
 const selectStaffName = (scope: WorkspaceScope, userColumn: string) =>
-  isMember(scope)
-    ? sql<string | null>`null`
-    : sql<
-        string | null
-      >`case when status <> 'cancelled' then ${userName(userColumn)} end`;
+  hideFromMembers<string>(
+    scope,
+    sql`case when status <> 'cancelled' then ${userName(userColumn)} end`,
+  );
 
 const selectVisitors = (scope: WorkspaceScope) =>
   scope.db

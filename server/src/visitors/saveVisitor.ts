@@ -53,10 +53,10 @@ export async function updateVisitor(
   if (isRescheduled && current.status !== 'expected') {
     throw refused('The day is fixed once a visit is decided.', 'expectedDate');
   }
-  // Otherwise a guard could move a visit to today and approve it without a manager.
+  // Otherwise a guard could bring a visit forward and approve it without a manager.
   if (
     isRescheduled &&
-    expectedDate === tx.today &&
+    expectedDate <= tx.today &&
     !can(tx.caller, 'visitors:full')
   ) {
     throw notPermitted();

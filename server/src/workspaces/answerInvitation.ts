@@ -1,3 +1,4 @@
+import {sql} from 'kysely';
 import {notFound} from '../platform/AppError';
 import type {SignedInScope} from '../platform/http/handle';
 import type {Actor, Scope} from '../platform/scopes';
@@ -8,8 +9,9 @@ import {saveMembership} from './saveMembership';
 
 type Holder = Actor & {userId: string};
 
-// An approved member is active before they first turn up.
-const OPEN = ['invited', 'active'] as const;
+// An approved member is active before their first sign-in.
+const isUnanswered = sql<boolean>`(not accepted and memberships.status in ('invited', 'active'))`;
+const isDeclinable = sql<boolean>`(${isUnanswered} or needs_approval)`;
 
 const answer = (
   {services}: Scope,
@@ -22,8 +24,7 @@ const answer = (
     const invitation = await memberships
       .select(tx)
       .where('userId', '=', holder.userId)
-      .where('accepted', '=', false)
-      .where('memberships.status', 'in', OPEN)
+      .where(accept ? isUnanswered : isDeclinable)
       .executeTakeFirst();
     const status = invitation?.needsApproval ? 'invited' : 'active';
     return (
@@ -56,8 +57,7 @@ export async function takeUpInvitations(scope: Scope, holder: Holder) {
     .selectFrom('memberships')
     .select('workspaceId')
     .where('userId', '=', holder.userId)
-    .where('accepted', '=', false)
-    .where('status', 'in', OPEN)
+    .where(isUnanswered)
     .where('role', '!=', 'owner')
     .execute();
   for (const {workspaceId} of open) {

@@ -1,10 +1,13 @@
 import {
+  can,
   mayApprove,
   nextMembershipStatuses,
   rolesIn,
   rolesManagedBy,
 } from '@hallkeep/contract';
 import type {BodyOf, Role, routes} from '@hallkeep/contract';
+import {assertPersonLinkable} from '../people/assertPersonStatus';
+import {people} from '../people/queries';
 import {invalidField, notPermitted, refused} from '../platform/AppError';
 import type {CallerScope, CallerWrite} from '../platform/scopes';
 import {lockWorkspace} from './lockWorkspace';
@@ -20,16 +23,42 @@ export function requireManagerOf({caller}: CallerScope, role: Role) {
   }
 }
 
+/** Without `team:read`, a caller reads only their own membership and those they manage. */
+export async function getReadableMembership(scope: CallerScope, id: string) {
+  const {caller} = scope;
+  if (id === caller.membershipId || can(caller, 'team:read')) {
+    return memberships.get(scope, id);
+  }
+  if (!can(caller, 'people:work')) {
+    throw notPermitted();
+  }
+  const membership = await memberships.get(scope, id);
+  requireManagerOf(scope, membership.role);
+  return membership;
+}
+
 export async function changeMembership(
   tx: CallerWrite,
   id: string,
   changes: Partial<BodyOf<typeof routes.updateMembership>>,
 ) {
   await lockWorkspace(tx);
-  requireManagerOf(tx, (await memberships.get(tx, id)).role);
-  const current = await memberships.lock(tx, id, changes.version);
-  const {role = current.role, status = current.status, personId} = changes;
-  requireManagerOf(tx, role);
+  const current = await getReadableMembership(tx, id);
+  const {role, status, personId} = {...current, ...changes};
+  const isRelinked = personId !== current.personId;
+  const isOnlyLeaving =
+    id === tx.caller.membershipId &&
+    status === 'left' &&
+    role === current.role &&
+    !isRelinked;
+  if (!isOnlyLeaving) {
+    requireManagerOf(tx, current.role);
+    requireManagerOf(tx, role);
+  }
+  await memberships.lock(tx, id, changes.version);
+  if (isRelinked && personId) {
+    assertPersonLinkable(await people.get(tx, personId));
+  }
 
   const moves = status !== current.status;
   if (moves && !nextMembershipStatuses(current).includes(status)) {

@@ -2,7 +2,9 @@ import {mayApprove} from '@hallkeep/contract';
 import type {BodyOf, routes} from '@hallkeep/contract';
 import {userFor} from '../accounts/queries';
 import {defineLetter, queueMail} from '../outbox/letters';
+import {assertPersonLinkable} from '../people/assertPersonStatus';
 import {createPerson} from '../people/createPerson';
+import {people} from '../people/queries';
 import {refused} from '../platform/AppError';
 import type {CallerWrite} from '../platform/scopes';
 import {requireManagerOf} from './changeMembership';
@@ -40,7 +42,9 @@ export async function invite(
   }
 
   let personId = chosenId ?? former?.personId;
-  if (!personId && role === 'member') {
+  if (personId) {
+    assertPersonLinkable(await people.get(tx, personId));
+  } else if (role === 'member') {
     personId = (await createPerson(tx, {name: email, email})).id;
   }
   const needsApproval = !mayApprove(tx.caller);

@@ -4,12 +4,30 @@ import {notFound} from '../platform/AppError';
 import {recordsIn} from '../platform/database/records';
 import type {Scope} from '../platform/scopes';
 
+const selectWhenActive = (column: string) =>
+  sql<
+    string | null
+  >`case when memberships.status = 'active' then ${sql.ref(column)} end`;
+
 export const workspacesOf = ({db}: Scope, userId: string) =>
   db
     .selectFrom('workspaces')
     .innerJoin('memberships', 'memberships.workspaceId', 'workspaces.id')
-    .selectAll('workspaces')
-    .select(['role', 'status', 'personId'])
+    .select([
+      'workspaces.id',
+      'workspaces.version',
+      'workspaces.createdAt',
+      'name',
+      'module',
+      'currency',
+      'timeZone',
+      selectWhenActive('address').as('address'),
+      selectWhenActive('paymentInstructions').as('paymentInstructions'),
+      'memberships.id as membershipId',
+      'role',
+      'status',
+      'personId',
+    ])
     .where('userId', '=', userId);
 
 export const withUtcOffset = <Row extends {timeZone: string}>(

@@ -1,5 +1,5 @@
 import {sql} from 'kysely';
-import {can, routes} from '@hallkeep/contract';
+import {routes} from '@hallkeep/contract';
 import {equals, matches} from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
 import type {Domain} from '../platform/Domain';
@@ -7,8 +7,8 @@ import {handle} from '../platform/http/handle';
 import {answerInvitation, takeUpInvitations} from './answerInvitation';
 import {
   changeMembership,
+  getReadableMembership,
   leaveWorkspace,
-  requireManagerOf,
 } from './changeMembership';
 import {createWorkspace} from './createWorkspace';
 import {invitationLetter, invite} from './invite';
@@ -77,13 +77,9 @@ export const workspacesDomain: Domain = {
       ),
     ),
 
-    handle(routes.getMembership, async (scope, {id}) => {
-      const membership = await memberships.get(scope, id);
-      if (!can(scope.caller, 'team:read')) {
-        requireManagerOf(scope, membership.role);
-      }
-      return membership;
-    }),
+    handle(routes.getMembership, (scope, {id}) =>
+      getReadableMembership(scope, id),
+    ),
 
     handle(routes.invite, (tx, {body}) => invite(tx, body)),
 

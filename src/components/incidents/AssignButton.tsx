@@ -1,12 +1,12 @@
 import {inWords, routes} from '@hallkeep/contract';
-import type {IncidentSummary} from '@hallkeep/contract';
+import type {Incident} from '@hallkeep/contract';
 import {useUser} from '../../store/hooks';
 import {useWrite} from '../../store/queries';
 import {useTask} from '../../utils/feedback/useTask';
 import {SheetButton} from '../common';
 import {RecordSheet} from '../fields';
 
-export function AssignButton({incident}: {incident: IncidentSummary}) {
+export function AssignButton({incident}: {incident: Incident}) {
   const {id, version, assigneeId} = incident;
   const user = useUser();
   const update = useWrite(routes.updateIncident);

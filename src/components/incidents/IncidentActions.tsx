@@ -2,7 +2,7 @@ import {
   getIncidentTransitionError,
   getReopenDeadline,
 } from '@hallkeep/contract';
-import type {IncidentSummary} from '@hallkeep/contract';
+import type {Incident} from '@hallkeep/contract';
 import {useWorkspace} from '../../providers/workspaceContext';
 import {useNow} from '../../utils/time/useNow';
 import {ButtonRow, Text} from '../common';
@@ -10,7 +10,7 @@ import {AssignButton} from './AssignButton';
 import {IncidentStatusButton} from './IncidentStatusButton';
 import {NextStepButton} from './NextStepButton';
 
-export function IncidentActions({incident}: {incident: IncidentSummary}) {
+export function IncidentActions({incident}: {incident: Incident}) {
   const {resolvedAt} = incident;
   const {instant} = useWorkspace();
   const now = useNow();

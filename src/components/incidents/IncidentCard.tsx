@@ -1,5 +1,5 @@
 import {countOf, formatAge} from '@hallkeep/contract';
-import type {IncidentSummary} from '@hallkeep/contract';
+import type {Incident} from '@hallkeep/contract';
 import {useStack} from '../../navigator/navigation';
 import {useWorkspace} from '../../providers/workspaceContext';
 import {useNow} from '../../utils/time/useNow';
@@ -7,7 +7,7 @@ import {Button, ButtonRow, RowCard} from '../common';
 import {IncidentProgress} from './IncidentProgress';
 import {NextStepButton} from './NextStepButton';
 
-export function IncidentCard({item}: {item: IncidentSummary}) {
+export function IncidentCard({item}: {item: Incident}) {
   const stack = useStack();
   const {can, zone} = useWorkspace();
   const now = useNow();

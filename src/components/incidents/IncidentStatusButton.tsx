@@ -1,11 +1,11 @@
 import type {ComponentProps} from 'react';
 import {routes} from '@hallkeep/contract';
-import type {IncidentStatus, IncidentSummary} from '@hallkeep/contract';
+import type {IncidentStatus, Incident} from '@hallkeep/contract';
 import {useWrite} from '../../store/queries';
 import {ActionButton} from '../common';
 
 interface Props extends Omit<ComponentProps<typeof ActionButton>, 'onPress'> {
-  incident: IncidentSummary;
+  incident: Incident;
   nextStatus: IncidentStatus;
 }
 

@@ -1,4 +1,4 @@
-import type {IncidentSummary} from '@hallkeep/contract';
+import type {Incident} from '@hallkeep/contract';
 import {AssignButton} from './AssignButton';
 import {IncidentStatusButton} from './IncidentStatusButton';
 
@@ -21,7 +21,7 @@ const buttonsByStatus = {
 } as const;
 
 /** The button that moves an incident forward from its current status. */
-export function NextStepButton({incident}: {incident: IncidentSummary}) {
+export function NextStepButton({incident}: {incident: Incident}) {
   const {status} = incident;
   if (status === 'closed') {
     return null;

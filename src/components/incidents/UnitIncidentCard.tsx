@@ -1,10 +1,10 @@
-import type {IncidentSummary} from '@hallkeep/contract';
+import type {Incident} from '@hallkeep/contract';
 import {useStack} from '../../navigator/navigation';
 import {useWorkspace} from '../../providers/workspaceContext';
 import {RowCard} from '../common';
 import {incidentPills} from './incidentPills';
 
-export function UnitIncidentCard({item}: {item: IncidentSummary}) {
+export function UnitIncidentCard({item}: {item: Incident}) {
   const stack = useStack();
   const {instant} = useWorkspace();
   return (

@@ -1,4 +1,4 @@
-import {rolesManagedBy} from '@hallkeep/contract';
+import {canChangePersonStatus, rolesManagedBy} from '@hallkeep/contract';
 import type {Person} from '@hallkeep/contract';
 import {useStack} from '../../navigator/navigation';
 import {useWorkspace} from '../../providers/workspaceContext';
@@ -20,6 +20,8 @@ export function PersonActions({person}: {person: Person}) {
   const canManage = rolesManagedBy(workspace).includes(
     membership?.role ?? 'member',
   );
+  const canSetStatus =
+    person.status !== 'waiting' && canChangePersonStatus(workspace, person);
   return (
     <ButtonRow>
       {workspace.can('messages:work') && (
@@ -30,7 +32,7 @@ export function PersonActions({person}: {person: Person}) {
           onPress={() => stack.navigate('Thread', {id: person.id})}
         />
       )}
-      {canManage && person.status !== 'waiting' && (
+      {canManage && canSetStatus && (
         <SheetButton pill look="outline" label="Status">
           {close => <PersonStatusSheet person={person} onClose={close} />}
         </SheetButton>

@@ -10,7 +10,7 @@ const statusOptions: Option<PersonStatus>[] = [
   {
     value: 'suspended',
     label: 'Suspended',
-    hint: 'Their access and announcement mail pause until you restore them.',
+    hint: 'Their access and announcement mail pause until you restore them. Upcoming sign-ups are cancelled.',
   },
   {
     value: 'left',

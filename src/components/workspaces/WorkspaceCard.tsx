@@ -35,6 +35,21 @@ export function WorkspaceCard({item}: {item: Workspace}) {
       ]}
       status={isActive ? undefined : membershipPills[item.status]}
       onPress={isActive ? open : undefined}>
+      {awaitsApproval && (
+        <ButtonRow>
+          <ActionButton
+            pill
+            look="outline"
+            label="Withdraw"
+            confirm={{
+              title: `Stop waiting to join ${item.name}?`,
+              message:
+                'You will need an invitation or its code to apply again.',
+            }}
+            onPress={() => answer(false)}
+          />
+        </ButtonRow>
+      )}
       {mustAccept && (
         <ButtonRow>
           <ActionButton

@@ -1,5 +1,5 @@
 import {MAX_INCIDENT_PHOTOS, routes} from '@hallkeep/contract';
-import type {IncidentSummary} from '@hallkeep/contract';
+import type {Incident} from '@hallkeep/contract';
 import {Card} from '../../components/common';
 import {
   ImageField,
@@ -13,7 +13,7 @@ import {FormPage} from '../../components/pages';
 import type {ScreenProps} from '../../navigator/navigation';
 import {useSave} from '../../store/queries';
 
-type Params = {incident?: IncidentSummary; unit?: {id: string; label: string}};
+type Params = {incident?: Incident; unit?: {id: string; label: string}};
 
 export function IncidentFormScreen({route}: ScreenProps<Params | undefined>) {
   const {incident, unit} = route.params ?? {};

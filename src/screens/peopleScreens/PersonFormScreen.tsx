@@ -1,4 +1,9 @@
-import {personNouns, relations, routes} from '@hallkeep/contract';
+import {
+  canChangePersonStatus,
+  personNouns,
+  relations,
+  routes,
+} from '@hallkeep/contract';
 import type {Person} from '@hallkeep/contract';
 import {Card, optionsOf} from '../../components/common';
 import {
@@ -15,13 +20,14 @@ import type {ScreenProps} from '../../navigator/navigation';
 import {useWorkspace} from '../../providers/workspaceContext';
 import {useSave} from '../../store/queries';
 
-const standings = optionsOf(['active', 'suspended', 'left']);
+const statusOptions = optionsOf(['active', 'suspended', 'left']);
 
 type Params = {person?: Person; unit?: {id: string; label: string}};
 
 export function PersonFormScreen({route}: ScreenProps<Params | undefined>) {
   const {person, unit} = route.params ?? {};
-  const {module, today} = useWorkspace();
+  const workspace = useWorkspace();
+  const {module, today} = workspace;
   const save = useSave(routes.createPerson, routes.updatePerson, person);
   return (
     <FormPage
@@ -35,9 +41,11 @@ export function PersonFormScreen({route}: ScreenProps<Params | undefined>) {
         <TextField name="phone" label="Phone" kind="phone" />
         <TextField name="email" label="E-mail" kind="email" />
         <DateField name="joinedAt" label="Joined" />
-        {person && person.status !== 'waiting' && (
-          <SelectField name="status" label="Status" options={standings} />
-        )}
+        {person &&
+          person.status !== 'waiting' &&
+          canChangePersonStatus(workspace, person) && (
+            <SelectField name="status" label="Status" options={statusOptions} />
+          )}
       </Card>
       {module === 'property' && !person && (
         <Card>

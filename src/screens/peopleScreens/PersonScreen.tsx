@@ -66,7 +66,7 @@ export function PersonScreen({route}: ScreenProps<{id: string}>) {
             <ArchiveButton
               record={person}
               update={update}
-              effect="They leave your lists, any unit, and their access as a member. Their records stay."
+              effect="They leave your lists, any unit, and their access as a member. Upcoming bookings and sign-ups are cancelled. Their records stay."
             />
           )}
         </>

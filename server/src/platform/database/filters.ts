@@ -1,6 +1,6 @@
 import {sql} from 'kysely';
 import type {Expression, RawBuilder} from 'kysely';
-import {shiftDay, startOfDayIn} from '@hallkeep/contract';
+import {resolveRangeEnd, resolveRangeStart} from '@hallkeep/contract';
 import type {WorkspaceScope} from '../scopes';
 import type {Tables} from './tables';
 
@@ -46,15 +46,15 @@ export interface DayRange {
 export const onDays = (column: Column, {from, to}: DayRange): Condition =>
   sql`(${compares(column, '>=', from)} and ${compares(column, '<=', to)})`;
 
-/** A `timestamptz` column falls on these days in the workspace's time zone. */
+/** A `timestamptz` column falls on these days in the workspace's time zone. A bound may be an instant. */
 export function duringDays(
   {workspace: {timeZone}}: WorkspaceScope,
   column: Column,
   {from, to}: DayRange,
 ): Condition {
-  const start = from && startOfDayIn(from, timeZone);
-  const end = to && startOfDayIn(shiftDay(to, 1), timeZone);
-  return sql`(${compares(column, '>=', start)} and ${compares(column, '<', end)})`;
+  const start = from && resolveRangeStart(from, timeZone);
+  const end = to && resolveRangeEnd(to, timeZone);
+  return sql`(${compares(column, '>=', start)} and ${compares(column, '<=', end)})`;
 }
 
 // Escaped after folding, which turns some look-alike characters into wildcards.

@@ -1,5 +1,6 @@
 import {sql} from 'kysely';
 import type {Insertable, SelectQueryBuilder, Updateable} from 'kysely';
+import {inWords} from '@hallkeep/contract';
 import {notFound, stale} from '../AppError';
 import type {WorkspaceScope, Write} from '../scopes';
 import type {Tables, TenantRecord} from './tables';
@@ -17,7 +18,10 @@ export function assertExpectedStatus(
   expectedStatus?: string,
 ) {
   if (expectedStatus && expectedStatus !== current.status) {
-    throw stale(current);
+    throw stale(
+      current,
+      `This is now ${inWords(current.status).toLowerCase()}.`,
+    );
   }
 }
 

@@ -78,10 +78,10 @@ export async function createApp(
     sendError(notFound('route'), request, reply),
   );
 
-  // Many clients label a POST as JSON even when it has no body.
+  // Many clients give a POST one of these content types even when it has no body.
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser<string>(
-    'application/json',
+    ['application/json', 'application/x-www-form-urlencoded'],
     {parseAs: 'string'},
     (request, body, done) => parseJson(request, body || '{}', done),
   );

@@ -11,6 +11,7 @@ import {toJsonSchema} from './jsonSchema';
 import type {RawReply} from './rawReply';
 import {actorOf, headerOf, paramsOf, readInput} from './readInput';
 import type {Input} from './readInput';
+import {stripUndeclaredFields} from './stripUndeclaredFields';
 
 export interface Identity {
   session: Session;
@@ -142,6 +143,10 @@ export function registerHandler(
       }
       return await answerInWorkspace(request, reply, workspace, caller);
     } catch (error) {
+      // An error reply has no serialiser, and `current` is a whole database row.
+      if (error instanceof AppError && error.reply.current) {
+        error.reply.current = stripUndeclaredFields(route, error.reply.current);
+      }
       const event =
         error instanceof AppError &&
         (error.event ?? (error.status === 403 && denialOf(route, id)));
