@@ -21,7 +21,7 @@ export function App({api, device}: {api: Api; device: Device}) {
           <ConnectionProvider>
             <DecisionQueueProvider>
               <PushProvider>
-                <CrashBoundary reports={device.crashReports}>
+                <CrashBoundary>
                   <RootNavigator />
                 </CrashBoundary>
               </PushProvider>

@@ -109,7 +109,8 @@ export function createHttpApi(baseURL: string, device: Device): Api {
     },
 
     async signOut() {
-      const tokens = await keeper.read();
+      // An unreadable keychain entry must not block the sign-out that clears it.
+      const tokens = await keeper.read().catch(() => null);
       await keeper.forget();
       if (tokens) {
         // Offline, the sign-in lapses by itself, since nobody holds its tokens.

@@ -1,14 +1,16 @@
 import {useEffect, useEffectEvent} from 'react';
+import {StackActions} from '@react-navigation/native';
 import type {Alert} from '@hallkeep/contract';
 import {getAlertTarget} from '../constants/alertTargets';
 import {useWorkspace} from '../providers/workspaceContext';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {pendingAlertChanged} from '../store/slices/alertSlice';
-import {useOpen} from './navigation';
+import {isSameData} from '../utils/data/isSameData';
+import {useStack} from './navigation';
 
 /** Navigates to a tapped alert's record once its workspace is open. */
 export function usePendingAlert() {
-  const open = useOpen();
+  const stack = useStack();
   const dispatch = useAppDispatch();
   const workspaceId = useWorkspace().id;
   const pending = useAppSelector(({alert}) => alert.pending);
@@ -16,8 +18,14 @@ export function usePendingAlert() {
   const openRecord = useEffectEvent(({kind, entityId}: Alert) => {
     dispatch(pendingAlertChanged(null));
     const target = getAlertTarget(kind);
-    if (target) {
-      open(target.to(entityId));
+    if (!target) {
+      return;
+    }
+    const [name, params] = target.to(entityId);
+    const topRoute = stack.getState().routes.at(-1)!;
+    // `navigate` would reuse an open screen of that name, with its draft, for another record.
+    if (topRoute.name !== name || !isSameData(topRoute.params, params)) {
+      stack.dispatch(StackActions.push(name, params));
     }
   });
 

@@ -1,11 +1,13 @@
 import {Component} from 'react';
 import type {PropsWithChildren} from 'react';
 import {EmptyState} from '../components/common';
-import type {CrashReports} from '../device/Device';
+import {useAppDispatch} from '../store/hooks';
+import {snapshotsCleared} from '../store/slices/snapshotSlice';
+import {useDevice} from './deviceContext';
 
-type Props = PropsWithChildren<{reports: CrashReports}>;
+type Props = PropsWithChildren<{onError(error: unknown): void}>;
 
-export class CrashBoundary extends Component<Props> {
+class ErrorBoundary extends Component<Props> {
   state = {hasCrashed: false};
 
   static getDerivedStateFromError() {
@@ -13,7 +15,7 @@ export class CrashBoundary extends Component<Props> {
   }
 
   componentDidCatch(error: unknown) {
-    this.props.reports.capture(error);
+    this.props.onError(error);
   }
 
   render() {
@@ -31,4 +33,17 @@ export class CrashBoundary extends Component<Props> {
       this.props.children
     );
   }
+}
+
+export function CrashBoundary({children}: PropsWithChildren) {
+  const dispatch = useAppDispatch();
+  const {crashReports} = useDevice();
+
+  function handleCrash(error: unknown) {
+    crashReports.capture(error);
+    // A snapshot stored by an older version could crash its screen before every refetch.
+    dispatch(snapshotsCleared());
+  }
+
+  return <ErrorBoundary onError={handleCrash}>{children}</ErrorBoundary>;
 }

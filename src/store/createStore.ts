@@ -15,25 +15,25 @@ import {rosterSlice} from './slices/rosterSlice';
 import {sessionSlice} from './slices/sessionSlice';
 import {forgetsCache, snapshotSlice} from './slices/snapshotSlice';
 
+// Each write serialises the whole cache. StoreProvider flushes when the app is left.
+const SNAPSHOT_WRITE_INTERVAL_MS = 10_000;
+
 export function createStore(api: Api, storage: Storage) {
   // Each under a key of its own, so that a full cache can cost no other its data.
-  const persisted = <S>(slice: {name: string; reducer: Reducer<S>}) =>
+  const persisted = <S>(
+    slice: {name: string; reducer: Reducer<S>},
+    throttle = 0,
+  ) =>
     persistReducer(
-      {key: slice.name, version: 1, storage, timeout: 0},
+      {key: slice.name, version: 1, storage, timeout: 0, throttle},
       slice.reducer,
     );
 
   const listener = createListenerMiddleware();
-  listener.startListening({
-    matcher: forgetsCache,
-    effect(_, {dispatch}) {
-      dispatch(serverQueries.util.resetApiState());
-    },
-  });
 
   const reducer = combineReducers({
     session: persisted(sessionSlice),
-    snapshots: persisted(snapshotSlice),
+    snapshots: persisted(snapshotSlice, SNAPSHOT_WRITE_INTERVAL_MS),
     roster: persisted(rosterSlice),
     decisionQueue: persisted(decisionQueueSlice),
     alert: alertSlice.reducer,
@@ -50,7 +50,17 @@ export function createStore(api: Api, storage: Storage) {
         serializableCheck: false,
       }).concat(listener.middleware, serverQueries.middleware),
   });
-  return {store, persistor: persistStore(store)};
+  const persistor = persistStore(store);
+
+  listener.startListening({
+    matcher: forgetsCache,
+    async effect(_, {dispatch}) {
+      // Also aborts reads in flight, so that their replies are not cached.
+      dispatch(serverQueries.util.resetApiState());
+      await persistor.flush();
+    },
+  });
+  return {store, persistor};
 }
 
 type Store = ReturnType<typeof createStore>['store'];

@@ -24,7 +24,7 @@ export function InvoiceCard({item, hideDebtor}: Props) {
       ]}
       figure={money(item.amountMinor)}
       status={getInvoicePill(item, today)}
-      onPress={() => stack.push('Invoice', {id: item.id})}
+      onPress={() => stack.navigate('Invoice', {id: item.id})}
     />
   );
 }

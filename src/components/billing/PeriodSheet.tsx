@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 import {formatDayAs, getYearPeriod} from '@hallkeep/contract';
-import {Chips, IconButton, Sheet, Text} from '../common';
+import {Chips, IconButton, Sheet, SheetContent, Text} from '../common';
 
 const MONTH_COUNT = 12;
 
@@ -23,7 +23,7 @@ export function PeriodSheet({period, onPick, onClose}: Props) {
   const [year, setYear] = useState(Number(getYearPeriod(period)));
   return (
     <Sheet title="Period" onClose={onClose}>
-      <ScrollView contentContainerClassName="gap-2 p-4 pt-1">
+      <SheetContent>
         <View className="flex-row items-center justify-between rounded-card bg-lavender-10">
           <IconButton
             icon="chevron-left"
@@ -49,7 +49,7 @@ export function PeriodSheet({period, onPick, onClose}: Props) {
             onPick(pickedPeriod);
           }}
         />
-      </ScrollView>
+      </SheetContent>
     </Sheet>
   );
 }

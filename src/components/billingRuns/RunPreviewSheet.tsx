@@ -1,9 +1,8 @@
-import {ScrollView} from 'react-native';
 import {countOf, field, formatNumber, formatPeriod} from '@hallkeep/contract';
 import type {BillingRunResult} from '@hallkeep/contract';
 import {useStack} from '../../navigator/navigation';
 import {useWorkspace} from '../../providers/workspaceContext';
-import {Facts, Sheet, Text} from '../common';
+import {Facts, Sheet, SheetContent, Text} from '../common';
 import {FormSheet} from '../pages';
 import {RunNotices} from './RunNotices';
 
@@ -23,10 +22,10 @@ export function RunPreviewSheet({preview, onConfirm, onClose}: Props) {
   if (created === 0) {
     return (
       <Sheet title="Nothing new to bill" subtitle={subtitle} onClose={onClose}>
-        <ScrollView contentContainerClassName="gap-3 p-4">
+        <SheetContent>
           <Text tone="muted">This run would create no invoices.</Text>
           <RunNotices run={preview} />
-        </ScrollView>
+        </SheetContent>
       </Sheet>
     );
   }

@@ -1,6 +1,8 @@
-import {ScrollView} from 'react-native';
+import {useEffect} from 'react';
+import {Keyboard} from 'react-native';
 import {Button} from './Button';
-import {Sheet} from './Sheet';
+import {Sheet, runAfterSheetCloses} from './Sheet';
+import {SheetContent} from './SheetContent';
 import {Text} from './Text';
 
 interface Props {
@@ -14,21 +16,22 @@ interface Props {
 
 export function ConfirmSheet(props: Props) {
   const {title, message, confirmLabel, danger, onConfirm, onClose} = props;
+  // A sheet avoids only a keyboard that opens after it mounts.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Sheet title={title} onClose={onClose}>
-      <ScrollView contentContainerClassName="gap-3 p-4 pt-1">
+      <SheetContent>
         <Text tone="muted">{message}</Text>
         <Button
           label={confirmLabel}
           look={danger ? 'danger' : 'primary'}
           onPress={() => {
             onClose();
-            // onConfirm may close a parent sheet, and iOS dismisses one modal at a time.
-            requestAnimationFrame(() => onConfirm());
+            runAfterSheetCloses(onConfirm);
           }}
         />
         <Button label="Not now" look="link" onPress={onClose} />
-      </ScrollView>
+      </SheetContent>
     </Sheet>
   );
 }

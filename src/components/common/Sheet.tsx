@@ -29,6 +29,11 @@ const CONTENT_ANIMATION = IS_IOS ? FadeIn.duration(150) : undefined;
 
 const styles = StyleSheet.create({content: {flex: 1}});
 
+/** Defers a callback that may open or close another sheet: iOS changes one modal at a time. */
+export function runAfterSheetCloses(callback: () => void) {
+  requestAnimationFrame(() => callback());
+}
+
 /** Open for as long as it is rendered. */
 export function Sheet({title, subtitle, onClose, tall, children}: SheetProps) {
   const {top, bottom} = useSafeAreaInsets();

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import type {ReactNode} from 'react';
+import {Keyboard} from 'react-native';
 import {useIsOffline} from '../../store/hooks';
 import {Button} from './Button';
 import type {ButtonProps} from './Button';
@@ -17,7 +18,10 @@ export function SheetButton({children, ...button}: Props) {
       <Button
         {...button}
         disabled={isOffline || button.disabled}
-        onPress={() => setOpen(true)}
+        onPress={() => {
+          Keyboard.dismiss();
+          setOpen(true);
+        }}
       />
       {isOpen && children(() => setOpen(false))}
     </>

@@ -25,6 +25,7 @@ export * from './SearchBox';
 export * from './Section';
 export * from './Sheet';
 export * from './SheetButton';
+export * from './SheetContent';
 export * from './Skeleton';
 export * from './StatusPill';
 export * from './StoredImage';

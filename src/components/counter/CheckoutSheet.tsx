@@ -1,8 +1,8 @@
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 import {MAX_ORDER_NOTE_LENGTH, countOf} from '@hallkeep/contract';
 import type {PaymentMethod} from '@hallkeep/contract';
 import {useWorkspace} from '../../providers/workspaceContext';
-import {Input, Sheet, Text} from '../common';
+import {Input, Sheet, SheetContent, Text} from '../common';
 import {FieldFrame} from '../fields';
 import {FieldBox} from '../fields/FieldBox';
 import {OrderTotalsSection} from '../orders/OrderTotalsSection';
@@ -26,9 +26,7 @@ export function CheckoutSheet({onClose, ...payment}: Props) {
       title={`Take ${money(totals.totalMinor)}`}
       subtitle={countOf(itemCount, 'item')}
       onClose={onClose}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-3 px-4 py-2">
+      <SheetContent>
         <CustomerPicker />
         {customer && <VoucherPicker personId={customer.id} />}
         {lines.map(({item, qty}) => (
@@ -54,7 +52,7 @@ export function CheckoutSheet({onClose, ...payment}: Props) {
             />
           </FieldBox>
         </FieldFrame>
-      </ScrollView>
+      </SheetContent>
       <PaymentButtons {...payment} />
     </Sheet>
   );

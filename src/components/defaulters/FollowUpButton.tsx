@@ -10,7 +10,7 @@ interface Props extends Pick<ButtonProps, 'look' | 'pill'> {
 }
 
 export function FollowUpButton({invoiceId, ...button}: Props) {
-  const createFollowUp = useWrite(routes.createFollowUp);
+  const createFollowUp = useWrite(routes.createFollowUp, {keyByContent: true});
   return (
     <SheetButton {...button} label="Add note">
       {close => (

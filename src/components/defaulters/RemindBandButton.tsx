@@ -34,7 +34,7 @@ function formatResult(result: Result) {
 
 export function RemindBandButton({bands}: {bands: BandTotal[]}) {
   const {money} = useWorkspace();
-  const remindBand = useWrite(routes.remindBand);
+  const remindBand = useWrite(routes.remindBand, {keyByContent: true});
   const [result, setResult] = useState<Result>();
   const bandOptions = bands
     .filter(({invoiceCount}) => invoiceCount > 0)

@@ -1,7 +1,6 @@
-import {ScrollView} from 'react-native';
 import {formatNumber} from '@hallkeep/contract';
 import type {UnreachableDebtor} from '@hallkeep/contract';
-import {Section, Sheet, Text} from '../common';
+import {Section, Sheet, SheetContent, Text} from '../common';
 import {ContactCard} from './ContactCard';
 
 const MAX_LISTED_DEBTORS = 50;
@@ -22,7 +21,7 @@ export function ReminderResultSheet({
   const unlistedCount = unreachableDebtors.length - MAX_LISTED_DEBTORS;
   return (
     <Sheet {...sheet}>
-      <ScrollView contentContainerClassName="gap-3 p-4 pt-1">
+      <SheetContent>
         <Text tone="muted">{message}</Text>
         {unreachableDebtors
           .slice(0, MAX_LISTED_DEBTORS)
@@ -45,7 +44,7 @@ export function ReminderResultSheet({
             contacts.
           </Text>
         )}
-      </ScrollView>
+      </SheetContent>
     </Sheet>
   );
 }

@@ -12,7 +12,7 @@ export function BookingStatusButtons({
   now: Date;
 }) {
   const {can, role} = useWorkspace();
-  const write = useWrite(routes.changeBookingStatus);
+  const write = useWrite(routes.changeBookingStatus, {keyByContent: true});
   const changeStatus = (status: BookingStatus) =>
     write({id: booking.id, body: {status, version: booking.version}});
   if (!can('bookings:workOwn') || !canCancelBooking(booking, role, now)) {

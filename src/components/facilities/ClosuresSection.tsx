@@ -14,7 +14,7 @@ interface Props {
 
 export function ClosuresSection({facilityId: id, day}: Props) {
   const {can, zone, today} = useWorkspace();
-  const createClosure = useWrite(routes.createClosure);
+  const createClosure = useWrite(routes.createClosure, {keyByContent: true});
   const addButton = (
     <SheetButton look="link" label="Add closure">
       {close => (

@@ -1,4 +1,5 @@
 import {useContext} from 'react';
+import {Keyboard} from 'react-native';
 import {useIsOffline} from '../../store/hooks';
 import type {Form} from '../../utils/forms/useForm';
 import {FormContext} from '../../utils/forms/useFormField';
@@ -38,7 +39,10 @@ export function SubmitButton({
         look={look}
         busy={form.formik.isSubmitting}
         disabled={isOffline}
-        onPress={form.formik.submitForm}
+        onPress={() => {
+          Keyboard.dismiss();
+          form.formik.submitForm();
+        }}
       />
     </>
   );

@@ -8,7 +8,7 @@ import {useWrite} from '../../store/queries';
 /** Picks images and uploads them in order. A failure stops the batch and keeps earlier uploads. */
 export function useImageUpload(onUploaded: (batchUrls: string[]) => void) {
   const {pickImages} = useDevice();
-  const uploadImage = useWrite(routes.uploadImage);
+  const uploadImage = useWrite(routes.uploadImage, {keyByContent: true});
   const [progress, setProgress] = useState<number>();
   const [errorMessage, setErrorMessage] = useState<string>();
 
@@ -26,8 +26,6 @@ export function useImageUpload(onUploaded: (batchUrls: string[]) => void) {
         setProgress(index / files.length);
         const {url} = await uploadImage({
           file,
-          // A key kept after a lost reply would conflict with the next file.
-          idempotencyKey: undefined,
           onProgress: fraction =>
             setProgress((index + fraction) / files.length),
         });

@@ -17,7 +17,7 @@ interface Props {
 
 export function CommitImportControls({fileImport, label, effect, done}: Props) {
   const {id, version, status, counts, progress} = fileImport;
-  const commitImport = useWrite(routes.commitImport);
+  const commitImport = useWrite(routes.commitImport, {keyByContent: true});
   const updateImport = useUpdateImport();
   const [isCommitting, setCommitting] = useState(false);
   // The consent lapses when a new preview changes the version.

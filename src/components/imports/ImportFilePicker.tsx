@@ -18,7 +18,7 @@ import {UploadWell} from '../fields';
 export function ImportFilePicker({kind}: {kind: ImportKind}) {
   const stack = useStack();
   const {pickFile} = useDevice();
-  const createImport = useWrite(routes.createImport);
+  const createImport = useWrite(routes.createImport, {keyByContent: true});
   const [progress, setProgress] = useState<number>();
   const [errorMessage, setErrorMessage] = useState<string>();
 
@@ -36,8 +36,6 @@ export function ImportFilePicker({kind}: {kind: ImportKind}) {
       const {id} = await createImport({
         body: {kind},
         file,
-        // A key kept after a lost reply would conflict with the next file.
-        idempotencyKey: undefined,
         onProgress: setProgress,
       });
       stack.navigate('Import', {id});

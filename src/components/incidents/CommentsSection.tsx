@@ -13,7 +13,7 @@ interface Props {
 
 export function CommentsSection({incident, canComment}: Props) {
   const {id, comments, personName} = incident;
-  const addComment = useWrite(routes.addIncidentComment);
+  const addComment = useWrite(routes.addIncidentComment, {keyByContent: true});
   const addButton = (
     <SheetButton look="link" label="Add comment">
       {close => (

@@ -8,7 +8,9 @@ import {Card, CheckRow} from '../common';
 export function AttendanceCard({item}: {item: MeetingAttendance}) {
   const isOffline = useIsOffline();
   const {run, isBusy} = useTask();
-  const setAttendance = useWrite(routes.setMeetingAttendance);
+  const setAttendance = useWrite(routes.setMeetingAttendance, {
+    keyByContent: true,
+  });
   const body = {personIds: [item.id], present: !item.present};
   return (
     <Card className="flex-row">

@@ -10,7 +10,7 @@ export function PrepareMinutesCard({meeting: {id}}: {meeting: Meeting}) {
   const stack = useStack();
   const {pickFile} = useDevice();
   const renderMinutes = useWrite(routes.renderMinutes);
-  const uploadMinutes = useWrite(routes.uploadMinutes);
+  const uploadMinutes = useWrite(routes.uploadMinutes, {keyByContent: true});
   const terms = useRead(routes.listOfficeTerms, {query: {signsMinutes: true}});
   const signerNames = new Set(terms.data?.items.map(term => term.personName));
   const hasSigners = signerNames.size > 0;

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import {nanoid} from '@reduxjs/toolkit';
 import {MAX_MESSAGE_LENGTH, routes} from '@hallkeep/contract';
 import {useIsOffline} from '../../store/hooks';
 import {useWrite} from '../../store/queries';
@@ -8,21 +7,17 @@ import {useTask} from '../../utils/feedback/useTask';
 import {IconButton, Input} from '../common';
 import {DiscardGuard} from '../pages/DiscardGuard';
 
-// The key changes with the text, so that only an unchanged retry is deduplicated.
-const createDraft = (text = '') => ({text, idempotencyKey: nanoid()});
-
 export function MessageComposer({personId}: {personId: string}) {
   const isOffline = useIsOffline();
   const {run, isBusy} = useTask();
-  const sendMessage = useWrite(routes.sendMessage);
-  const [draft, setDraft] = useState(createDraft);
-  const {text, idempotencyKey} = draft;
+  const sendMessage = useWrite(routes.sendMessage, {keyByContent: true});
+  const [text, setText] = useState('');
   const hasText = text.trim() !== '';
 
   async function sendDraft() {
-    await sendMessage({id: personId, body: {text}, idempotencyKey});
+    await sendMessage({id: personId, body: {text}});
     // Keeps anything typed while the request was in flight.
-    setDraft(current => createDraft(current.text.replace(text, '')));
+    setText(current => current.replace(text, ''));
   }
 
   return (
@@ -34,7 +29,7 @@ export function MessageComposer({personId}: {personId: string}) {
           placeholder="Write a message"
           maxLength={MAX_MESSAGE_LENGTH}
           value={text}
-          onChangeText={nextText => setDraft(createDraft(nextText))}
+          onChangeText={setText}
           className="max-h-32"
         />
       </View>

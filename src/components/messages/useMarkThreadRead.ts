@@ -2,14 +2,16 @@ import {useEffect, useEffectEvent, useRef} from 'react';
 import {AppState} from 'react-native';
 import {routes} from '@hallkeep/contract';
 import type {Thread} from '@hallkeep/contract';
-import {useWrite} from '../../store/queries';
+import {useUpdatedAt, useWrite} from '../../store/queries';
 import type {Reading} from '../../store/queries';
 
 /** Marks the thread as read up to `newestMessageId`, unless the app is in the background. */
 export function useMarkThreadRead(
-  {data: thread, updatedAt}: Reading<Thread>,
+  reading: Reading<Thread>,
   newestMessageId?: string,
 ) {
+  const thread = reading.data;
+  const updatedAt = useUpdatedAt(reading);
   const markThreadRead = useWrite(routes.markThreadRead);
   const markedMessageId = useRef<string>(undefined);
 

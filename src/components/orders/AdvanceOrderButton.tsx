@@ -12,7 +12,7 @@ export function AdvanceOrderButton({
   order: Order;
   pill?: boolean;
 }) {
-  const changeStatus = useWrite(routes.changeOrderStatus);
+  const changeStatus = useWrite(routes.changeOrderStatus, {keyByContent: true});
   const setStatus = (status: OrderStatus) =>
     changeStatus({id: order.id, body: {status}});
 

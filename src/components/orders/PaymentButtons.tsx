@@ -13,7 +13,7 @@ interface Props {
   onPayLater?(): Promise<unknown>;
 }
 
-/** One tap picks the method and submits. A failure is shown inline, since a sheet covers toasts. */
+/** One tap picks the method and submits.  A failure stays visible until the next tap. */
 export function PaymentButtons({onPay, onPayLater}: Props) {
   const isOffline = useIsOffline();
   const {run, isBusy} = useTask();

@@ -1,9 +1,8 @@
 import {useState} from 'react';
-import {ScrollView} from 'react-native';
 import type {AnyObjectSchema} from 'yup';
 import {useForm} from '../../utils/forms/useForm';
 import type {FormOptions} from '../../utils/forms/useForm';
-import {Sheet} from '../common';
+import {Sheet, SheetContent, runAfterSheetCloses} from '../common';
 import type {SheetProps} from '../common';
 import {FormProvider} from '../fields/FormProvider';
 import {SubmitButton} from '../fields/SubmitButton';
@@ -31,24 +30,32 @@ export function FormSheet<Schema extends AnyObjectSchema, Result>({
     ...options,
     onSaved(result) {
       onClose();
-      options.onSaved?.(result);
+      runAfterSheetCloses(() => options.onSaved?.(result));
     },
   });
+
+  function requestClose() {
+    // Closing now would hide a failure and drop the request's idempotency key.
+    if (form.formik.isSubmitting) {
+      return;
+    }
+    if (form.formik.dirty) {
+      setLeaving(true);
+    } else {
+      onClose();
+    }
+  }
+
   return (
-    <Sheet
-      title={title}
-      subtitle={subtitle}
-      onClose={form.formik.dirty ? () => setLeaving(true) : onClose}>
+    <Sheet title={title} subtitle={subtitle} onClose={requestClose}>
       <FormProvider form={form}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName="gap-3 p-4 pt-3">
+        <SheetContent>
           {children}
           <SubmitButton
             label={submitLabel}
             look={danger ? 'danger' : 'primary'}
           />
-        </ScrollView>
+        </SheetContent>
       </FormProvider>
       {isLeaving && (
         <DiscardSheet onConfirm={onClose} onClose={() => setLeaving(false)} />

@@ -5,6 +5,7 @@ import {dayIn, timeIn} from '@hallkeep/contract';
 import {WorkspaceContext} from '../../providers/workspaceContext';
 import type {OpenWorkspace} from '../../providers/workspaceContext';
 import {useIsOffline} from '../../store/hooks';
+import {useUpdatedAt} from '../../store/queries';
 import type {Reading} from '../../store/queries';
 import {Notice} from '../common';
 
@@ -21,10 +22,11 @@ function lastUpdated(at: number, workspace: OpenWorkspace | null) {
 export function FreshnessNotice({reading}: {reading?: Reading<unknown>}) {
   const workspace = useContext(WorkspaceContext);
   const isOffline = useIsOffline();
-  if (!isOffline && !(reading?.data && reading.failure)) {
+  const isStale = isOffline || Boolean(reading?.data && reading.failure);
+  const at = useUpdatedAt(isStale ? reading : undefined);
+  if (!isStale) {
     return null;
   }
-  const at = reading?.updatedAt;
   const age = at ? ` – last updated ${lastUpdated(at, workspace)}` : '';
   const retry = reading && {label: 'Retry', onPress: reading.refresh};
   return (

@@ -7,9 +7,9 @@ import type {ItemOf, ListRoute, RouteInput} from '../../store/queries';
 import {isSameData} from '../../utils/data/isSameData';
 import type {EmptyStateProps} from '../common';
 import {ListControls} from './ListControls';
+import type {CardOf} from './ListRow';
 import {Page} from './Page';
 import {PagedList} from './PagedList';
-import type {CardOf} from './PagedList';
 import {noMatches, useSearch} from './useSearch';
 
 export interface ListFilter<R extends ListRoute> {

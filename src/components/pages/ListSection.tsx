@@ -3,7 +3,8 @@ import {useRead} from '../../store/queries';
 import type {ItemOf, ListRoute, Reading, RouteInput} from '../../store/queries';
 import {Button, Notice, Section, Skeleton, Text} from '../common';
 import type {SectionProps} from '../common';
-import type {CardOf} from './PagedList';
+import {ListRow} from './ListRow';
+import type {CardOf} from './ListRow';
 
 interface Props<R extends ListRoute> extends SectionProps {
   route: R;
@@ -24,7 +25,7 @@ export function ListSection<R extends ListRoute>(props: Props<R>) {
     <Section {...section}>
       {children}
       {data?.items.map(item => (
-        <Card key={item.id} item={item} />
+        <ListRow key={item.id} Card={Card} item={item} />
       ))}
       {data?.items.length === 0 && (
         <Text size={14} tone="muted">

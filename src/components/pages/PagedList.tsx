@@ -1,15 +1,14 @@
-import {memo, useCallback, useEffect, useMemo, useRef} from 'react';
-import type {ComponentType, ReactNode} from 'react';
+import {useCallback, useEffect, useRef} from 'react';
+import type {ReactNode} from 'react';
 import {FlatList, View} from 'react-native';
 import type {ViewToken} from 'react-native';
 import type {Listing} from '../../store/queries';
-import {isSameData} from '../../utils/data/isSameData';
 import {EmptyState, Skeleton} from '../common';
 import type {EmptyStateProps} from '../common';
+import {ListRow} from './ListRow';
+import type {CardOf} from './ListRow';
 import {Pending} from './Pending';
 import {usePullToRefresh} from './usePullToRefresh';
-
-export type CardOf<Item> = ComponentType<{item: Item}>;
 
 interface Props<Item> {
   listing: Listing<Item>;
@@ -26,14 +25,14 @@ const idOf = ({id}: {id: string}) => id;
 
 export function PagedList<Item extends {id: string}>(props: Props<Item>) {
   const {listing, Card, empty, summary, inverted} = props;
-  const renderItem = useMemo(() => {
-    const Row = memo(Card, (old, next) => isSameData(old.item, next.item));
-    return ({item}: {item: Item}) => (
-      <View className="pb-2">
-        <Row item={item} />
+  const renderItem = useCallback(
+    ({item}: {item: Item}) => (
+      <View testID="list row" className="pb-2">
+        <ListRow Card={Card} item={item} />
       </View>
-    );
-  }, [Card]);
+    ),
+    [Card],
+  );
 
   // FlatList refuses a new callback for this after its first render.
   const latest = useRef(listing);
@@ -56,6 +55,8 @@ export function PagedList<Item extends {id: string}>(props: Props<Item>) {
       keyExtractor={idOf}
       renderItem={renderItem}
       windowSize={7}
+      // Android dismisses the sheet of a clipped row, and the keyboard can clip one.
+      removeClippedSubviews={false}
       onViewableItemsChanged={onRowsInView}
       keyboardShouldPersistTaps="handled"
       // An inverted FlatList would also flip the empty state.

@@ -24,7 +24,9 @@ export function RegistrationListScreen({route}: ScreenProps<{id: string}>) {
   const now = useNow();
   const {run} = useTask();
   const [isPicking, setPicking] = useState(false);
-  const createRegistration = useWrite(routes.createRegistration);
+  const createRegistration = useWrite(routes.createRegistration, {
+    keyByContent: true,
+  });
   const activity = useRead(routes.getPost, {id}).data;
   const state = activity && getRegistrationState(activity, now, zone);
   const notice = state && stateNotices[state];

@@ -18,7 +18,7 @@ const applicantSource: RecordSource<typeof routes.listPeople> = {
 
 export function ApprovalScreen() {
   const noun = personNouns[useWorkspace().module];
-  const approvePeople = useWrite(routes.approvePeople);
+  const approvePeople = useWrite(routes.approvePeople, {keyByContent: true});
   const [selection, setSelection] = useState<Choice[]>([]);
 
   async function approveSelection() {

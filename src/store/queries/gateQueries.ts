@@ -1,7 +1,6 @@
 import {routes} from '@hallkeep/contract';
 import type {ReplyOf} from '@hallkeep/contract';
-import {failureOf, signedOut} from '../../api/ApiError';
-import {callServer} from '../callServer';
+import {signedOut} from '../../api/ApiError';
 import type {SessionOwner} from '../callServer';
 import {serverQueries} from './serverQueries';
 
@@ -13,19 +12,19 @@ export const gateQueries = serverQueries.injectEndpoints({
     // `today` is only a cache key: it triggers a refetch at midnight.
     getRoster: build.query<Roster, {workspaceId: string; today: string}>({
       providesTags: routes.getGateRoster.topics,
-      async queryFn({workspaceId}, {dispatch, getState}) {
-        try {
-          const roster: unknown = await dispatch(
-            callServer(api => api.call(routes.getGateRoster, {workspaceId})),
-          );
-          // Discards a reply that arrives after a sign-out or a workspace switch.
-          const {workspace} = (getState() as SessionOwner).session;
-          return workspace?.id === workspaceId
-            ? {data: roster as Roster}
-            : {error: signedOut().failure};
-        } catch (error) {
-          return {error: failureOf(error)};
+      async queryFn({workspaceId}, {getState}, _options, sendRead) {
+        const {data, error} = await sendRead({
+          path: routes.getGateRoster.path,
+          input: {workspaceId},
+        });
+        if (error) {
+          return {error};
         }
+        // Discards a reply that arrives after a workspace switch.
+        const {workspace} = (getState() as SessionOwner).session;
+        return workspace?.id === workspaceId
+          ? {data: data as Roster}
+          : {error: signedOut().failure};
       },
     }),
   }),

@@ -34,10 +34,19 @@ export function nextPageToFetch(
   return {};
 }
 
-/** A row that moved may stand on both a fresh page and an old one. */
-export function uniqueItems<Item extends {id: string}>(pages: Page<Item>[]) {
-  const seen = new Set<string>();
-  return pages
-    .flatMap(page => page.items)
-    .filter(({id}) => !seen.has(id) && seen.add(id));
+/** The rows of `pages` with the page index of each. A row that moved can be on two pages, and is listed once. */
+export function mergePages<Item extends {id: string}>(pages: Page<Item>[]) {
+  const seenIds = new Set<string>();
+  const items: Item[] = [];
+  const pageIndexes: number[] = [];
+  for (const [pageIndex, page] of pages.entries()) {
+    for (const item of page.items) {
+      if (!seenIds.has(item.id)) {
+        seenIds.add(item.id);
+        items.push(item);
+        pageIndexes.push(pageIndex);
+      }
+    }
+  }
+  return {items, pageIndexes};
 }

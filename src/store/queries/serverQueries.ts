@@ -1,16 +1,17 @@
-import {createApi, fakeBaseQuery} from '@reduxjs/toolkit/query/react';
+import {createApi} from '@reduxjs/toolkit/query/react';
+import type {BaseQueryFn} from '@reduxjs/toolkit/query/react';
 import {pathOf, routes, topics} from '@hallkeep/contract';
-import type {Route} from '@hallkeep/contract';
+import type {Role, Route} from '@hallkeep/contract';
 import {failureOf} from '../../api/ApiError';
 import type {Failure} from '../../api/ApiError';
 import {callServer} from '../callServer';
-import type {SessionOwner} from '../callServer';
-import {snapshotDropped, snapshotTaken} from '../slices/snapshotSlice';
 
 /** A read as plain data: the route's path pattern, and what fills it. */
 export interface Read {
   path: string;
-  input: {workspaceId?: string; query?: object};
+  input: {workspaceId?: string; query?: {q?: string}};
+  /** Only a part of the cache key, so that one role never sees another's replies. */
+  role?: Role;
 }
 
 const readRoutes = new Map<string, Route>(
@@ -19,46 +20,43 @@ const readRoutes = new Map<string, Route>(
     .map(route => [route.path, route]),
 );
 
-const routeOf = ({path}: Read) => readRoutes.get(path)!;
+const getRoute = ({path}: Read) => readRoutes.get(path)!;
 
-export const keyOf = (read: Read) =>
-  pathOf(routeOf(read), read.input) + JSON.stringify(read.input.query ?? {});
+export const getCacheKey = (read: Read) =>
+  [
+    read.role,
+    pathOf(getRoute(read), read.input),
+    JSON.stringify(read.input.query ?? {}),
+  ].join(' ');
 
 export const isWithheld = (failure?: Failure) =>
   failure?.code === 'not_permitted' || failure?.code === 'not_found';
 
+const sendRead: BaseQueryFn<Read, unknown, Failure> = async (
+  read,
+  {dispatch},
+) => {
+  try {
+    const data: unknown = await dispatch(
+      callServer(api => api.call(getRoute(read), {...read.input})),
+    );
+    return {data};
+  } catch (error) {
+    return {error: failureOf(error)};
+  }
+};
+
 /** One endpoint serves every read, since the route table already names their tags. */
 export const serverQueries = createApi({
   reducerPath: 'queries',
-  baseQuery: fakeBaseQuery<Failure>(),
+  baseQuery: sendRead,
   tagTypes: topics,
   refetchOnMountOrArgChange: true,
   endpoints: build => ({
     read: build.query<unknown, Read>({
-      serializeQueryArgs: ({queryArgs}) => keyOf(queryArgs),
-      providesTags: (_, __, read) => routeOf(read).topics ?? [],
-      async queryFn(read, {dispatch, getState}) {
-        const readerId = () => (getState() as SessionOwner).session.user?.id;
-        const askedBy = readerId();
-        const key = keyOf(read);
-        try {
-          const data: unknown = await dispatch(
-            callServer(api => api.call(routeOf(read), {...read.input})),
-          );
-          if (askedBy === readerId()) {
-            dispatch(
-              snapshotTaken({key, json: JSON.stringify(data), at: Date.now()}),
-            );
-          }
-          return {data};
-        } catch (thrown) {
-          const error = failureOf(thrown);
-          if (isWithheld(error)) {
-            dispatch(snapshotDropped(key));
-          }
-          return {error};
-        }
-      },
+      query: read => read,
+      serializeQueryArgs: ({queryArgs}) => getCacheKey(queryArgs),
+      providesTags: (_, __, read) => getRoute(read).topics ?? [],
     }),
   }),
 });

@@ -1,7 +1,7 @@
 import {MAX_PAGE_SIZE} from '@hallkeep/contract';
-import type {Page, Route} from '@hallkeep/contract';
-import {callServer} from '../callServer';
+import type {Page} from '@hallkeep/contract';
 import {useAppDispatch} from '../hooks';
+import {fetchPage} from './fetchPage';
 import {useWorkspaceId} from './routeInput';
 import type {RouteInput} from './routeInput';
 import type {ItemOf, ListRoute} from './useList';
@@ -14,12 +14,13 @@ export function useFetchAll<R extends ListRoute>(route: R) {
     const items: ItemOf<R>[] = [];
     let cursor: string | undefined;
     do {
-      const query = {...input.query, limit: MAX_PAGE_SIZE, cursor};
-      const request = {workspaceId, ...input, query};
-      const reply: unknown = await dispatch(
-        callServer(api => api.call<Route>(route, request)),
+      const page: Page<ItemOf<R>> = await dispatch(
+        fetchPage<ItemOf<R>>(
+          route,
+          {workspaceId, ...input},
+          {cursor, limit: MAX_PAGE_SIZE},
+        ),
       );
-      const page = reply as Page<ItemOf<R>>;
       items.push(...page.items);
       cursor = page.nextCursor ?? undefined;
     } while (cursor);

@@ -19,7 +19,7 @@ export function useGateRoster(
   );
   return {
     data: stored?.visitors,
-    updatedAt: stored?.updatedAt,
+    selectUpdatedAt: () => stored?.updatedAt,
     failure: error as Failure | undefined,
     refresh: refetch,
   };

@@ -23,7 +23,7 @@ function useCheck<Report>(
     const {signal} = controller;
     dispatch(callServer(api => check(api, signal)))
       .then(
-        data => ({data, updatedAt: Date.now()}),
+        data => ({data}),
         (error: unknown) => ({failure: failureOf(error)}),
       )
       .then(outcome => signal.aborted || setResult(outcome));

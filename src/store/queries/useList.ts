@@ -1,15 +1,14 @@
 import {useEffect, useEffectEvent, useMemo, useState} from 'react';
-import {PAGE_SIZE} from '@hallkeep/contract';
 import type {Page, ReplyOf, Route} from '@hallkeep/contract';
 import {failureOf} from '../../api/ApiError';
 import type {Failure} from '../../api/ApiError';
-import {callServer} from '../callServer';
 import {useAppDispatch} from '../hooks';
-import {chainPages, nextPageToFetch, uniqueItems} from './pageChain';
+import {fetchPage} from './fetchPage';
+import {chainPages, mergePages, nextPageToFetch} from './pageChain';
 import type {FetchedPage, PageRange} from './pageChain';
 import {useWorkspaceId} from './routeInput';
 import type {RouteInput} from './routeInput';
-import {useRead} from './useRead';
+import {useRead, useUpdatedAt} from './useRead';
 import type {Reading} from './useRead';
 
 const ROWS_AHEAD = 20;
@@ -41,7 +40,6 @@ export function useList<R extends ListRoute>(
   const dispatch = useAppDispatch();
   const workspaceId = useWorkspaceId();
   const first = useRead(route, input) as Reading<Page<Item>>;
-  const round = first.updatedAt;
 
   const list = JSON.stringify([route.path, input]);
   const atTop: Scroll<Item> = {list, later: [], inView: [0, 0]};
@@ -54,14 +52,15 @@ export function useList<R extends ListRoute>(
     () => chainPages(first.data, scroll.later),
     [first.data, scroll.later],
   );
+  const needsLaterPages = scroll.inView[1] > 0;
+  const round = useUpdatedAt(needsLaterPages ? first : undefined);
   const {index, cursor} = nextPageToFetch(pages, scroll.inView, round);
 
-  const fetchPage = useEffectEvent(async () => {
-    const request = {workspaceId, ...input, query: {...input.query, cursor}};
-    const page: unknown = await dispatch(
-      callServer(api => api.call<Route>(route, request)),
+  const fetchNextPage = useEffectEvent(async () => {
+    const page = await dispatch(
+      fetchPage<Item>(route, {workspaceId, ...input}, {cursor}),
     );
-    return {...(page as Page<Item>), cursor, round};
+    return {...page, cursor, round};
   });
 
   useEffect(() => {
@@ -78,20 +77,23 @@ export function useList<R extends ListRoute>(
           ? Object.assign([...now.later], {[index - 1]: page})
           : now.later,
       }));
-    fetchPage().then(settle, error => settle(undefined, failureOf(error)));
+    fetchNextPage().then(settle, error => settle(undefined, failureOf(error)));
     return () => {
       isWanted = false;
     };
   }, [list, index, cursor, round]);
 
+  const {items, pageIndexes} = useMemo(() => mergePages(pages), [pages]);
+  const hasMore = Boolean(pages.at(-1)?.nextCursor);
+  const lastPageIndex = hasMore ? pages.length : pages.length - 1;
   return {
     ...first,
-    data: useMemo(() => (pages[0] ? uniqueItems(pages) : undefined), [pages]),
+    data: first.data && items,
     failure: first.failure ?? (index ? scroll.failure : undefined),
-    hasMore: Boolean(pages.at(-1)?.nextCursor),
+    hasMore,
     showRows(firstRow, lastRow) {
-      const from = Math.floor(firstRow / PAGE_SIZE);
-      const to = Math.floor((lastRow + ROWS_AHEAD) / PAGE_SIZE);
+      const from = pageIndexes[firstRow] ?? 0;
+      const to = pageIndexes[lastRow + ROWS_AHEAD] ?? lastPageIndex;
       setScroll(now =>
         now.inView[0] === from && now.inView[1] === to
           ? now

@@ -1,19 +1,35 @@
-import {useMemo, useState} from 'react';
-import {useIsFocused} from '@react-navigation/native';
-import {skipToken} from '@reduxjs/toolkit/query/react';
+import {useCallback, useContext, useMemo} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
 import type {ReplyOf, Route} from '@hallkeep/contract';
 import type {Failure} from '../../api/ApiError';
+import {WorkspaceContext} from '../../providers/workspaceContext';
+import type {RootState} from '../createStore';
 import {useAppDispatch, useAppSelector} from '../hooks';
-import {useWorkspaceId} from './routeInput';
+import {createReadSelectors} from './createReadSelectors';
 import type {RouteInput} from './routeInput';
-import {isWithheld, keyOf, serverQueries} from './serverQueries';
+import {serverQueries} from './serverQueries';
+import type {Read} from './serverQueries';
 
 export interface Reading<Data> {
   /** The latest reply, or until one comes, the last that was cached. */
   data?: Data;
   failure?: Failure;
-  updatedAt?: number;
+  /** A selector, so that an unchanged reply re-renders only what uses its time. */
+  selectUpdatedAt?(state: RootState): number | undefined;
   refresh(): Promise<unknown>;
+}
+
+const fetchRead = (read: Read, {subscribe}: {subscribe: boolean}) =>
+  serverQueries.endpoints.read.initiate(read, {subscribe, forceRefetch: true});
+
+/** The result keeps its reference while the content of `input` is unchanged. */
+function useStableRead({path}: Route, input: object | null) {
+  const workspace = useContext(WorkspaceContext);
+  const role = path.includes('workspaceId') ? workspace?.role : undefined;
+  const json = JSON.stringify(
+    input && {path, role, input: {workspaceId: workspace?.id, ...input}},
+  );
+  return useMemo(() => JSON.parse(json) as Read | null, [json]);
 }
 
 /**
@@ -25,42 +41,25 @@ export function useRead<R extends Route & {method: 'GET'}>(
   input: RouteInput<R> | null,
 ): Reading<ReplyOf<R>> {
   const dispatch = useAppDispatch();
-  const workspaceId = useWorkspaceId();
-  const read = input && {path: route.path, input: {workspaceId, ...input}};
-  const key = read && keyOf(read);
+  const read = useStableRead(route, input);
 
-  const isFocused = useIsFocused();
-  const query = serverQueries.useReadQuery((isFocused && read) || skipToken);
-  const failure = query.isError ? (query.error as Failure) : undefined;
-
-  // Outlives the subscription, which ends when another screen covers this one.
-  const [held, hold] = useState<{
-    key: typeof key;
-    data: unknown;
-    at?: number;
-  }>();
-  const {currentData, fulfilledTimeStamp} = query;
-  if (currentData && (held?.key !== key || held.at !== fulfilledTimeStamp)) {
-    hold({key, data: currentData, at: fulfilledTimeStamp});
-  }
-  const fresh = held?.key === key ? held : undefined;
-
-  const snapshot = useAppSelector(({snapshots}) =>
-    fresh ? undefined : snapshots.recent.find(each => each.key === key),
-  );
-  const cached = useMemo(
-    () =>
-      snapshot && {data: JSON.parse(snapshot.json) as unknown, at: snapshot.at},
-    [snapshot],
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = read && dispatch(fetchRead(read, {subscribe: true}));
+      return () => subscription?.unsubscribe();
+    }, [dispatch, read]),
   );
 
-  const shown = isWithheld(failure) ? undefined : (fresh ?? cached);
-  const options = {subscribe: false, forceRefetch: true};
+  const selectors = useMemo(() => createReadSelectors(read), [read]);
+  const data = useAppSelector(selectors.selectData) as ReplyOf<R> | null;
   return {
-    data: shown?.data as ReplyOf<R> | undefined,
-    updatedAt: shown?.at,
-    failure,
-    refresh: async () =>
-      read && dispatch(serverQueries.endpoints.read.initiate(read, options)),
+    data: data ?? undefined,
+    failure: useAppSelector(selectors.selectFailure),
+    selectUpdatedAt: selectors.selectUpdatedAt,
+    refresh: async () => read && dispatch(fetchRead(read, {subscribe: false})),
   };
 }
+
+/** When the data of `reading` was fetched. */
+export const useUpdatedAt = (reading?: Reading<unknown>) =>
+  useAppSelector(state => reading?.selectUpdatedAt?.(state));

@@ -1,10 +1,10 @@
-import {createSlice, isAnyOf} from '@reduxjs/toolkit';
-import type {PayloadAction} from '@reduxjs/toolkit';
+import {createSlice, isAnyOf, original} from '@reduxjs/toolkit';
+import {getCacheKey, isWithheld, serverQueries} from '../queries/serverQueries';
 import {accessChanged, signedIn, signedOut} from './sessionSlice';
 
 // Android has limited a stored value to about 2 MB. A character takes up to
 // three bytes, and redux-persist escapes each quote.
-export const MAX_CACHE_CHARACTERS = 600_000;
+const MAX_CACHE_CHARACTERS = 600_000;
 
 export interface Snapshot {
   key: string;
@@ -15,26 +15,53 @@ export interface Snapshot {
 
 export const forgetsCache = isAnyOf(signedIn, signedOut, accessChanged);
 
+const initialState = {recent: [] as Snapshot[]};
+
+const removeSnapshot = (snapshots: Snapshot[], removedKey: string) =>
+  snapshots.filter(({key}) => key !== removedKey);
+
+function trimToSizeLimit(snapshots: Snapshot[]) {
+  let remainingSize = MAX_CACHE_CHARACTERS;
+  return snapshots.filter(({key, json}) => {
+    const size = key.length + json.length;
+    if (size > remainingSize) {
+      return false;
+    }
+    remainingSize -= size;
+    return true;
+  });
+}
+
+const {matchFulfilled, matchRejected} = serverQueries.endpoints.read;
+
 /** The last reply to each read, newest first, for a cold start and for offline. */
 export const snapshotSlice = createSlice({
   name: 'snapshots',
-  initialState: {recent: [] as Snapshot[]},
-  reducers: {
-    snapshotTaken(state, {payload}: PayloadAction<Snapshot>) {
-      const older = state.recent.filter(({key}) => key !== payload.key);
-      let room = MAX_CACHE_CHARACTERS;
-      state.recent = [payload, ...older].filter(({key, json}) => {
-        const fits = key.length + json.length <= room;
-        room -= fits ? key.length + json.length : 0;
-        return fits;
-      });
-    },
-    snapshotDropped(state, {payload}: PayloadAction<string>) {
-      state.recent = state.recent.filter(({key}) => key !== payload);
-    },
-  },
+  initialState,
+  reducers: {snapshotsCleared: () => initialState},
   extraReducers: builder =>
-    builder.addMatcher(forgetsCache, () => ({recent: []})),
+    builder
+      .addMatcher(matchFulfilled, (state, {payload, meta}) => {
+        const read = meta.arg.originalArgs;
+        // A few searches would evict the lists that are needed offline.
+        if (read.input.query?.q) {
+          return;
+        }
+        const key = getCacheKey(read);
+        state.recent = trimToSizeLimit([
+          {key, json: JSON.stringify(payload), at: meta.fulfilledTimeStamp},
+          ...removeSnapshot(original(state)!.recent, key),
+        ]);
+      })
+      .addMatcher(matchRejected, (state, {payload, meta}) => {
+        if (isWithheld(payload)) {
+          state.recent = removeSnapshot(
+            state.recent,
+            getCacheKey(meta.arg.originalArgs),
+          );
+        }
+      })
+      .addMatcher(forgetsCache, () => initialState),
 });
 
-export const {snapshotTaken, snapshotDropped} = snapshotSlice.actions;
+export const {snapshotsCleared} = snapshotSlice.actions;
