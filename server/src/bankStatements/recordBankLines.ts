@@ -2,7 +2,8 @@ import {allocatePayment} from '@hallkeep/contract';
 import type {MatchReason} from '@hallkeep/contract';
 import {recordPayments} from '../billing/recordPayments';
 import type {NewPayment} from '../billing/recordPayments';
-import {BatchWriter} from '../imports/BatchWriter';
+import {splitIntoBatches} from '../imports/batches';
+import {runWithProgress} from '../imports/runWithProgress';
 import {MultiMap} from '../imports/worker/MultiMap';
 import {truncateText} from '../imports/worker/text';
 import type {Write} from '../platform/scopes';
@@ -132,9 +133,7 @@ export async function recordBankLines(tx: Write, importId: string) {
   if (lines.length === 0) {
     return;
   }
-  const writer = new BatchWriter(tx, importId);
-  writer.addRecords(await settleLines(tx, lines), batch =>
-    saveSettlements(tx, batch),
-  );
-  await writer.writeAll();
+  const batches = splitIntoBatches(await settleLines(tx, lines));
+  const steps = batches.map(batch => () => saveSettlements(tx, batch));
+  await runWithProgress(tx, importId, steps);
 }

@@ -3,8 +3,10 @@ import {recordStockMovements} from '../catalogue/stock';
 import {creditPoints} from '../loyalty/creditPoints';
 import {upsertRecords} from '../platform/database/upsertRecords';
 import type {Write} from '../platform/scopes';
-import {BatchWriter} from './BatchWriter';
-import type {ImportChanges} from './types';
+import {parseBatch} from './batches';
+import type {JsonBatch} from './batches';
+import {runWithProgress} from './runWithProgress';
+import type {BatchedPlan} from './types';
 
 const UNIT_COLUMNS = {label: 'text', areaSqm: 'numeric', archived: 'boolean'};
 
@@ -34,35 +36,22 @@ const ITEM_COLUMNS = {
   status: 'text',
 };
 
-export async function applyChanges(
-  tx: Write,
-  importId: string,
-  changes: ImportChanges,
-) {
-  const writer = new BatchWriter(tx, importId);
-  writer.addRecords(changes.units, batch =>
-    upsertRecords(tx, 'units', UNIT_COLUMNS, batch),
-  );
-  writer.addRecords(changes.people, batch =>
-    upsertRecords(tx, 'people', PERSON_COLUMNS, batch),
-  );
-  writer.addRecords(changes.residencies, batch =>
-    upsertRecords(tx, 'residencies', RESIDENCY_COLUMNS, batch),
-  );
-  writer.addRecords(changes.pointsCredits, batch => creditPoints(tx, batch));
-  writer.addRecords(changes.items, batch =>
-    upsertRecords(tx, 'catalogItems', ITEM_COLUMNS, batch),
-  );
-  writer.addRecords(changes.stockChanges, batch =>
-    recordStockMovements(tx, batch),
-  );
-  writer.addRecords(changes.invoices, batch => createInvoices(tx, batch));
-  await writer.writeAll();
+const buildSteps = <Item>(batches: JsonBatch<Item>[], writeItems: (items: Item[]) => Promise<unknown>) =>
+  batches.map(batch => () => writeItems(parseBatch(batch)));
 
-  if (changes.residencies.length > 0) {
-    tx.recheckAccess(changes.residencies.map(({personId}) => personId));
-  }
-  if (changes.items.length > 0) {
-    tx.announce('catalogue', 'everyone');
-  }
-}
+export const applyChanges = (tx: Write, importId: string, changes: BatchedPlan['changes']) =>
+  runWithProgress(tx, importId, [
+    ...buildSteps(changes.units, units => upsertRecords(tx, 'units', UNIT_COLUMNS, units)),
+    ...buildSteps(changes.people, people => upsertRecords(tx, 'people', PERSON_COLUMNS, people)),
+    ...buildSteps(changes.residencies, residencies => {
+      tx.recheckAccess(residencies.map(({personId}) => personId));
+      return upsertRecords(tx, 'residencies', RESIDENCY_COLUMNS, residencies);
+    }),
+    ...buildSteps(changes.pointsCredits, credits => creditPoints(tx, credits)),
+    ...buildSteps(changes.items, items => {
+      tx.announce('catalogue', 'everyone');
+      return upsertRecords(tx, 'catalogItems', ITEM_COLUMNS, items);
+    }),
+    ...buildSteps(changes.stockChanges, stockChanges => recordStockMovements(tx, stockChanges)),
+    ...buildSteps(changes.invoices, invoices => createInvoices(tx, invoices)),
+  ]);

@@ -1,15 +1,16 @@
 import {readFileBytes} from '../platform/files/fileStore';
 import type {WorkspaceScope} from '../platform/scopes';
+import {parseBatch} from './batches';
 import {loadExistingRecords, loadRelatedInvoices} from './existingRecords';
 import type {StoredImport} from './queries';
 import {runImportTask} from './runImportTask';
-import type {ImportPlan, ImportRequest} from './types';
+import type {BatchedPlan, ImportRequest} from './types';
 
 /** Parses an import's file and compares it with the workspace's current records. */
 export async function buildPlan(
   scope: WorkspaceScope,
   stored: StoredImport,
-): Promise<ImportPlan> {
+): Promise<BatchedPlan> {
   const {kind, name, fileId} = stored;
   const request: ImportRequest = {
     kind,
@@ -19,16 +20,16 @@ export async function buildPlan(
     today: scope.today,
     existing: await loadExistingRecords(scope, kind),
   };
-  const plan = await runImportTask('planImport', request);
+  const plan = await runImportTask('planImportInBatches', request);
   if (kind !== 'invoices') {
     return plan;
   }
   // The invoice history is unbounded, so the first plan selects the part to compare with.
   request.existing.invoices = await loadRelatedInvoices(
     scope,
-    plan.changes.invoices,
+    plan.changes.invoices.flatMap(parseBatch),
   );
   return request.existing.invoices.length > 0
-    ? runImportTask('planImport', request)
+    ? runImportTask('planImportInBatches', request)
     : plan;
 }

@@ -7,10 +7,11 @@ import {files, saveFile} from '../platform/files/fileStore';
 import type {Upload} from '../platform/http/readInput';
 import {enforceLimit} from '../platform/rateLimits';
 import type {Write} from '../platform/scopes';
+import {parseBatch} from './batches';
 import {buildPlan} from './buildPlan';
 import {getImport, imports} from './queries';
 import type {StoredImport} from './queries';
-import type {ImportPlan} from './types';
+import type {BatchedPlan} from './types';
 
 const MAX_UPLOADS_PER_HOUR = 300;
 
@@ -18,7 +19,7 @@ const MAX_UPLOADS_PER_HOUR = 300;
 export async function savePreview(
   {db, workspace}: Write,
   importId: string,
-  {preview, problems}: ImportPlan,
+  {preview, problems}: BatchedPlan,
 ) {
   const key = {workspaceId: workspace.id, importId};
   await db
@@ -29,18 +30,20 @@ export async function savePreview(
     .insertInto('importPreviews')
     .values({...key, preview: JSON.stringify(preview)})
     .execute();
-  await sql`
-    insert into import_problems (workspace_id, import_id, outcome, "row", message)
-    select ${workspace.id}, ${importId}, *
-    from json_to_recordset(${JSON.stringify(problems)})
-      as (outcome text, "row" integer, message text)`.execute(db);
+  for (const batch of problems) {
+    await sql`
+      insert into import_problems (workspace_id, import_id, outcome, "row", message)
+      select ${workspace.id}, ${importId}, *
+      from json_to_recordset(${batch})
+        as (outcome text, "row" integer, message text)`.execute(db);
+  }
 }
 
 async function refreshPreview(tx: Write, stored: StoredImport) {
   const plan = await buildPlan(tx, stored);
   await savePreview(tx, stored.id, plan);
   if (stored.kind === 'bank-statement') {
-    await proposeMatches(tx, stored.id, plan.changes.credits);
+    await proposeMatches(tx, stored.id, plan.changes.credits.flatMap(parseBatch));
   }
   return getImport(tx, stored.id);
 }

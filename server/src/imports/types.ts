@@ -15,6 +15,7 @@ import type {NewInvoice} from '../billing/createInvoices';
 import type {StockChange} from '../catalogue/stock';
 import type {PointsCredit} from '../loyalty/creditPoints';
 import type {WorkspaceFacts} from '../platform/scopes';
+import type {JsonBatch} from './batches';
 
 /** The user's choices. Null means that the file determines the value. */
 export interface ReadOptions {
@@ -103,4 +104,13 @@ export interface ImportPlan {
   preview: ImportPreview;
   problems: RowProblem[];
   changes: ImportChanges;
+}
+
+type Batched<Items> = Items extends Iterable<infer Item> ? JsonBatch<Item>[] : never;
+
+/** An `ImportPlan` as the main thread receives it. */
+export interface BatchedPlan {
+  preview: ImportPreview;
+  problems: JsonBatch<RowProblem>[];
+  changes: {[Name in keyof ImportChanges]: Batched<ImportChanges[Name]>};
 }
