@@ -190,6 +190,14 @@ describe('columns and rows', () => {
     expect(preview.counts).toEqual(buildCounts({create: 1, skip: 1}));
   });
 
+  test('imports an item that is named "Total"', async () => {
+    const {changes} = await planFile('catalog-items', [
+      'Name,Type,Price',
+      'Total,Service,80',
+    ]);
+    expect(changes.items).toMatchObject([{name: 'Total'}]);
+  });
+
   test('rejects a row that an unquoted separator has split', async () => {
     const {problems} = await planFile('catalog-items', [
       'Name,Price',

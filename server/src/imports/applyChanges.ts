@@ -36,13 +36,23 @@ const ITEM_COLUMNS = {
   status: 'text',
 };
 
-const buildSteps = <Item>(batches: JsonBatch<Item>[], writeItems: (items: Item[]) => Promise<unknown>) =>
-  batches.map(batch => () => writeItems(parseBatch(batch)));
+const buildSteps = <Item>(
+  batches: JsonBatch<Item>[],
+  writeItems: (items: Item[]) => Promise<unknown>,
+) => batches.map(batch => () => writeItems(parseBatch(batch)));
 
-export const applyChanges = (tx: Write, importId: string, changes: BatchedPlan['changes']) =>
+export const applyChanges = (
+  tx: Write,
+  importId: string,
+  changes: BatchedPlan['changes'],
+) =>
   runWithProgress(tx, importId, [
-    ...buildSteps(changes.units, units => upsertRecords(tx, 'units', UNIT_COLUMNS, units)),
-    ...buildSteps(changes.people, people => upsertRecords(tx, 'people', PERSON_COLUMNS, people)),
+    ...buildSteps(changes.units, units =>
+      upsertRecords(tx, 'units', UNIT_COLUMNS, units),
+    ),
+    ...buildSteps(changes.people, people =>
+      upsertRecords(tx, 'people', PERSON_COLUMNS, people),
+    ),
     ...buildSteps(changes.residencies, residencies => {
       tx.recheckAccess(residencies.map(({personId}) => personId));
       return upsertRecords(tx, 'residencies', RESIDENCY_COLUMNS, residencies);
@@ -52,6 +62,8 @@ export const applyChanges = (tx: Write, importId: string, changes: BatchedPlan['
       tx.announce('catalogue', 'everyone');
       return upsertRecords(tx, 'catalogItems', ITEM_COLUMNS, items);
     }),
-    ...buildSteps(changes.stockChanges, stockChanges => recordStockMovements(tx, stockChanges)),
+    ...buildSteps(changes.stockChanges, stockChanges =>
+      recordStockMovements(tx, stockChanges),
+    ),
     ...buildSteps(changes.invoices, invoices => createInvoices(tx, invoices)),
   ]);

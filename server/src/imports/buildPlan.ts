@@ -1,21 +1,30 @@
+import type {ImportKind} from '@hallkeep/contract';
 import {readFileBytes} from '../platform/files/fileStore';
 import type {WorkspaceScope} from '../platform/scopes';
 import {parseBatch} from './batches';
 import {loadExistingRecords, loadRelatedInvoices} from './existingRecords';
 import type {StoredImport} from './queries';
 import {runImportTask} from './runImportTask';
-import type {BatchedPlan, ImportRequest} from './types';
+import type {BatchedPlan, ImportRequest, ReadOptions} from './types';
 
-/** Parses an import's file and compares it with the workspace's current records. */
+export const DEFAULT_READ_OPTIONS: ReadOptions = {
+  sheetName: null,
+  columnKeys: null,
+  dateOrder: null,
+  decimalMark: null,
+};
+
+/** Parses a file and compares it with the workspace's current records. */
 export async function buildPlan(
   scope: WorkspaceScope,
-  stored: StoredImport,
+  kind: ImportKind,
+  file: ImportRequest['file'],
+  options = DEFAULT_READ_OPTIONS,
 ): Promise<BatchedPlan> {
-  const {kind, name, fileId} = stored;
   const request: ImportRequest = {
     kind,
-    file: {name, bytes: await readFileBytes(scope, fileId!)},
-    options: stored,
+    file,
+    options,
     workspace: scope.workspace,
     today: scope.today,
     existing: await loadExistingRecords(scope, kind),
@@ -32,4 +41,9 @@ export async function buildPlan(
   return request.existing.invoices.length > 0
     ? runImportTask('planImportInBatches', request)
     : plan;
+}
+
+export async function rebuildPlan(scope: WorkspaceScope, stored: StoredImport) {
+  const bytes = await readFileBytes(scope, stored.fileId!);
+  return buildPlan(scope, stored.kind, {name: stored.name, bytes}, stored);
 }

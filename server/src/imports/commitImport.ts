@@ -6,7 +6,7 @@ import {files} from '../platform/files/fileStore';
 import type {Write} from '../platform/scopes';
 import {lockWorkspace} from '../workspaces/lockWorkspace';
 import {applyChanges} from './applyChanges';
-import {buildPlan} from './buildPlan';
+import {rebuildPlan} from './buildPlan';
 import {lockExistingRecords} from './existingRecords';
 import {savePreview} from './previewImport';
 import {getImport, imports} from './queries';
@@ -42,7 +42,7 @@ export async function commitImport(
     await recordBankLines(tx, id);
   } else if (isFirstCommit) {
     await lockExistingRecords(tx, stored.kind);
-    const plan = await buildPlan(tx, stored);
+    const plan = await rebuildPlan(tx, stored);
     assertCommittable(plan.preview, skipErrors);
     await applyChanges(tx, id, plan.changes);
     await savePreview(tx, id, plan);

@@ -6,9 +6,9 @@ import {invalidField, refused} from '../platform/AppError';
 import {files, saveFile} from '../platform/files/fileStore';
 import type {Upload} from '../platform/http/readInput';
 import {enforceLimit} from '../platform/rateLimits';
-import type {Write} from '../platform/scopes';
+import type {WorkspaceScope, Write} from '../platform/scopes';
 import {parseBatch} from './batches';
-import {buildPlan} from './buildPlan';
+import {DEFAULT_READ_OPTIONS, buildPlan, rebuildPlan} from './buildPlan';
 import {getImport, imports} from './queries';
 import type {StoredImport} from './queries';
 import type {BatchedPlan} from './types';
@@ -39,30 +39,42 @@ export async function savePreview(
   }
 }
 
-async function refreshPreview(tx: Write, stored: StoredImport) {
-  const plan = await buildPlan(tx, stored);
-  await savePreview(tx, stored.id, plan);
-  if (stored.kind === 'bank-statement') {
-    await proposeMatches(tx, stored.id, plan.changes.credits.flatMap(parseBatch));
+async function previewPlan(
+  tx: Write,
+  {id, kind}: StoredImport,
+  plan: BatchedPlan,
+) {
+  await savePreview(tx, id, plan);
+  if (kind === 'bank-statement') {
+    await proposeMatches(tx, id, plan.changes.credits.flatMap(parseBatch));
   }
-  return getImport(tx, stored.id);
+  return getImport(tx, id);
+}
+
+export async function planUpload(
+  upload: Upload,
+  scope: WorkspaceScope,
+  {kind}: BodyOf<typeof routes.createImport>,
+) {
+  const {id: workspaceId, module} = scope.workspace;
+  const allowedKinds = importKindsByModule[module];
+  if (!allowedKinds.includes(kind)) {
+    throw invalidField('kind', `Choose one of: ${allowedKinds.join(', ')}.`);
+  }
+  await enforceLimit(
+    scope,
+    {key: `imports ${workspaceId}`, uses: MAX_UPLOADS_PER_HOUR, seconds: 3600},
+    'Many files have been uploaded here.',
+  );
+  return buildPlan(scope, kind, upload);
 }
 
 export async function createImport(
   tx: Write,
   kind: ImportKind,
   upload: Upload,
+  plan: BatchedPlan,
 ) {
-  const {id: workspaceId, module} = tx.workspace;
-  const allowedKinds = importKindsByModule[module];
-  if (!allowedKinds.includes(kind)) {
-    throw invalidField('kind', `Choose one of: ${allowedKinds.join(', ')}.`);
-  }
-  await enforceLimit(
-    tx,
-    {key: `imports ${workspaceId}`, uses: MAX_UPLOADS_PER_HOUR, seconds: 3600},
-    'Many files have been uploaded here.',
-  );
   const file = await saveFile(tx, {
     ...upload,
     mediaType: 'application/octet-stream',
@@ -72,7 +84,7 @@ export async function createImport(
     name: upload.name,
     fileId: file.id,
   });
-  return refreshPreview(tx, stored);
+  return previewPlan(tx, stored, plan);
 }
 
 async function lockUncommittedImport(tx: Write, id: string, version?: number) {
@@ -104,13 +116,10 @@ export async function updateImport(
 ) {
   const {kind} = await lockUncommittedImport(tx, id, version);
   assertValidColumnKeys(tx, kind, options.columnKeys ?? []);
-  const defaults = options.sheetName
-    ? {columnKeys: null, dateOrder: null, decimalMark: null}
-    : {};
-  return refreshPreview(
-    tx,
-    await imports.update(tx, id, {...defaults, ...options}),
-  );
+  // Choices made for one sheet do not apply to another.
+  const defaults = options.sheetName ? DEFAULT_READ_OPTIONS : {};
+  const stored = await imports.update(tx, id, {...defaults, ...options});
+  return previewPlan(tx, stored, await rebuildPlan(tx, stored));
 }
 
 export async function discardImport(tx: Write, id: string) {

@@ -2,9 +2,14 @@ import {routes} from '@hallkeep/contract';
 import {assignBankLine} from '../bankStatements/assignBankLine';
 import {listBankLines} from '../bankStatements/queries';
 import type {Domain} from '../platform/Domain';
-import {handle} from '../platform/http/handle';
+import {handle, handleUpload} from '../platform/http/handle';
 import {commitImport} from './commitImport';
-import {createImport, discardImport, updateImport} from './previewImport';
+import {
+  createImport,
+  discardImport,
+  planUpload,
+  updateImport,
+} from './previewImport';
 import {getImport, imports, listImportProblems, listImports} from './queries';
 
 export const importsDomain: Domain = {
@@ -18,8 +23,8 @@ export const importsDomain: Domain = {
       return listImportProblems(scope, id, query);
     }),
 
-    handle(routes.createImport, (tx, {body, file}) =>
-      createImport(tx, body.kind, file),
+    handleUpload(routes.createImport, planUpload, (tx, {body, file, parsed}) =>
+      createImport(tx, body.kind, file, parsed),
     ),
 
     handle(routes.updateImport, (tx, {id, body}) => updateImport(tx, id, body)),

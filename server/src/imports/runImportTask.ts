@@ -7,7 +7,10 @@ import type * as tasks from './worker/tasks';
 
 const TASK_LIMITS = {timeoutMs: 50_000, maxMemoryGrowthMb: 768};
 
-const runTask = createTaskRunner<typeof tasks>('importWorker.js', 'planImportInBatches');
+const runTask = createTaskRunner<typeof tasks>(
+  'importWorker.js',
+  'planImportInBatches',
+);
 
 /** Runs an export of `worker/tasks.ts`, and turns its refusals into HTTP errors. */
 export const runImportTask: typeof runTask = (name, input) =>

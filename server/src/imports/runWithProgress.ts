@@ -14,7 +14,11 @@ function publishProgress(tx: Write, importId: string, progress: number) {
 }
 
 /** Runs the steps of a commit in order, and publishes the completed fraction between them. */
-export async function runWithProgress(tx: Write, importId: string, steps: (() => Promise<unknown>)[]) {
+export async function runWithProgress(
+  tx: Write,
+  importId: string,
+  steps: (() => Promise<unknown>)[],
+) {
   for (const [index, runStep] of steps.entries()) {
     if (index > 0) {
       publishProgress(tx, importId, index / steps.length);

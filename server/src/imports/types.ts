@@ -106,7 +106,8 @@ export interface ImportPlan {
   changes: ImportChanges;
 }
 
-type Batched<Items> = Items extends Iterable<infer Item> ? JsonBatch<Item>[] : never;
+type Batched<Items> =
+  Items extends Iterable<infer Item> ? JsonBatch<Item>[] : never;
 
 /** An `ImportPlan` as the main thread receives it. */
 export interface BatchedPlan {

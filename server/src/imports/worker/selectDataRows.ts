@@ -8,12 +8,20 @@ const TOTAL_LABEL = /^(grand |sub[ -]?)?totals?\s*(:.*)?$/i;
 
 const serializeRow = ({cells}: SheetRow) => cells.join('\t').trimEnd();
 
+/** A record that is named "Total" also has other text, such as its status. */
+function isTotalsRow({cells}: SheetRow) {
+  const [label = '', ...values] = cells.map(String).filter(Boolean);
+  return (
+    TOTAL_LABEL.test(label) && values.every(value => /\d|^\P{L}+$/u.test(value))
+  );
+}
+
 /** Separates the rows to import from totals, repeats and malformed rows. */
 export function selectDataRows({header, rows}: Table, kind: ImportKind) {
   const rowNumberByContent = new Map([[serializeRow(header), header.number]]);
 
   function findExclusion(row: SheetRow): RowOutcome | undefined {
-    if (TOTAL_LABEL.test(String(row.cells.find(cell => cell !== '')))) {
+    if (isTotalsRow(row)) {
       return skipRow('A row of totals.');
     }
     if (row.cells.slice(header.cells.length).some(cell => cell !== '')) {

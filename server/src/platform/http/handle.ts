@@ -36,7 +36,11 @@ export type RequestOf<R extends Route> = ParamsOf<R> & {
 export interface Handler {
   route: Route;
   /** For a workspace route: runs after validation and before the transaction opens. `answer` gets its result as `parsed`. */
-  beforeAnswer?(scope: WorkspaceScope, file?: Upload): Promise<unknown>;
+  beforeAnswer?(
+    scope: WorkspaceScope,
+    file?: Upload,
+    body?: unknown,
+  ): Promise<unknown>;
   answer(scope: unknown, request: unknown): Promise<unknown>;
 }
 
@@ -58,9 +62,17 @@ export const handle = <R extends Route>(
  */
 export const handleUpload = <R extends Route & {upload: object}, Parsed>(
   route: R,
-  parseFile: (file: Upload) => Promise<Parsed>,
+  parseFile: (
+    file: Upload,
+    scope: WorkspaceScope,
+    body: BodyOf<R>,
+  ) => Promise<Parsed>,
   answer: (
     scope: ScopeOf<R>,
     request: RequestOf<R> & {parsed: Parsed},
   ) => Promise<NoInfer<ReplyOf<R, RawReply>>>,
-): Handler => ({route, beforeAnswer: (_, file) => parseFile(file!), answer});
+): Handler => ({
+  route,
+  beforeAnswer: (scope, file, body: BodyOf<R>) => parseFile(file!, scope, body),
+  answer,
+});

@@ -83,6 +83,7 @@ export function registerHandler(
     input.parsed = await handler.beforeAnswer?.(
       scopeIn(services, workspace),
       input.file,
+      input.body,
     );
     if (route.method === 'GET') {
       const scope = {...scopeIn(services, workspace), actor, caller};

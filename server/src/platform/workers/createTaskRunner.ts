@@ -4,6 +4,7 @@ import {serverPath} from '../paths';
 const MAX_THREADS = 2;
 const IDLE_TIMEOUT_MS = 20_000;
 const MAX_HEAP_MB = 256;
+const MAX_YOUNG_HEAP_MB = 8;
 const LIMIT_CHECK_INTERVAL_MS = 100;
 
 interface TaskOptions {
@@ -26,7 +27,10 @@ async function createPool(bundleName: string, preloadedTask: string) {
     minThreads: 0,
     maxThreads: MAX_THREADS,
     idleTimeout: IDLE_TIMEOUT_MS,
-    resourceLimits: {maxOldGenerationSizeMb: MAX_HEAP_MB},
+    resourceLimits: {
+      maxOldGenerationSizeMb: MAX_HEAP_MB,
+      maxYoungGenerationSizeMb: MAX_YOUNG_HEAP_MB,
+    },
   });
 }
 
