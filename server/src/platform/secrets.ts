@@ -6,6 +6,7 @@ import {
   hkdfSync,
   randomBytes,
 } from 'node:crypto';
+import {memoize} from './memoize';
 
 const CIPHER = 'aes-256-gcm';
 const NONCE_BYTES = 12;
@@ -18,8 +19,9 @@ export const sha256 = (data: string | Uint8Array): Buffer =>
 
 /** Hashes and encrypts under `APP_SECRET`, with a separate key for each purpose. */
 export function createSecrets(appSecret: string) {
-  const keyFor = (purpose: string) =>
-    Buffer.from(hkdfSync('sha256', appSecret, '', purpose, 32));
+  const keyFor = memoize(purpose =>
+    Buffer.from(hkdfSync('sha256', appSecret, '', purpose, 32)),
+  );
 
   return {
     keyFor,

@@ -1,5 +1,6 @@
-import {CamelCasePlugin, Kysely, PostgresDialect} from 'kysely';
+import {Kysely} from 'kysely';
 import pg from 'pg';
+import {SnakeCaseDialect, parseJsonColumn} from './naming';
 import {withPreparedStatements} from './preparedStatements';
 import type {Db} from './tables';
 
@@ -10,6 +11,12 @@ export interface Database {
 
 const {builtins} = pg.types;
 
+/** `2025-05-18 02:00:00.5+00` to `2025-05-18T02:00:00.500Z`, without the cost of a Date. */
+function parseUtcTimestamp(text: string) {
+  const milliseconds = text.slice(20, -3).padEnd(3, '0').slice(0, 3);
+  return `${text.slice(0, 10)}T${text.slice(11, 19)}.${milliseconds}Z`;
+}
+
 // Values arrive as the API sends them. Sums of `bigint` are `numeric`, and no
 // stored decimal has more digits than a number holds exactly.
 const types = new pg.TypeOverrides();
@@ -17,7 +24,12 @@ types.setTypeParser(builtins.INT8, Number);
 types.setTypeParser(builtins.NUMERIC, Number);
 types.setTypeParser(builtins.DATE, day => day);
 types.setTypeParser(builtins.TIME, time => time.slice(0, 5));
-types.setTypeParser(builtins.TIMESTAMPTZ, at => new Date(at).toISOString());
+types.setTypeParser(builtins.TIMESTAMPTZ, text =>
+  // The `options` of a database URL can replace the session's time zone.
+  text.endsWith('+00') ? parseUtcTimestamp(text) : new Date(text).toISOString(),
+);
+types.setTypeParser(builtins.JSON, parseJsonColumn);
+types.setTypeParser(builtins.JSONB, parseJsonColumn);
 
 export function connectDatabase(
   url: string,
@@ -40,8 +52,7 @@ export function connectDatabase(
   pool.on('connect', client => client.on('error', () => {}));
 
   const db: Db = new Kysely({
-    dialect: new PostgresDialect({pool: withPreparedStatements(pool)}),
-    plugins: [new CamelCasePlugin()],
+    dialect: new SnakeCaseDialect({pool: withPreparedStatements(pool)}),
   });
   return {db, pool};
 }

@@ -1,6 +1,6 @@
 import {readFile, readdir} from 'node:fs/promises';
 import {basename} from 'node:path';
-import {Migrator, sql} from 'kysely';
+import {Kysely, Migrator, PostgresDialect, sql} from 'kysely';
 import type {Migration} from 'kysely';
 import {migrateJobs} from '../jobs/runner';
 import {serverPath} from '../paths';
@@ -21,13 +21,13 @@ async function getMigrations() {
 }
 
 /** Brings the schema up to date. Servers that start together take turns. */
-export async function migrate({db, pool}: Database) {
+export async function migrate({pool}: Database) {
   const turn = await pool.connect();
   try {
     await turn.query("select pg_advisory_lock(hashtext('hallkeep.migrate'))");
     await migrateJobs(pool);
     const {error} = await new Migrator({
-      db: db.withoutPlugins(),
+      db: new Kysely({dialect: new PostgresDialect({pool})}),
       provider: {getMigrations},
     }).migrateToLatest();
     if (error) {

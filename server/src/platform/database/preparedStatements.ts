@@ -1,32 +1,65 @@
 import type {PostgresPool, PostgresPoolClient} from 'kysely';
 import type pg from 'pg';
+import {toCamelCase} from './naming';
 
-// Each prepared statement costs memory on every connection that has run it.
-const MAX_STATEMENTS = 1000;
+// Each prepared statement costs memory in its connection's backend.
+export const MAX_STATEMENTS_PER_CONNECTION = 500;
 const MAX_PARAMETERS = 100;
 
-/** Names each statement, so that a connection parses and plans it only once. */
-export function withPreparedStatements(pool: pg.Pool): PostgresPool {
-  const names = new Map<string, string>();
+function buildRows({fields, rows}: pg.QueryArrayResult) {
+  const keys = fields.map(({name}) => toCamelCase(name));
+  // Copying an object of the final shape is faster than adding keys one by one.
+  const emptyRow = Object.fromEntries<unknown>(keys.map(key => [key, null]));
+  return rows.map(values => {
+    const row = {...emptyRow};
+    keys.forEach((key, index) => {
+      row[key] = values[index];
+    });
+    return row;
+  });
+}
 
-  function nameOf(text: string, {length}: unknown[]) {
-    const worthPreparing = length > 0 && length <= MAX_PARAMETERS;
-    if (worthPreparing && !names.has(text) && names.size < MAX_STATEMENTS) {
-      names.set(text, `s${names.size}`);
+function wrapClient(client: pg.PoolClient): PostgresPoolClient {
+  const statementNames = new Map<string, string>();
+
+  function getStatementName(text: string, {length}: unknown[]) {
+    if (length > 0 && length <= MAX_PARAMETERS && !statementNames.has(text)) {
+      statementNames.set(text, `s${statementNames.size}`);
     }
-    return names.get(text);
+    return statementNames.get(text);
   }
 
+  async function query(text: string, values: unknown[]) {
+    const name = getStatementName(text, values);
+    const result = await client.query({name, text, values, rowMode: 'array'});
+    const {command, rowCount} = result;
+    return {command, rowCount, rows: buildRows(result)};
+  }
+
+  return {
+    // Kysely's other overload takes a cursor, which this pool is not given.
+    query: query as unknown as PostgresPoolClient['query'],
+    // A full connection is closed, so rare statements never displace frequent ones.
+    release: (isBroken?: boolean) =>
+      client.release(
+        isBroken || statementNames.size >= MAX_STATEMENTS_PER_CONNECTION,
+      ),
+  };
+}
+
+/**
+ * Adapts `pool` for Kysely. Each statement is named, so that a connection parses
+ * and plans it only once, and its rows get camelCase keys.
+ */
+export function withPreparedStatements(pool: pg.Pool): PostgresPool {
+  const wrappers = new WeakMap<pg.PoolClient, PostgresPoolClient>();
   return {
     end: () => pool.end(),
     async connect() {
       const client = await pool.connect();
-      const query = (text: string, values: unknown[]): unknown =>
-        client.query({name: nameOf(text, values), text, values});
-      return {
-        query: query as PostgresPoolClient['query'],
-        release: (broken?: boolean) => client.release(broken),
-      };
+      const wrapper = wrappers.get(client) ?? wrapClient(client);
+      wrappers.set(client, wrapper);
+      return wrapper;
     },
   };
 }
