@@ -42,9 +42,13 @@ async function runAt(url: string, statement: string) {
 export const administer = (statement: string) =>
   runAt(databaseUrl('postgres'), statement);
 
-export const createDatabase = (name: string, template = 'template0') =>
+export const createDatabase = (
+  name: string,
+  template = 'template0',
+  options = '',
+) =>
   administer(
-    `create database ${pg.escapeIdentifier(name)} template ${template} encoding utf8`,
+    `create database ${pg.escapeIdentifier(name)} template ${template} encoding utf8 ${options}`,
   );
 
 export const dropDatabase = (name: string) =>
