@@ -8,7 +8,7 @@ import {useDevice} from '../providers/deviceContext';
 import {WorkspaceProvider} from '../providers/WorkspaceProvider';
 import * as accountManagementScreens from '../screens/accountScreens';
 import {Code, SignIn} from '../screens/authScreens';
-import {useAppSelector} from '../store/hooks';
+import {useAppSelector, useUser} from '../store/hooks';
 import {HomeTabs} from './HomeTabs';
 import * as screens from './screens';
 
@@ -65,7 +65,7 @@ function ScreenStack({of}: {of: Record<string, unknown>}) {
 
 export function RootNavigator() {
   const {crashReports} = useDevice();
-  const userId = useAppSelector(({session}) => session.user?.id);
+  const userId = useUser()?.id;
   const workspace = useAppSelector(({session}) => session.workspace);
   useEffect(() => {
     crashReports.setUser(userId ?? null);

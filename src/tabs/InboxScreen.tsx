@@ -1,16 +1,12 @@
 import {routes} from '@hallkeep/contract';
 import {AlertCard} from '../components/alerts/AlertCard';
-import {IconButton} from '../components/common';
+import {ActionIconButton} from '../components/common';
 import {ListPage} from '../components/pages';
-import {useIsOffline} from '../store/hooks';
 import {useRead, useWrite} from '../store/queries';
-import {useTask} from '../utils/feedback/useTask';
 
 export function InboxScreen() {
-  const isOffline = useIsOffline();
   const unreadCount = useRead(routes.countUnreadAlerts, {}).data?.count;
   const markAllRead = useWrite(routes.markAllAlertsRead);
-  const {run} = useTask();
   return (
     <ListPage
       title="Inbox"
@@ -19,11 +15,11 @@ export function InboxScreen() {
       filters={[{label: 'All'}, {label: 'Unread', query: {read: false}}]}
       Card={AlertCard}
       renderActions={() => (
-        <IconButton
+        <ActionIconButton
           icon="check-all"
           label="Mark all read"
-          disabled={isOffline || !unreadCount}
-          onPress={() => run(() => markAllRead({}))}
+          disabled={!unreadCount}
+          onPress={() => markAllRead({})}
         />
       )}
       empty={{

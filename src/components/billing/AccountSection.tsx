@@ -2,7 +2,7 @@ import {routes} from '@hallkeep/contract';
 import type {Debtor} from '@hallkeep/contract';
 import {useStack} from '../../navigator/navigation';
 import {useWorkspace} from '../../providers/workspaceContext';
-import {Button} from '../common';
+import {Button, FormButton} from '../common';
 import {ListSection} from '../pages';
 import {BalanceCard} from './BalanceCard';
 import {DebtorInvoiceCard} from './InvoiceCard';
@@ -41,10 +41,10 @@ export function AccountSection(debtor: DebtorReference) {
       action={
         <>
           {can('invoices:work') && (
-            <Button
+            <FormButton
               look="link"
               label="Bill"
-              onPress={() => stack.navigate('InvoiceForm', {debtor})}
+              to={['InvoiceForm', {debtor}]}
             />
           )}
           <Button look="link" label="Statement" onPress={openStatement} />

@@ -13,7 +13,7 @@ const typeIcons: Record<ItemType, IconName> = {
 export const formatStock = ({stock}: CatalogItem) =>
   stock === null ? undefined : `${formatNumber(stock)} in stock`;
 
-function getItemStatus(item: CatalogItem): Status | undefined {
+function getItemPill(item: CatalogItem): Status | undefined {
   if (item.status !== 'active') {
     return {label: inWords(item.status), tone: 'muted'};
   }
@@ -37,7 +37,7 @@ export function CatalogItemRow({
       title={item.name}
       details={[formatStock(item) ?? inWords(item.type)]}
       figure={money(item.priceMinor)}
-      status={getItemStatus(item)}
+      status={getItemPill(item)}
       onPress={onPress}
     />
   );

@@ -3,7 +3,7 @@ import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-interface Props {
+export interface CheckRowProps {
   title: string;
   detail?: string | null;
   checked: boolean;
@@ -12,7 +12,13 @@ interface Props {
 }
 
 /** A list row that is one checkbox. */
-export function CheckRow({title, detail, checked, disabled, onToggle}: Props) {
+export function CheckRow({
+  title,
+  detail,
+  checked,
+  disabled,
+  onToggle,
+}: CheckRowProps) {
   return (
     <Touchable
       role="checkbox"

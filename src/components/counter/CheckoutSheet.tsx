@@ -20,7 +20,8 @@ interface Props {
 
 export function CheckoutSheet({onClose, ...payment}: Props) {
   const {money} = useWorkspace();
-  const {lines, itemCount, totals, customer, note, setNote} = useCart();
+  const {lines, itemCount, totals, customer, note, setNote, getStepperProps} =
+    useCart();
   return (
     <Sheet
       title={`Take ${money(totals.totalMinor)}`}
@@ -37,7 +38,7 @@ export function CheckoutSheet({onClose, ...payment}: Props) {
                 {money(item.priceMinor * qty)}
               </Text>
             </View>
-            <QuantityStepper item={item} />
+            <QuantityStepper {...getStepperProps(item)} />
           </View>
         ))}
         <OrderTotalsSection totals={totals} />

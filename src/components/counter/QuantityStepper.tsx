@@ -6,12 +6,21 @@ import {formatStock} from '../catalogue/CatalogItemCard';
 import {IconButton, Text, Touchable} from '../common';
 import {NumberField} from '../fields';
 import {FormSheet} from '../pages';
-import {useCart} from './useCart';
 
-export function QuantityStepper({item}: {item: CatalogItem}) {
-  const {getQuantity, setQuantity, canAddItem} = useCart();
+export interface QuantityStepperProps {
+  item: CatalogItem;
+  qty: number;
+  canAdd: boolean;
+  setQuantity(item: CatalogItem, qty: number): void;
+}
+
+export function QuantityStepper({
+  item,
+  qty,
+  canAdd,
+  setQuantity,
+}: QuantityStepperProps) {
   const [isEditing, setEditing] = useState(false);
-  const qty = getQuantity(item);
   return (
     <View
       className={`flex-row items-center rounded-full ${qty > 0 ? 'bg-lavender-30' : 'bg-lavender-10'}`}>
@@ -35,7 +44,7 @@ export function QuantityStepper({item}: {item: CatalogItem}) {
         icon="plus"
         tone="purple"
         label={`Add one ${item.name}`}
-        disabled={!canAddItem(item)}
+        disabled={!canAdd}
         onPress={() => setQuantity(item, qty + 1)}
       />
       {isEditing && (

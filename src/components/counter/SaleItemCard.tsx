@@ -1,14 +1,16 @@
+import {memo} from 'react';
 import type {CatalogItem} from '@hallkeep/contract';
 import {useWorkspace} from '../../providers/workspaceContext';
 import {formatStock} from '../catalogue/CatalogItemCard';
 import {RowCard} from '../common';
 import {QuantityStepper} from './QuantityStepper';
+import type {QuantityStepperProps} from './QuantityStepper';
 import {useCart} from './useCart';
 
-export function SaleItemCard({item}: {item: CatalogItem}) {
+// Memoized, so that a change to the cart re-renders only its own row.
+const SaleItemRow = memo((props: QuantityStepperProps) => {
+  const {item, qty, canAdd, setQuantity} = props;
   const {money} = useWorkspace();
-  const {getQuantity, setQuantity, canAddItem} = useCart();
-  const addItem = () => setQuantity(item, getQuantity(item) + 1);
   return (
     <RowCard
       title={item.name}
@@ -16,8 +18,12 @@ export function SaleItemCard({item}: {item: CatalogItem}) {
         money(item.priceMinor),
         item.stock === 0 ? 'Sold out' : formatStock(item),
       ]}
-      trailing={<QuantityStepper item={item} />}
-      onPress={canAddItem(item) ? addItem : undefined}
+      trailing={<QuantityStepper {...props} />}
+      onPress={canAdd ? () => setQuantity(item, qty + 1) : undefined}
     />
   );
+});
+
+export function SaleItemCard({item}: {item: CatalogItem}) {
+  return <SaleItemRow {...useCart().getStepperProps(item)} />;
 }

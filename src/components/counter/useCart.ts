@@ -1,4 +1,4 @@
-import {createContext, useContext, useState} from 'react';
+import {createContext, useCallback, useContext, useState} from 'react';
 import {
   MAX_ORDER_LINES,
   MAX_PAGE_SIZE,
@@ -7,6 +7,7 @@ import {
 } from '@hallkeep/contract';
 import type {CatalogItem, Person, VoucherIssue} from '@hallkeep/contract';
 import {useRead} from '../../store/queries';
+import type {QuantityStepperProps} from './QuantityStepper';
 
 export interface CartLine {
   item: CatalogItem;
@@ -66,8 +67,11 @@ export function useCartState() {
   );
   const updateContents = (changes: Partial<CartContents>) =>
     setContents(current => ({...current, ...changes}));
-  const getQuantity = ({id}: CatalogItem) =>
-    lines.find(({item}) => item.id === id)?.qty ?? 0;
+  const setQuantity = useCallback(
+    (item: CatalogItem, qty: number) =>
+      setContents(current => applyQuantity(current, item, qty)),
+    [],
+  );
 
   return {
     ...contents,
@@ -81,14 +85,12 @@ export function useCartState() {
       note,
       expectedTotalMinor: totals.totalMinor,
     },
-    getQuantity,
-    canAddItem(item: CatalogItem) {
-      const qty = getQuantity(item);
+    getStepperProps(item: CatalogItem): QuantityStepperProps {
+      const qty = lines.find(line => line.item.id === item.id)?.qty ?? 0;
       const isInStock = item.stock === null || qty < item.stock;
-      return isInStock && (qty > 0 || lines.length < MAX_ORDER_LINES);
+      const canAdd = isInStock && (qty > 0 || lines.length < MAX_ORDER_LINES);
+      return {item, qty, canAdd, setQuantity};
     },
-    setQuantity: (item: CatalogItem, qty: number) =>
-      setContents(current => applyQuantity(current, item, qty)),
     setCustomer: (person?: Person) =>
       updateContents({customer: person, voucher: undefined}),
     setVoucher: (issue?: VoucherIssue) => updateContents({voucher: issue}),

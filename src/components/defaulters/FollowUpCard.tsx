@@ -2,13 +2,13 @@ import {View} from 'react-native';
 import {routes} from '@hallkeep/contract';
 import type {FollowUp} from '@hallkeep/contract';
 import {useWorkspace} from '../../providers/workspaceContext';
-import {useAppSelector} from '../../store/hooks';
+import {useUser} from '../../store/hooks';
 import {useWrite} from '../../store/queries';
 import {ActionButton, Card, Text} from '../common';
 
 export function FollowUpCard({item}: {item: FollowUp}) {
   const {can, instant} = useWorkspace();
-  const userId = useAppSelector(({session}) => session.user?.id);
+  const userId = useUser()?.id;
   const deleteFollowUp = useWrite(routes.deleteFollowUp);
   const canDelete = can(
     item.byUserId === userId ? 'invoices:work' : 'invoices:full',

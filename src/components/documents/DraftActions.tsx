@@ -1,13 +1,9 @@
 import {findSendProblem, routes} from '@hallkeep/contract';
 import type {DocumentDetail} from '@hallkeep/contract';
-import {useStack} from '../../navigator/navigation';
-import {useIsOffline} from '../../store/hooks';
 import {useWrite} from '../../store/queries';
-import {ActionButton, Button, Section, Text} from '../common';
+import {ActionButton, DeleteButton, FormButton, Section, Text} from '../common';
 
 export function DraftActions({document}: {document: DocumentDetail}) {
-  const stack = useStack();
-  const isOffline = useIsOffline();
   const send = useWrite(routes.sendDocument);
   const deleteDocument = useWrite(routes.deleteDocument);
   const {id, version, signers} = document;
@@ -20,12 +16,11 @@ export function DraftActions({document}: {document: DocumentDetail}) {
             {sendProblem ??
               'Every signer has a field, so this is ready to send.'}
           </Text>
-          <Button
+          <FormButton
             label="Place fields"
             icon="signature-freehand"
             look={sendProblem ? 'primary' : 'outline'}
-            disabled={isOffline}
-            onPress={() => stack.navigate('DocumentFields', {document})}
+            to={['DocumentFields', {document}]}
           />
           {!sendProblem && (
             <ActionButton
@@ -42,15 +37,14 @@ export function DraftActions({document}: {document: DocumentDetail}) {
           )}
         </Section>
       )}
-      <ActionButton
+      <DeleteButton
         label="Delete draft"
-        look="danger"
         confirm={{
           title: 'Delete this draft?',
           message: 'Its PDF, signers and fields are deleted for good.',
         }}
         done="Draft deleted"
-        onPress={() => deleteDocument({id}).then(() => stack.goBack())}
+        onDelete={() => deleteDocument({id})}
       />
     </>
   );

@@ -6,6 +6,7 @@ import {
 } from '@hallkeep/contract';
 import type {DocumentDetail} from '@hallkeep/contract';
 import {useStack} from '../../navigator/navigation';
+import {useWorkspace} from '../../providers/workspaceContext';
 import {useUser} from '../../store/hooks';
 import {useWrite} from '../../store/queries';
 import {ActionButton, Notice, Section} from '../common';
@@ -17,6 +18,7 @@ import {SignerCard} from './SignerCard';
 export function SentDocumentSections({document}: {document: DocumentDetail}) {
   const stack = useStack();
   const user = useUser();
+  const canManage = useWorkspace().can('documents:work');
   const cancel = useWrite(routes.cancelDocument);
   const copy = useWrite(routes.copyDocument);
   const {id, status} = document;
@@ -46,7 +48,7 @@ export function SentDocumentSections({document}: {document: DocumentDetail}) {
           <SignerCard key={signer.id} document={document} signer={signer} />
         ))}
       </Section>
-      {isOutForSigning(document) && (
+      {canManage && isOutForSigning(document) && (
         <ReasonButton
           label="Cancel document"
           warning="Nobody can sign it afterwards, and every signer is mailed your reason. This cannot be undone."
@@ -54,7 +56,7 @@ export function SentDocumentSections({document}: {document: DocumentDetail}) {
           onSubmit={body => cancel({id, body})}
         />
       )}
-      {!isOutForSigning(document) && !document.hashMismatch && (
+      {canManage && !isOutForSigning(document) && !document.hashMismatch && (
         <ActionButton
           label="Copy to a new draft"
           icon="content-copy"

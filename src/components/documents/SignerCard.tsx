@@ -12,7 +12,7 @@ interface Props {
 
 /** A signer of a document that has been sent. */
 export function SignerCard({document, signer}: Props) {
-  const {instant} = useWorkspace();
+  const {can, instant} = useWorkspace();
   const remind = useWrite(routes.remindSigner);
   const replaceLink = useWrite(routes.replaceSigningLink);
   const {displayName, email, signedAt, viewedAt} = signer;
@@ -25,7 +25,7 @@ export function SignerCard({document, signer}: Props) {
       title={displayName}
       details={[email === displayName ? activity : `${email}\n${activity}`]}
       status={signerStatusPills[status]}>
-      {canReplaceLink(document, signer) && (
+      {can('documents:work') && canReplaceLink(document, signer) && (
         <ButtonRow>
           <ActionButton
             pill

@@ -30,12 +30,14 @@ const actionStyles: Record<
 
 export function TrailEntryCard({item}: {item: TrailEntry}) {
   const {instant} = useWorkspace();
-  const who = [item.signerEmail, item.actorName].filter(Boolean).join(', by ');
+  const actorLabel = [item.signerEmail, item.actorName]
+    .filter(Boolean)
+    .join(', by ');
   const time = instant(item.at);
   return (
     <RowCard
       {...actionStyles[item.action]}
-      details={[who ? `${who}\n${time}` : time, item.ip]}>
+      details={[actorLabel ? `${actorLabel}\n${time}` : time, item.ip]}>
       {!!item.reason && <Text size={14}>“{item.reason}”</Text>}
     </RowCard>
   );

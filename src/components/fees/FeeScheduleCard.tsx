@@ -2,7 +2,7 @@ import {countOf} from '@hallkeep/contract';
 import type {FeeCycle, FeeSchedule} from '@hallkeep/contract';
 import {useStack} from '../../navigator/navigation';
 import {useWorkspace} from '../../providers/workspaceContext';
-import {RowCard} from '../common';
+import {RowCard, archivedStatus} from '../common';
 import type {Status} from '../common';
 
 export const cycleLabels: Record<FeeCycle, string> = {
@@ -19,7 +19,7 @@ export function getSchedulePill({
   autoBill,
 }: FeeSchedule): Status | undefined {
   if (archived) {
-    return {label: 'Archived', tone: 'muted'};
+    return archivedStatus;
   }
   return autoBill ? {label: 'Automatic', tone: 'purple'} : undefined;
 }

@@ -1,8 +1,7 @@
 import type {Reading} from '../../store/queries';
 import {useFormField} from '../../utils/forms/useFormField';
-import {useSearch} from '../pages/useSearch';
-import {ChoiceSheet} from './ChoiceSheet';
 import type {Choice} from './ChoiceSheet';
+import {LocalChoiceSheet} from './LocalChoiceSheet';
 import {PickedField} from './PickedField';
 import type {PickedFieldProps} from './PickedField';
 
@@ -13,10 +12,6 @@ export function LongChoiceField({
   ...field
 }: PickedFieldProps & {choices: Partial<Reading<Choice[]>>}) {
   const {value, error, setValue} = useFormField<string>(name);
-  const {q = '', ...search} = useSearch();
-  const found = choices.data?.filter(({title, detail}) =>
-    `${title} ${detail ?? ''}`.toLowerCase().includes(q.toLowerCase()),
-  );
   return (
     <PickedField
       {...field}
@@ -25,10 +20,9 @@ export function LongChoiceField({
       error={error}
       onClear={() => setValue(null)}>
       {close => (
-        <ChoiceSheet
+        <LocalChoiceSheet
           title={field.label}
-          search={search}
-          listing={{refresh: async () => {}, ...choices, data: found}}
+          choices={choices}
           onPick={setValue}
           onClose={close}
         />

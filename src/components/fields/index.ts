@@ -8,6 +8,7 @@ export * from './FieldFrame';
 export * from './FormProvider';
 export * from './ImageField';
 export * from './InstantField';
+export * from './LocalChoiceSheet';
 export * from './LongChoiceField';
 export * from './MoneyField';
 export * from './NumberField';

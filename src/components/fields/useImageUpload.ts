@@ -1,43 +1,30 @@
-import {useState} from 'react';
-import {MAX_IMAGE_BYTES, MAX_IMAGE_MEGABYTES, routes} from '@hallkeep/contract';
-import {failureOf} from '../../api/ApiError';
+import {MAX_IMAGE_MEGABYTES, routes} from '@hallkeep/contract';
 import type {ImageOrigin} from '../../device/Device';
 import {useDevice} from '../../providers/deviceContext';
 import {useWrite} from '../../store/queries';
+import {assertFileSize, useUpload} from '../../utils/feedback/useUpload';
 
 /** Picks images and uploads them in order. A failure stops the batch and keeps earlier uploads. */
 export function useImageUpload(onUploaded: (batchUrls: string[]) => void) {
   const {pickImages} = useDevice();
   const uploadImage = useWrite(routes.uploadImage, {keyByContent: true});
-  const [progress, setProgress] = useState<number>();
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const {runUpload, progress, errorMessage} = useUpload();
 
-  async function pickAndUpload(origin: ImageOrigin, maxCount: number) {
-    setErrorMessage(undefined);
-    try {
+  const pickAndUpload = (origin: ImageOrigin, maxCount: number) =>
+    runUpload(async onProgress => {
       const files = await pickImages(origin, maxCount);
       const urls: string[] = [];
       for (const [index, file] of files.entries()) {
-        if (file.size && file.size > MAX_IMAGE_BYTES) {
-          throw new Error(
-            `This image is larger than ${MAX_IMAGE_MEGABYTES} MB.`,
-          );
-        }
-        setProgress(index / files.length);
+        assertFileSize(file, MAX_IMAGE_MEGABYTES);
+        onProgress(index / files.length);
         const {url} = await uploadImage({
           file,
-          onProgress: fraction =>
-            setProgress((index + fraction) / files.length),
+          onProgress: fraction => onProgress((index + fraction) / files.length),
         });
         urls.push(url);
         onUploaded([...urls]);
       }
-    } catch (error) {
-      setErrorMessage(failureOf(error).message);
-    } finally {
-      setProgress(undefined);
-    }
-  }
+    });
 
   return {pickAndUpload, progress, errorMessage};
 }

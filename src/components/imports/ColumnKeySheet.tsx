@@ -1,6 +1,5 @@
 import type {ImportColumn} from '@hallkeep/contract';
-import {ChoiceSheet} from '../fields/ChoiceSheet';
-import {useSearch} from '../pages';
+import {LocalChoiceSheet} from '../fields';
 
 export const IGNORED_COLUMN = {id: 'ignored', title: 'Not imported'};
 
@@ -12,16 +11,14 @@ interface Props {
 }
 
 export function ColumnKeySheet({header, columns, onPick, onClose}: Props) {
-  const {q = '', ...search} = useSearch();
   const choices = [
     IGNORED_COLUMN,
     ...columns.map(({key, label}) => ({id: key, title: label})),
-  ].filter(({title}) => title.toLowerCase().includes(q.toLowerCase()));
+  ];
   return (
-    <ChoiceSheet
+    <LocalChoiceSheet
       title={`What is in “${header}”?`}
-      search={search}
-      listing={{data: choices, refresh: async () => {}}}
+      choices={{data: choices}}
       onPick={id => onPick(id === IGNORED_COLUMN.id ? null : id)}
       onClose={onClose}
     />

@@ -11,24 +11,31 @@ const statusPills: Record<ImportSummary['status'], Status> = {
   committed: {label: 'Imported', tone: 'green'},
 };
 
-export function ImportCard({
+export function ImportRow({
   item,
-  isHeading,
+  onPress,
 }: {
   item: ImportSummary;
-  isHeading?: boolean;
+  onPress?(): void;
 }) {
-  const stack = useStack();
   const {module, instant} = useWorkspace();
   return (
     <RowCard
       icon={importKindDisplays[item.kind].icon}
       title={getImportKindLabel(item.kind, module)}
-      details={[item.name, !isHeading && instant(item.createdAt)]}
+      details={[item.name, instant(item.createdAt)]}
       status={statusPills[item.status]}
-      onPress={
-        isHeading ? undefined : () => stack.navigate('Import', {id: item.id})
-      }
+      onPress={onPress}
+    />
+  );
+}
+
+export function ImportCard({item}: {item: ImportSummary}) {
+  const stack = useStack();
+  return (
+    <ImportRow
+      item={item}
+      onPress={() => stack.navigate('Import', {id: item.id})}
     />
   );
 }

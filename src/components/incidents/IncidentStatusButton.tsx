@@ -10,7 +10,9 @@ interface Props extends Omit<ComponentProps<typeof ActionButton>, 'onPress'> {
 }
 
 export function IncidentStatusButton({incident, nextStatus, ...button}: Props) {
-  const changeStatus = useWrite(routes.changeIncidentStatus);
+  const changeStatus = useWrite(routes.changeIncidentStatus, {
+    keyByContent: true,
+  });
   const body = {status: nextStatus, from: incident.status};
   return (
     <ActionButton

@@ -1,8 +1,7 @@
 import {routes} from '@hallkeep/contract';
 import {useStack} from '../../navigator/navigation';
 import {useWorkspace} from '../../providers/workspaceContext';
-import {useIsOffline} from '../../store/hooks';
-import {Button} from '../common';
+import {FormButton} from '../common';
 import {ListSection} from '../pages';
 import type {UnitReference} from '../units/UnitReference';
 import {UnitIncidentCard} from './UnitIncidentCard';
@@ -10,7 +9,6 @@ import {UnitIncidentCard} from './UnitIncidentCard';
 export function UnitIncidentsSection({unit}: {unit: UnitReference}) {
   const stack = useStack();
   const {can} = useWorkspace();
-  const isOffline = useIsOffline();
   return (
     <ListSection
       title="Incidents"
@@ -22,11 +20,10 @@ export function UnitIncidentsSection({unit}: {unit: UnitReference}) {
       action={
         can('incidents:work') &&
         !unit.archived && (
-          <Button
+          <FormButton
             look="link"
             label="Report"
-            disabled={isOffline}
-            onPress={() => stack.navigate('IncidentForm', {unit})}
+            to={['IncidentForm', {unit}]}
           />
         )
       }

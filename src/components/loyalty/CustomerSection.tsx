@@ -16,11 +16,16 @@ import {CustomerVoucherCard} from './VoucherIssueCard';
 const preview = {limit: 3};
 
 /** The business part of a person's page. */
-export function CustomerSection({person}: {person: Person}) {
+export function CustomerSection({
+  personId: id,
+  person,
+}: {
+  personId: string;
+  person?: Person;
+}) {
   const stack = useStack();
   const {can} = useWorkspace();
-  const {id} = person;
-  const isActive = person.status === 'active' && !person.archived;
+  const isActive = person?.status === 'active' && !person.archived;
   return (
     <>
       <PointsSummaryCard person={person} />
@@ -69,6 +74,7 @@ export function CustomerSection({person}: {person: Person}) {
         empty="No points yet."
         onSeeAll={() => stack.navigate('PointsHistory', {id})}
         action={
+          person &&
           can('orders:full') && (
             <SheetButton look="link" label="Adjust">
               {close => <AdjustPointsSheet person={person} onClose={close} />}

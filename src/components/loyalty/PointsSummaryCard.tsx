@@ -9,11 +9,14 @@ import {
 import type {Person} from '@hallkeep/contract';
 import {useRead} from '../../store/queries';
 import {ProgressBar, RowCard, Text} from '../common';
-import {getTierStatus} from '../people/PersonCard';
+import {getTierPill} from '../people/PersonCard';
 
-export function PointsSummaryCard({person}: {person: Person}) {
-  const {points} = person;
+export function PointsSummaryCard({person}: {person?: Person}) {
   const tiers = useRead(routes.listTiers, {}).data?.items ?? [];
+  if (!person) {
+    return null;
+  }
+  const {points} = person;
   const nextTier = findNextTier(tiers, points);
   const tierStart = findTier(tiers, points)?.minPoints ?? 0;
   return (
@@ -21,7 +24,7 @@ export function PointsSummaryCard({person}: {person: Person}) {
       icon="star-four-points"
       title={countOf(points, 'point')}
       details={[`${formatNumber(person.pointsBalance)} to spend`]}
-      status={getTierStatus(person)}>
+      status={getTierPill(person)}>
       {nextTier && (
         <View className="gap-1">
           <ProgressBar

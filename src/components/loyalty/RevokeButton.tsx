@@ -1,7 +1,4 @@
-import {useState} from 'react';
-import {useIsOffline} from '../../store/hooks';
-import {useTask} from '../../utils/feedback/useTask';
-import {ConfirmSheet, IconButton} from '../common';
+import {ActionIconButton} from '../common';
 
 interface Props {
   /** The voucher's code or the badge's name. */
@@ -12,29 +9,20 @@ interface Props {
 }
 
 export function RevokeButton({name, personName, message, onRevoke}: Props) {
-  const isOffline = useIsOffline();
-  const {run, isBusy} = useTask();
-  const [isConfirming, setConfirming] = useState(false);
   const label = `Take back ${name} from ${personName}`;
   return (
-    <>
-      <IconButton
-        icon="close-circle-outline"
-        tone="muted"
-        label={label}
-        disabled={isOffline || isBusy}
-        onPress={() => setConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmSheet
-          danger
-          title={`${label}?`}
-          message={message}
-          confirmLabel="Take back"
-          onConfirm={() => run(onRevoke, 'Taken back')}
-          onClose={() => setConfirming(false)}
-        />
-      )}
-    </>
+    <ActionIconButton
+      icon="close-circle-outline"
+      tone="muted"
+      label={label}
+      confirm={{
+        title: `${label}?`,
+        message,
+        confirmLabel: 'Take back',
+        danger: true,
+      }}
+      done="Taken back"
+      onPress={onRevoke}
+    />
   );
 }

@@ -11,7 +11,7 @@ export const voucherPills: Record<VoucherStatus, Status> = {
   expired: {label: 'Expired', tone: 'muted'},
 };
 
-export const getVoucherStatus = ({archived, status}: Voucher) =>
+export const getVoucherPill = ({archived, status}: Voucher) =>
   archived ? archivedStatus : voucherPills[status];
 
 export const formatIssuedCount = ({issuedCount, quantity}: Voucher) =>
@@ -33,7 +33,7 @@ export function VoucherCard({item}: {item: Voucher}) {
         `until ${day(item.expiresAt)}`,
       ]}
       figure={money(item.valueMinor)}
-      status={getVoucherStatus(item)}
+      status={getVoucherPill(item)}
       onPress={() => stack.navigate('Voucher', {id: item.id})}
     />
   );

@@ -1,10 +1,8 @@
 import {MAX_PAGE_SIZE, routes} from '@hallkeep/contract';
 import type {Meeting, Poll} from '@hallkeep/contract';
-import {useStack} from '../../navigator/navigation';
-import {useIsOffline} from '../../store/hooks';
 import {useWrite} from '../../store/queries';
 import {useTask} from '../../utils/feedback/useTask';
-import {Button, SheetButton} from '../common';
+import {FormButton, SheetButton} from '../common';
 import {RecordSheet} from '../fields';
 import {ListSection} from '../pages';
 import {PollCard} from '../polls/PollCard';
@@ -15,26 +13,25 @@ const describePoll = ({question, meetingTitle}: Poll) => ({
 });
 
 interface Props {
-  meeting: Meeting;
-  canEdit: boolean;
+  meetingId: string;
+  /** Set if the user may add polls to the meeting. */
+  editableMeeting?: Meeting;
 }
 
-export function MeetingPollsSection({meeting, canEdit}: Props) {
-  const stack = useStack();
-  const isOffline = useIsOffline();
+export function MeetingPollsSection({meetingId, editableMeeting}: Props) {
   const {run} = useTask();
   const updatePoll = useWrite(routes.updatePoll);
   const linkPoll = ({id, version}: Poll) =>
-    updatePoll({id, body: {version, meetingId: meeting.id}});
+    updatePoll({id, body: {version, meetingId}});
   return (
     <ListSection
       title="Polls"
       route={routes.listPolls}
-      input={{query: {meetingId: meeting.id, limit: MAX_PAGE_SIZE}}}
+      input={{query: {meetingId, limit: MAX_PAGE_SIZE}}}
       Card={PollCard}
       empty="No poll is linked to this meeting."
       action={
-        canEdit && (
+        editableMeeting && (
           <>
             <SheetButton look="link" label="Link poll">
               {close => (
@@ -47,11 +44,10 @@ export function MeetingPollsSection({meeting, canEdit}: Props) {
                 />
               )}
             </SheetButton>
-            <Button
+            <FormButton
               look="link"
               label="New poll"
-              disabled={isOffline}
-              onPress={() => stack.navigate('PollForm', {meeting})}
+              to={['PollForm', {meeting: editableMeeting}]}
             />
           </>
         )

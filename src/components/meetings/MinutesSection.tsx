@@ -1,11 +1,9 @@
 import {getMinutesFileName, routes} from '@hallkeep/contract';
-import type {Meeting} from '@hallkeep/contract';
-import {useStack} from '../../navigator/navigation';
+import type {Meeting, OfficeTerm} from '@hallkeep/contract';
 import {useWorkspace} from '../../providers/workspaceContext';
-import {useIsOffline} from '../../store/hooks';
 import {useDownload} from '../../store/queries';
 import {useNow} from '../../utils/time/useNow';
-import {Button, Section, Text, TransferButton} from '../common';
+import {FormButton, Section, Text, TransferButton} from '../common';
 import {MinutesDocumentCard} from './MinutesDocumentCard';
 import {MinutesTextCard} from './MinutesTextCard';
 import {PrepareMinutesCard} from './PrepareMinutesCard';
@@ -14,13 +12,12 @@ import {PublishMinutesButton} from './PublishMinutesButton';
 interface Props {
   meeting: Meeting;
   canEdit: boolean;
+  signingTerms?: OfficeTerm[];
 }
 
-export function MinutesSection({meeting, canEdit}: Props) {
+export function MinutesSection({meeting, canEdit, signingTerms}: Props) {
   const {id, minutesDocumentId, minutesStatus, minutesPublished} = meeting;
-  const stack = useStack();
   const {can, zone} = useWorkspace();
-  const isOffline = useIsOffline();
   const download = useDownload(routes.downloadMinutes);
   const hasStarted = new Date(meeting.startsAt) <= useNow();
   const canPrepare = canEdit && hasStarted;
@@ -30,11 +27,10 @@ export function MinutesSection({meeting, canEdit}: Props) {
       title="Minutes"
       action={
         canEdit && (
-          <Button
+          <FormButton
             look="link"
             label="Write minutes"
-            disabled={isOffline}
-            onPress={() => stack.navigate('MinutesForm', {meeting})}
+            to={['MinutesForm', {meeting}]}
           />
         )
       }>
@@ -45,7 +41,9 @@ export function MinutesSection({meeting, canEdit}: Props) {
           status={minutesStatus}
         />
       )}
-      {canPrepare && <PrepareMinutesCard meeting={meeting} />}
+      {canPrepare && (
+        <PrepareMinutesCard meetingId={id} signingTerms={signingTerms} />
+      )}
       {isSigned && (
         <TransferButton
           icon="download"

@@ -1,18 +1,23 @@
 import {routes} from '@hallkeep/contract';
-import type {Meeting} from '@hallkeep/contract';
+import type {OfficeTerm} from '@hallkeep/contract';
 import type {OnProgress} from '../../device/Device';
 import {useStack} from '../../navigator/navigation';
 import {useDevice} from '../../providers/deviceContext';
-import {useRead, useWrite} from '../../store/queries';
+import {useWrite} from '../../store/queries';
 import {ActionButton, Card, Notice, Text, TransferButton} from '../common';
 
-export function PrepareMinutesCard({meeting: {id}}: {meeting: Meeting}) {
+interface Props {
+  meetingId: string;
+  /** The terms whose holders sign the minutes. Undefined while they load. */
+  signingTerms?: OfficeTerm[];
+}
+
+export function PrepareMinutesCard({meetingId: id, signingTerms}: Props) {
   const stack = useStack();
   const {pickFile} = useDevice();
   const renderMinutes = useWrite(routes.renderMinutes);
   const uploadMinutes = useWrite(routes.uploadMinutes, {keyByContent: true});
-  const terms = useRead(routes.listOfficeTerms, {query: {signsMinutes: true}});
-  const signerNames = new Set(terms.data?.items.map(term => term.personName));
+  const signerNames = new Set(signingTerms?.map(term => term.personName));
   const hasSigners = signerNames.size > 0;
 
   async function pickAndUpload(onProgress: OnProgress) {
@@ -29,7 +34,7 @@ export function PrepareMinutesCard({meeting: {id}}: {meeting: Meeting}) {
         attendance, resolutions and poll results are added, and you can read the
         file before it is sent.
       </Text>
-      {terms.data && (
+      {signingTerms && (
         <Notice
           icon="draw-pen"
           tone={hasSigners ? 'purple' : 'yellow'}

@@ -1,15 +1,11 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import {MAX_MESSAGE_LENGTH, routes} from '@hallkeep/contract';
-import {useIsOffline} from '../../store/hooks';
 import {useWrite} from '../../store/queries';
-import {useTask} from '../../utils/feedback/useTask';
-import {IconButton, Input} from '../common';
+import {ActionIconButton, Input} from '../common';
 import {DiscardGuard} from '../pages/DiscardGuard';
 
 export function MessageComposer({personId}: {personId: string}) {
-  const isOffline = useIsOffline();
-  const {run, isBusy} = useTask();
   const sendMessage = useWrite(routes.sendMessage, {keyByContent: true});
   const [text, setText] = useState('');
   const hasText = text.trim() !== '';
@@ -33,12 +29,12 @@ export function MessageComposer({personId}: {personId: string}) {
           className="max-h-32"
         />
       </View>
-      <IconButton
+      <ActionIconButton
         filled
         icon="send"
         label="Send"
-        disabled={!hasText || isBusy || isOffline}
-        onPress={() => run(sendDraft)}
+        disabled={!hasText}
+        onPress={sendDraft}
       />
       <DiscardGuard isDirty={hasText} />
     </View>

@@ -1,8 +1,7 @@
-import {View} from 'react-native';
 import {formatNumber} from '@hallkeep/contract';
 import type {ItemSales} from '@hallkeep/contract';
 import {useStack} from '../../navigator/navigation';
-import {Card, ProgressBar, Text, Touchable} from '../common';
+import {BarRow, Card, Text} from '../common';
 
 /** `items` is sorted by descending `qty`. */
 export function BestSellersSection({items = []}: {items?: ItemSales[]}) {
@@ -17,21 +16,13 @@ export function BestSellersSection({items = []}: {items?: ItemSales[]}) {
         Best sellers
       </Text>
       {items.map(({itemId, name, qty}) => (
-        <Touchable
+        <BarRow
           key={itemId}
-          aria-label={`${name}, ${formatNumber(qty)} sold`}
+          label={name}
+          figure={`${formatNumber(qty)} sold`}
+          fraction={qty / topSeller.qty}
           onPress={() => stack.navigate('CatalogItem', {id: itemId})}
-          className="min-h-11 justify-center gap-1">
-          <View className="flex-row gap-3">
-            <Text size={14} weight="semibold" className="flex-1">
-              {name}
-            </Text>
-            <Text size={14} tone="muted">
-              {formatNumber(qty)} sold
-            </Text>
-          </View>
-          <ProgressBar label={name} fraction={qty / topSeller.qty} />
-        </Touchable>
+        />
       ))}
     </Card>
   );

@@ -14,7 +14,7 @@ const statusTones: Record<OrderStatus, Tone> = {
   cancelled: 'muted',
 };
 
-export const getOrderStatus = ({status, refundedOn}: Order): Status =>
+export const getOrderPill = ({status, refundedOn}: Order): Status =>
   refundedOn
     ? {label: 'Refunded', tone: 'red'}
     : {label: inWords(status), tone: statusTones[status]};
@@ -30,7 +30,7 @@ export function OrderRowCard({item}: {item: Order}) {
       title={formatOrderTitle(item)}
       details={[`${instant(item.createdAt)}\n${formatOrderLines(item.lines)}`]}
       figure={money(item.totalMinor)}
-      status={getOrderStatus(item)}
+      status={getOrderPill(item)}
       onPress={() => stack.navigate('Order', {id: item.id})}
     />
   );

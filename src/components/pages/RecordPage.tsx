@@ -12,6 +12,8 @@ interface Props<Data> extends Omit<ScrollPageProps, 'children'> {
   onEdit?: ((data: Data) => void) | false;
   /** Shown below the record and mounted before it loads, so their requests run in parallel. */
   sections?: ReactNode;
+  /** What needs the record and goes below `sections`, such as an archive button. */
+  renderEnd?(data: Data): ReactNode;
   children(data: Data): ReactNode;
 }
 
@@ -20,6 +22,7 @@ export function RecordPage<Data>({
   children,
   onEdit,
   sections,
+  renderEnd,
   ...page
 }: Props<Data>) {
   const isOffline = useIsOffline();
@@ -41,6 +44,7 @@ export function RecordPage<Data>({
     <ScrollPage {...page} actions={actions}>
       {data ? children(data) : <Pending reading={page.reading} />}
       {(!!data || !failure) && sections}
+      {!!data && renderEnd?.(data)}
     </ScrollPage>
   );
 }

@@ -3,7 +3,7 @@ import type {Person} from '@hallkeep/contract';
 import {useStack} from '../../navigator/navigation';
 import {useWorkspace} from '../../providers/workspaceContext';
 import {Button, ButtonRow, SheetButton} from '../common';
-import {PersonRoleSheet} from './PersonRoleSheet';
+import {RoleSheet} from '../team/RoleSheet';
 import {PersonStatusSheet} from './PersonStatusSheet';
 
 function getCurrentMembership(person: Person) {
@@ -40,8 +40,8 @@ export function PersonActions({person}: {person: Person}) {
       {canManage && membership && workspace.can('team:work') && (
         <SheetButton pill look="outline" label="Role">
           {close => (
-            <PersonRoleSheet
-              personName={person.name}
+            <RoleSheet
+              subtitle={person.name}
               membership={membership}
               onClose={close}
             />

@@ -14,7 +14,7 @@ const pills: Record<PersonStatus, Status> = {
 export const personPill = ({archived, status}: Person): Status =>
   archived ? archivedStatus : pills[status];
 
-export const getTierStatus = ({tierName}: Person): Status | undefined =>
+export const getTierPill = ({tierName}: Person): Status | undefined =>
   tierName ? {label: tierName, tone: 'purple'} : undefined;
 
 export function PersonCard({item}: {item: Person}) {
@@ -26,7 +26,7 @@ export function PersonCard({item}: {item: Person}) {
       title={item.name}
       details={[item.unitLabels, item.phone ?? item.email, ...item.badgeNames]}
       figure={hasPoints ? `${formatNumber(item.points)} pts` : undefined}
-      status={item.status === 'active' ? getTierStatus(item) : personPill(item)}
+      status={item.status === 'active' ? getTierPill(item) : personPill(item)}
       onPress={() => stack.navigate('Person', {id: item.id})}
     />
   );

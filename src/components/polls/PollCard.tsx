@@ -19,7 +19,9 @@ export function PollCard({item: poll}: {item: Poll}) {
   return (
     <Card
       className="gap-2 p-4"
-      onPress={() => stack.navigate('Poll', {id: poll.id})}>
+      onPress={() =>
+        stack.navigate('Poll', {id: poll.id, status: poll.status})
+      }>
       <Text weight="bold" numberOfLines={3}>
         {poll.question}
       </Text>

@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import type {Poll} from '@hallkeep/contract';
-import {Card, NumberedList, StatusPill, Text} from '../common';
+import {Card, NumberedList, StatusPill, Text, archivedStatus} from '../common';
 import {canVote, getPollPill} from './pollStatus';
 
 export function PollSummaryCard({poll}: {poll: Poll}) {
@@ -14,7 +14,7 @@ export function PollSummaryCard({poll}: {poll: Poll}) {
           tone="muted"
           label={poll.anonymous ? 'Anonymous' : 'Named vote'}
         />
-        {poll.archived && <StatusPill tone="muted" label="Archived" />}
+        {poll.archived && <StatusPill {...archivedStatus} />}
       </View>
       <Text role="heading" size={20} weight="bold">
         {poll.question}

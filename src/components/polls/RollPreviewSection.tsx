@@ -1,5 +1,4 @@
 import {formatNumber, routes} from '@hallkeep/contract';
-import type {Poll} from '@hallkeep/contract';
 import {useStack} from '../../navigator/navigation';
 import {useRead} from '../../store/queries';
 import {Card, Facts, Text} from '../common';
@@ -8,7 +7,13 @@ import {MemberWithoutAccountCard} from './MemberWithoutAccountCard';
 
 const PREVIEW_ROW_COUNT = 3;
 
-export function RollPreviewSection({poll: {id, paidUpOnly}}: {poll: Poll}) {
+export function RollPreviewSection({
+  pollId: id,
+  paidUpOnly,
+}: {
+  pollId: string;
+  paidUpOnly?: boolean;
+}) {
   const stack = useStack();
   const preview = useRead(routes.getRollPreview, {id}).data;
   return (

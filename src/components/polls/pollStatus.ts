@@ -17,7 +17,7 @@ export function getPollPill({status, isOnRoll, hasVoted}: Poll): Status {
     : {label: 'Vote now', tone: 'yellow'};
 }
 
-export const hasOpened = ({status}: Poll) =>
+export const hasOpened = ({status}: Pick<Poll, 'status'>) =>
   status === 'open' || status === 'closed';
 
 export const canVote = ({status, isOnRoll, hasVoted}: Poll) =>

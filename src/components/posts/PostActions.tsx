@@ -1,8 +1,7 @@
 import {countOf, routes} from '@hallkeep/contract';
 import type {PostDetail, PostStatus} from '@hallkeep/contract';
-import {useStack} from '../../navigator/navigation';
 import {useWrite} from '../../store/queries';
-import {ActionButton, ArchiveButton} from '../common';
+import {ActionButton, ArchiveButton, DeleteButton} from '../common';
 
 const mailConfirmation = {
   title: 'Publish and mail this?',
@@ -11,7 +10,6 @@ const mailConfirmation = {
 
 export function PostActions({post}: {post: PostDetail}) {
   const {id, version, status, archived, registeredCount} = post;
-  const stack = useStack();
   const updatePost = useWrite(routes.updatePost);
   const deletePost = useWrite(routes.deletePost);
   const setStatus = (nextStatus: PostStatus) =>
@@ -48,15 +46,14 @@ export function PostActions({post}: {post: PostDetail}) {
           }
         />
       ) : (
-        <ActionButton
+        <DeleteButton
           label="Delete draft"
-          look="danger"
           confirm={{
             title: 'Delete this draft?',
             message: 'It cannot be restored.',
           }}
           done="Draft deleted"
-          onPress={() => deletePost({id}).then(() => stack.goBack())}
+          onDelete={() => deletePost({id})}
         />
       )}
     </>

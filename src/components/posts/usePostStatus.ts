@@ -2,6 +2,7 @@ import {getRegistrationState} from '@hallkeep/contract';
 import type {Post, RegistrationState} from '@hallkeep/contract';
 import {useWorkspace} from '../../providers/workspaceContext';
 import {useNow} from '../../utils/time/useNow';
+import {archivedStatus} from '../common';
 import type {Status} from '../common';
 
 const statePills: Partial<Record<RegistrationState, Status>> = {
@@ -22,7 +23,7 @@ export function useRegistrationState(post: Post) {
 export function usePostStatus(post: Post): Status | undefined {
   const state = useRegistrationState(post);
   if (post.archived) {
-    return {label: 'Archived', tone: 'muted'};
+    return archivedStatus;
   }
   if (post.status === 'draft') {
     return {label: 'Draft', tone: 'yellow'};

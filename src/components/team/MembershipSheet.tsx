@@ -1,10 +1,8 @@
-import {personNouns, routes} from '@hallkeep/contract';
+import {personNouns} from '@hallkeep/contract';
 import type {Membership} from '@hallkeep/contract';
 import {useWorkspace} from '../../providers/workspaceContext';
-import {useEdit} from '../../store/queries';
 import {RecordField, personSource} from '../fields';
-import {FormSheet} from '../pages';
-import {RoleField} from './RoleField';
+import {RoleSheet} from './RoleSheet';
 
 export function MembershipSheet({
   membership,
@@ -14,17 +12,11 @@ export function MembershipSheet({
   onClose(): void;
 }) {
   const {module} = useWorkspace();
-  const save = useEdit(routes.updateMembership, membership);
   return (
-    <FormSheet
-      title="Change role"
+    <RoleSheet
+      membership={membership}
       subtitle={membership.email}
-      submitLabel="Save"
-      schema={routes.updateMembership.body}
-      initial={membership}
-      onSubmit={save}
       onClose={onClose}>
-      <RoleField />
       <RecordField
         optional
         name="personId"
@@ -33,6 +25,6 @@ export function MembershipSheet({
         source={personSource}
         initialTitle={membership.personName}
       />
-    </FormSheet>
+    </RoleSheet>
   );
 }

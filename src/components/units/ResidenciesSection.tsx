@@ -1,9 +1,8 @@
 import {MAX_PAGE_SIZE, routes} from '@hallkeep/contract';
-import {useStack} from '../../navigator/navigation';
 import {useWorkspace} from '../../providers/workspaceContext';
-import {Button, SheetButton} from '../common';
+import {FormButton, SheetButton} from '../common';
 import {ListSection} from '../pages';
-import {ResidencyCard} from './ResidencyCard';
+import {ResidenceCard, ResidentCard} from './ResidencyCard';
 import {ResidencySheet} from './ResidencySheet';
 
 interface Props {
@@ -13,7 +12,6 @@ interface Props {
 
 /** A unit's people, or a person's units. */
 export function ResidenciesSection({unit, personId}: Props) {
-  const stack = useStack();
   const {can} = useWorkspace();
   const known = {unitId: unit?.id, personId};
   return (
@@ -21,16 +19,16 @@ export function ResidenciesSection({unit, personId}: Props) {
       title={unit ? 'People' : 'Units'}
       route={routes.listResidencies}
       input={{query: {...known, limit: MAX_PAGE_SIZE}}}
-      Card={ResidencyCard}
+      Card={unit ? ResidentCard : ResidenceCard}
       empty={unit ? 'Nobody is linked to this unit.' : 'Not linked to a unit.'}
       action={
         can('residents:work') && (
           <>
             {unit && (
-              <Button
+              <FormButton
                 look="link"
                 label="Add new"
-                onPress={() => stack.navigate('PersonForm', {unit})}
+                to={['PersonForm', {unit}]}
               />
             )}
             <SheetButton look="link" label="Move in">

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useRoute} from '@react-navigation/native';
 import {inWords} from '@hallkeep/contract';
 import type {Residency} from '@hallkeep/contract';
 import {useOpen} from '../../navigator/navigation';
@@ -7,12 +6,16 @@ import {useWorkspace} from '../../providers/workspaceContext';
 import {IconButton, RowCard} from '../common';
 import {ResidencySheet} from './ResidencySheet';
 
-/** Shows the other end of the link: the person on a unit's page, and the reverse. */
-export function ResidencyCard({item}: {item: Residency}) {
+function ResidencyRow({
+  item,
+  showsPerson,
+}: {
+  item: Residency;
+  showsPerson?: boolean;
+}) {
   const open = useOpen();
   const {can, day} = useWorkspace();
   const [isEditing, setEditing] = useState(false);
-  const showsPerson = useRoute().name === 'Unit';
   const title = showsPerson ? item.personName : item.unitLabel;
   return (
     <>
@@ -42,4 +45,14 @@ export function ResidencyCard({item}: {item: Residency}) {
       )}
     </>
   );
+}
+
+/** For a unit's page. */
+export function ResidentCard({item}: {item: Residency}) {
+  return <ResidencyRow showsPerson item={item} />;
+}
+
+/** For a person's page. */
+export function ResidenceCard({item}: {item: Residency}) {
+  return <ResidencyRow item={item} />;
 }

@@ -11,7 +11,7 @@ import {Button, ButtonRow, ConfirmSheet, Text} from '../common';
 const DOUBLE_TAP_MS = 500;
 
 /** A decision shifts the list, so the second tap of a double tap would hit another visitor. */
-function useIsCoolingDown() {
+function useIsDebouncing() {
   const count = useAppSelector(state => state.decisionQueue.enqueuedCount);
   return useSettled(count, DOUBLE_TAP_MS) !== count;
 }
@@ -20,7 +20,7 @@ function useIsCoolingDown() {
 export function DecisionButtons({visitor}: {visitor: VisitorSummary}) {
   const dispatch = useAppDispatch();
   const workspace = useWorkspace();
-  const disabled = useIsCoolingDown();
+  const disabled = useIsDebouncing();
   const [isConfirming, setConfirming] = useState(false);
   const decide = (status: DecisionStatus) =>
     dispatch(enqueueDecision(visitor, status));

@@ -1,15 +1,13 @@
 import {routes} from '@hallkeep/contract';
 import {useStack} from '../../navigator/navigation';
 import {useWorkspace} from '../../providers/workspaceContext';
-import {useIsOffline} from '../../store/hooks';
-import {Button} from '../common';
+import {FormButton} from '../common';
 import {ListSection} from '../pages';
 import type {UnitReference} from '../units/UnitReference';
 import {VisitorCard} from './VisitorCard';
 
 export function UnitVisitorsSection({unit}: {unit: UnitReference}) {
   const stack = useStack();
-  const isOffline = useIsOffline();
   if (!useWorkspace().can('visitors:read')) {
     return null;
   }
@@ -23,11 +21,10 @@ export function UnitVisitorsSection({unit}: {unit: UnitReference}) {
       onSeeAll={() => stack.navigate('VisitorList', {unit})}
       action={
         !unit.archived && (
-          <Button
+          <FormButton
             look="link"
             label="Register"
-            disabled={isOffline}
-            onPress={() => stack.navigate('VisitorForm', {unit})}
+            to={['VisitorForm', {unit}]}
           />
         )
       }

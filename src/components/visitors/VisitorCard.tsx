@@ -1,4 +1,3 @@
-import {useRoute} from '@react-navigation/native';
 import {formatNearDay, timeIn, visitorTransitions} from '@hallkeep/contract';
 import type {VisitorSummary} from '@hallkeep/contract';
 import {decisionNouns, visitorPills} from '../../constants/visitors';
@@ -9,15 +8,18 @@ import {selectQueuedStatuses} from '../../store/slices/decisionQueueSlice';
 import {RowCard} from '../common';
 import {DecisionButtons} from './DecisionButtons';
 
-export function VisitorCard({item}: {item: VisitorSummary}) {
-  const stack = useStack();
+export function VisitorRow({
+  item,
+  onPress,
+}: {
+  item: VisitorSummary;
+  onPress?(): void;
+}) {
   const {can, today, zone} = useWorkspace();
-  const isDetailScreen = useRoute().name === 'Visitor';
   const queuedStatus = useAppSelector(state =>
     selectQueuedStatuses(state).get(item.id),
   );
   const status = queuedStatus ?? item.status;
-  const openDetails = () => stack.navigate('Visitor', {id: item.id});
 
   return (
     <RowCard
@@ -36,10 +38,20 @@ export function VisitorCard({item}: {item: VisitorSummary}) {
           ? {label: `${decisionNouns[queuedStatus]} queued`, tone: 'yellow'}
           : visitorPills[status]
       }
-      onPress={isDetailScreen ? undefined : openDetails}>
+      onPress={onPress}>
       {can('visitors:work') && visitorTransitions[status].length > 0 && (
         <DecisionButtons visitor={{...item, status}} />
       )}
     </RowCard>
+  );
+}
+
+export function VisitorCard({item}: {item: VisitorSummary}) {
+  const stack = useStack();
+  return (
+    <VisitorRow
+      item={item}
+      onPress={() => stack.navigate('Visitor', {id: item.id})}
+    />
   );
 }

@@ -1,6 +1,6 @@
 import {routes} from '@hallkeep/contract';
 import type {OfficeTerm} from '@hallkeep/contract';
-import {ActionButton, Card} from '../../components/common';
+import {Card, DeleteButton} from '../../components/common';
 import {
   CheckField,
   DateField,
@@ -9,7 +9,6 @@ import {
   personSource,
 } from '../../components/fields';
 import {FormPage} from '../../components/pages';
-import {useStack} from '../../navigator/navigation';
 import type {ScreenProps} from '../../navigator/navigation';
 import {useWorkspace} from '../../providers/workspaceContext';
 import {useSave, useWrite} from '../../store/queries';
@@ -18,7 +17,6 @@ export function OfficeTermFormScreen({
   route,
 }: ScreenProps<{term: OfficeTerm} | undefined>) {
   const term = route.params?.term;
-  const stack = useStack();
   const {today} = useWorkspace();
   const save = useSave(routes.createOfficeTerm, routes.updateOfficeTerm, term);
   const deleteTerm = useWrite(routes.deleteOfficeTerm);
@@ -53,16 +51,15 @@ export function OfficeTermFormScreen({
         />
       </Card>
       {term && (
-        <ActionButton
+        <DeleteButton
           label="Delete term"
-          look="danger"
           confirm={{
             title: 'Delete this term?',
             message:
               'Delete only a mistake. To keep a finished term on record, set its last day.',
           }}
           done="Term deleted"
-          onPress={() => deleteTerm({id: term.id}).then(stack.goBack)}
+          onDelete={() => deleteTerm({id: term.id})}
         />
       )}
     </FormPage>

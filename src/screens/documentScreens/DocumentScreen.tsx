@@ -13,13 +13,21 @@ import {useRead} from '../../store/queries';
 export function DocumentScreen({route}: ScreenProps<{id: string}>) {
   const stack = useStack();
   const reading = useRead(routes.getDocument, route.params);
-  // Starts the trail's request now, so that the screen loads in one round trip.
-  useRead(routes.listDocumentTrail, route.params);
   const isDraft = reading.data?.status === 'drafted';
   return (
     <RecordPage
       title="Document"
       reading={reading}
+      sections={
+        <ListSection
+          title="Audit trail"
+          route={routes.listDocumentTrail}
+          input={route.params}
+          Card={TrailEntryCard}
+          empty="Nothing has happened yet."
+          onSeeAll={() => stack.navigate('DocumentTrail', route.params)}
+        />
+      }
       onEdit={
         isDraft && (document => stack.navigate('DocumentTitle', {document}))
       }>
@@ -46,14 +54,6 @@ export function DocumentScreen({route}: ScreenProps<{id: string}>) {
           ) : (
             <SentDocumentSections document={document} />
           )}
-          <ListSection
-            title="Audit trail"
-            route={routes.listDocumentTrail}
-            input={route.params}
-            Card={TrailEntryCard}
-            empty="Nothing has happened yet."
-            onSeeAll={() => stack.navigate('DocumentTrail', route.params)}
-          />
         </>
       )}
     </RecordPage>

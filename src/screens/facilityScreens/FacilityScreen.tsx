@@ -47,13 +47,6 @@ export function FacilityScreen({
         }
       />
       <ClosuresSection facilityId={id} day={day} />
-      {canEdit && reading.data && (
-        <ArchiveButton
-          record={reading.data}
-          update={update}
-          effect="It will take no more bookings. Its past bookings stay."
-        />
-      )}
     </>
   );
   return (
@@ -61,6 +54,15 @@ export function FacilityScreen({
       title={title}
       sections={sections}
       reading={reading}
+      renderEnd={facility =>
+        canEdit && (
+          <ArchiveButton
+            record={facility}
+            update={update}
+            effect="It will take no more bookings. Its past bookings stay."
+          />
+        )
+      }
       onEdit={
         canEdit && (facility => stack.navigate('FacilityForm', {facility}))
       }>

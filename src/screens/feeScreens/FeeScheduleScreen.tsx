@@ -1,7 +1,7 @@
 import {countOf, routes} from '@hallkeep/contract';
 import {AmountCard} from '../../components/billing/AmountCard';
 import {BillingRunCard} from '../../components/billingRuns/BillingRunCard';
-import {ArchiveButton, Button, Facts} from '../../components/common';
+import {ArchiveButton, Facts, FormButton} from '../../components/common';
 import {FeeMembersSection} from '../../components/fees/FeeMembersSection';
 import {
   cycleLabels,
@@ -21,10 +21,35 @@ export function FeeScheduleScreen({route}: ScreenProps<{id: string}>) {
   const stack = useStack();
   const canManage = useWorkspace().can('billing:full');
   const updateSchedule = useWrite(routes.updateFeeSchedule);
+  const reading = useRead(routes.getFeeSchedule, route.params);
   return (
     <RecordPage
       title="Fee"
-      reading={useRead(routes.getFeeSchedule, route.params)}
+      reading={reading}
+      sections={
+        <>
+          {!reading.data?.appliesToAll && (
+            <FeeMembersSection feeScheduleId={feeScheduleId} />
+          )}
+          <ListSection
+            title="Billing runs"
+            route={routes.listBillingRuns}
+            input={{query: {feeScheduleId, limit: RUN_LIMIT}}}
+            Card={BillingRunCard}
+            empty="This fee has not been billed yet."
+            onSeeAll={() => stack.navigate('BillingRunList', {feeScheduleId})}
+          />
+        </>
+      }
+      renderEnd={schedule =>
+        canManage && (
+          <ArchiveButton
+            record={schedule}
+            update={updateSchedule}
+            effect="It will not be billed again. Its invoices stay."
+          />
+        )
+      }
       onEdit={
         canManage && (schedule => stack.navigate('FeeScheduleForm', {schedule}))
       }>
@@ -42,30 +67,9 @@ export function FeeScheduleScreen({route}: ScreenProps<{id: string}>) {
               }}
             />
             {canManage && !schedule.archived && (
-              <Button
-                label="Run billing"
-                onPress={() => stack.navigate('FeeRunForm', {schedule})}
-              />
+              <FormButton label="Run billing" to={['FeeRunForm', {schedule}]} />
             )}
           </AmountCard>
-          {!schedule.appliesToAll && (
-            <FeeMembersSection feeScheduleId={feeScheduleId} />
-          )}
-          <ListSection
-            title="Billing runs"
-            route={routes.listBillingRuns}
-            input={{query: {feeScheduleId, limit: RUN_LIMIT}}}
-            Card={BillingRunCard}
-            empty="This fee has not been billed yet."
-            onSeeAll={() => stack.navigate('BillingRunList', {feeScheduleId})}
-          />
-          {canManage && (
-            <ArchiveButton
-              record={schedule}
-              update={updateSchedule}
-              effect="It will not be billed again. Its invoices stay."
-            />
-          )}
         </>
       )}
     </RecordPage>

@@ -1,7 +1,7 @@
 import {routes} from '@hallkeep/contract';
 import type {Import} from '@hallkeep/contract';
-import {ActionButton} from '../../components/common';
-import {ImportCard} from '../../components/imports/ImportCard';
+import {DeleteButton} from '../../components/common';
+import {ImportRow} from '../../components/imports/ImportCard';
 import {ImportColumnsSection} from '../../components/imports/ImportColumnsSection';
 import {ImportCountsCard} from '../../components/imports/ImportCountsCard';
 import {ImportFooter} from '../../components/imports/ImportFooter';
@@ -10,13 +10,11 @@ import {ImportRowsSections} from '../../components/imports/ImportRowsSections';
 import {useUpdateImport} from '../../components/imports/useUpdateImport';
 import type {ImportOptions} from '../../components/imports/useUpdateImport';
 import {RecordPage} from '../../components/pages';
-import {useStack} from '../../navigator/navigation';
 import type {ScreenProps} from '../../navigator/navigation';
 import {useRead, useWrite} from '../../store/queries';
 import {useTask} from '../../utils/feedback/useTask';
 
 export function ImportScreen({route}: ScreenProps<{id: string}>) {
-  const stack = useStack();
   const reading = useRead(routes.getImport, route.params);
   const updateImport = useUpdateImport();
   const discardImport = useWrite(routes.discardImport);
@@ -28,7 +26,7 @@ export function ImportScreen({route}: ScreenProps<{id: string}>) {
       run(() => updateImport(fileImport, options).then(reading.refresh));
     return (
       <>
-        <ImportCard isHeading item={fileImport} />
+        <ImportRow item={fileImport} />
         {isPreview && (
           <ImportQuestionsCard
             fileImport={fileImport}
@@ -47,14 +45,13 @@ export function ImportScreen({route}: ScreenProps<{id: string}>) {
               fileImport={fileImport}
               onChange={changeOptions}
             />
-            <ActionButton
-              look="danger"
+            <DeleteButton
               label="Discard"
               confirm={{
                 title: 'Discard this file?',
                 message: 'Nothing from it has been saved.',
               }}
-              onPress={() => discardImport(route.params).then(stack.goBack)}
+              onDelete={() => discardImport(route.params)}
             />
           </>
         )}

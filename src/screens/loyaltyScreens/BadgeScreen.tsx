@@ -22,6 +22,25 @@ export function BadgeScreen({route}: ScreenProps<{id: string}>) {
     <RecordPage
       title="Badge"
       reading={useRead(routes.getBadge, route.params)}
+      sections={
+        <ListSection
+          title="Holders"
+          route={routes.listBadgeAwards}
+          input={{id: route.params.id, query: {limit: 5}}}
+          Card={BadgeHolderCard}
+          empty="Nobody has this badge yet."
+          onSeeAll={() => stack.navigate('BadgeHolderList', route.params)}
+        />
+      }
+      renderEnd={badge =>
+        canEdit && (
+          <ArchiveButton
+            record={badge}
+            update={updateBadge}
+            effect="It is hidden from its holders’ pages until it is restored."
+          />
+        )
+      }
       onEdit={canEdit && (badge => stack.navigate('BadgeForm', {badge}))}>
       {badge => (
         <>
@@ -34,21 +53,6 @@ export function BadgeScreen({route}: ScreenProps<{id: string}>) {
             <SheetButton label="Award to a customer">
               {close => <AwardBadgeSheet badge={badge} onClose={close} />}
             </SheetButton>
-          )}
-          <ListSection
-            title="Holders"
-            route={routes.listBadgeAwards}
-            input={{id: badge.id, query: {limit: 5}}}
-            Card={BadgeHolderCard}
-            empty="Nobody has this badge yet."
-            onSeeAll={() => stack.navigate('BadgeHolderList', route.params)}
-          />
-          {canEdit && (
-            <ArchiveButton
-              record={badge}
-              update={updateBadge}
-              effect="It is hidden from its holders’ pages until it is restored."
-            />
           )}
         </>
       )}

@@ -1,5 +1,5 @@
 import {routes} from '@hallkeep/contract';
-import {ActionButton} from '../../components/common';
+import {DeleteButton} from '../../components/common';
 import {PersonCard} from '../../components/people/PersonCard';
 import {TierRow} from '../../components/loyalty/TierCard';
 import {ListSection, RecordPage} from '../../components/pages';
@@ -17,33 +17,32 @@ export function TierScreen({route}: ScreenProps<{id: string}>) {
     <RecordPage
       title="Tier"
       reading={useRead(routes.getTier, {id})}
-      onEdit={canEdit && (tier => stack.navigate('TierForm', {tier}))}>
-      {tier => (
-        <>
-          <TierRow item={tier} />
-          <ListSection
-            title="Customers"
-            route={routes.listPeople}
-            input={{query: {tierId: id, limit: 5}}}
-            Card={PersonCard}
-            empty="Nobody is in this tier yet."
-            onSeeAll={() => stack.navigate('TierCustomerList', {id})}
+      sections={
+        <ListSection
+          title="Customers"
+          route={routes.listPeople}
+          input={{query: {tierId: id, limit: 5}}}
+          Card={PersonCard}
+          empty="Nobody is in this tier yet."
+          onSeeAll={() => stack.navigate('TierCustomerList', {id})}
+        />
+      }
+      renderEnd={tier =>
+        canEdit && (
+          <DeleteButton
+            label="Delete"
+            confirm={{
+              title: `Delete ${tier.name}?`,
+              message:
+                'Its customers keep their points and move to the tier below.',
+            }}
+            done="Tier deleted"
+            onDelete={() => deleteTier({id})}
           />
-          {canEdit && (
-            <ActionButton
-              look="danger"
-              label="Delete"
-              confirm={{
-                title: `Delete ${tier.name}?`,
-                message:
-                  'Its customers keep their points and move to the tier below.',
-              }}
-              done="Tier deleted"
-              onPress={() => deleteTier({id}).then(() => stack.goBack())}
-            />
-          )}
-        </>
-      )}
+        )
+      }
+      onEdit={canEdit && (tier => stack.navigate('TierForm', {tier}))}>
+      {tier => <TierRow item={tier} />}
     </RecordPage>
   );
 }

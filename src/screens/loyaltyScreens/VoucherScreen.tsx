@@ -12,7 +12,7 @@ import {IssueVoucherSheet} from '../../components/loyalty/IssueVoucherSheet';
 import {
   formatIssuedCount,
   formatPointsPrice,
-  getVoucherStatus,
+  getVoucherPill,
 } from '../../components/loyalty/VoucherCard';
 import {VoucherHolderCard} from '../../components/loyalty/VoucherIssueCard';
 import {ListSection, RecordPage} from '../../components/pages';
@@ -48,6 +48,25 @@ export function VoucherScreen({route}: ScreenProps<{id: string}>) {
     <RecordPage
       title="Voucher"
       reading={useRead(routes.getVoucher, route.params)}
+      sections={
+        <ListSection
+          title="Holders"
+          route={routes.listVoucherIssues}
+          input={{id: route.params.id, query: {limit: 5}}}
+          Card={VoucherHolderCard}
+          empty="Nobody has been issued this voucher."
+          onSeeAll={() => stack.navigate('VoucherHolderList', route.params)}
+        />
+      }
+      renderEnd={voucher =>
+        canEdit && (
+          <ArchiveButton
+            record={voucher}
+            update={updateVoucher}
+            effect="It can no longer be issued, and its holders cannot use it until it is restored."
+          />
+        )
+      }
       onEdit={canEdit && (voucher => stack.navigate('VoucherForm', {voucher}))}>
       {voucher => (
         <>
@@ -55,7 +74,7 @@ export function VoucherScreen({route}: ScreenProps<{id: string}>) {
             icon="ticket-percent"
             title={voucher.code}
             details={[formatIssuedCount(voucher)]}
-            status={getVoucherStatus(voucher)}>
+            status={getVoucherPill(voucher)}>
             <ProgressBar
               label="Issued"
               fraction={voucher.issuedCount / voucher.quantity}
@@ -69,21 +88,6 @@ export function VoucherScreen({route}: ScreenProps<{id: string}>) {
             />
           </RowCard>
           <IssueButtons voucher={voucher} />
-          <ListSection
-            title="Holders"
-            route={routes.listVoucherIssues}
-            input={{id: voucher.id, query: {limit: 5}}}
-            Card={VoucherHolderCard}
-            empty="Nobody has been issued this voucher."
-            onSeeAll={() => stack.navigate('VoucherHolderList', route.params)}
-          />
-          {canEdit && (
-            <ArchiveButton
-              record={voucher}
-              update={updateVoucher}
-              effect="It can no longer be issued, and its holders cannot use it until it is restored."
-            />
-          )}
         </>
       )}
     </RecordPage>

@@ -24,12 +24,38 @@ export function MeetingScreen({route}: ScreenProps<{id: string}>) {
   const {can, instant} = useWorkspace();
   const updateMeeting = useWrite(routes.updateMeeting);
   const reading = useRead(routes.getMeeting, {id});
+  const signingTerms = useRead(
+    routes.listOfficeTerms,
+    can('polls:full') ? {query: {signsMinutes: true}} : null,
+  ).data?.items;
   const canEdit =
     can('polls:full') && !!reading.data && !isMeetingLocked(reading.data);
   return (
     <RecordPage
       title="Meeting"
       reading={reading}
+      sections={
+        <MeetingPollsSection
+          meetingId={id}
+          editableMeeting={canEdit ? reading.data : undefined}
+        />
+      }
+      renderEnd={meeting => (
+        <>
+          <MinutesSection
+            meeting={meeting}
+            canEdit={canEdit}
+            signingTerms={signingTerms}
+          />
+          {can('polls:full') && (
+            <ArchiveButton
+              record={meeting}
+              update={updateMeeting}
+              effect="It moves to the Archived list. Its polls and minutes stay."
+            />
+          )}
+        </>
+      )}
       onEdit={canEdit && (meeting => stack.navigate('MeetingForm', {meeting}))}>
       {meeting => (
         <>
@@ -66,15 +92,6 @@ export function MeetingScreen({route}: ScreenProps<{id: string}>) {
             }>
             <AttendanceSummaryCard meeting={meeting} />
           </Section>
-          <MeetingPollsSection meeting={meeting} canEdit={canEdit} />
-          <MinutesSection meeting={meeting} canEdit={canEdit} />
-          {can('polls:full') && (
-            <ArchiveButton
-              record={meeting}
-              update={updateMeeting}
-              effect="It moves to the Archived list. Its polls and minutes stay."
-            />
-          )}
         </>
       )}
     </RecordPage>

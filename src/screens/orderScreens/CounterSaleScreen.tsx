@@ -46,7 +46,8 @@ export function CounterSaleScreen() {
       <Page
         title="New sale"
         actions={hasItems && clearButton}
-        reading={listing}>
+        reading={listing}
+        footer={hasItems && <CheckoutButton />}>
         <View className="flex-row px-4 pb-1.5">
           <SearchBox hint="Item name" {...search} />
         </View>
@@ -56,11 +57,6 @@ export function CounterSaleScreen() {
           Card={SaleItemCard}
           empty={q ? noMatches : noItems}
         />
-        {hasItems && (
-          <View className="px-4 pb-4 pt-2">
-            <CheckoutButton />
-          </View>
-        )}
       </Page>
       {isClearing && (
         <DiscardSheet

@@ -4,7 +4,7 @@ import {Avatar, Card, Facts, Notice, RowCard} from '../../components/common';
 import {AmountRow} from '../../components/orders/AmountRow';
 import {OrderActions} from '../../components/orders/OrderActions';
 import {OrderProgress} from '../../components/orders/OrderProgress';
-import {getOrderStatus} from '../../components/orders/OrderRowCard';
+import {getOrderPill} from '../../components/orders/OrderRowCard';
 import {OrderTotalsSection} from '../../components/orders/OrderTotalsSection';
 import {RecordPage} from '../../components/pages';
 import {useStack} from '../../navigator/navigation';
@@ -23,7 +23,7 @@ function OrderDetails({order}: {order: Order}) {
     paymentMethod,
     pointsEarned,
   } = order;
-  const status = getOrderStatus(order);
+  const status = getOrderPill(order);
   const pointsLabel = order.refundedOn ? 'Points taken back' : 'Points earned';
   return (
     <>

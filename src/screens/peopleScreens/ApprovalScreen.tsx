@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {View} from 'react-native';
 import {countOf, personNouns, routes} from '@hallkeep/contract';
 import {ActionButton} from '../../components/common';
 import {SelectionList} from '../../components/fields';
@@ -29,7 +28,16 @@ export function ApprovalScreen() {
   }
 
   return (
-    <Page title="To approve">
+    <Page
+      title="To approve"
+      footer={
+        selection.length > 0 && (
+          <ActionButton
+            label={`Approve ${countOf(selection.length, noun)}`}
+            onPress={approveSelection}
+          />
+        )
+      }>
       <SelectionList
         source={applicantSource}
         selection={selection}
@@ -40,14 +48,6 @@ export function ApprovalScreen() {
           message: 'New applications appear here.',
         }}
       />
-      {selection.length > 0 && (
-        <View className="p-4 pt-2">
-          <ActionButton
-            label={`Approve ${countOf(selection.length, noun)}`}
-            onPress={approveSelection}
-          />
-        </View>
-      )}
     </Page>
   );
 }

@@ -5,17 +5,13 @@ import {
   personNouns,
   routes,
 } from '@hallkeep/contract';
-import {PersonActivitiesSection} from '../../components/activities/PersonActivitiesSection';
-import {AccountSection} from '../../components/billing/AccountSection';
 import {ArchiveButton, Avatar, Facts, RowCard} from '../../components/common';
-import {PersonFeesSection} from '../../components/fees/PersonFeesSection';
-import {CustomerSection} from '../../components/loyalty/CustomerSection';
 import {RecordPage} from '../../components/pages';
 import {AccessSection} from '../../components/people/AccessSection';
 import {ApprovalButtons} from '../../components/people/ApprovalButtons';
 import {PersonActions} from '../../components/people/PersonActions';
 import {personPill} from '../../components/people/PersonCard';
-import {ResidenciesSection} from '../../components/units/ResidenciesSection';
+import {PersonSections} from '../../components/people/PersonSections';
 import {useStack} from '../../navigator/navigation';
 import type {ScreenProps} from '../../navigator/navigation';
 import {useWorkspace} from '../../providers/workspaceContext';
@@ -26,10 +22,26 @@ export function PersonScreen({route}: ScreenProps<{id: string}>) {
   const workspace = useWorkspace();
   const {module, can, day} = workspace;
   const update = useWrite(routes.updatePerson);
+  const reading = useRead(routes.getPerson, route.params);
   return (
     <RecordPage
       title={capitalise(personNouns[module])}
-      reading={useRead(routes.getPerson, route.params)}
+      reading={reading}
+      sections={
+        <PersonSections personId={route.params.id} person={reading.data} />
+      }
+      renderEnd={person => (
+        <>
+          <AccessSection person={person} />
+          {can('people:work') && (
+            <ArchiveButton
+              record={person}
+              update={update}
+              effect="They leave your lists, any unit, and their access as a member. Upcoming bookings and sign-ups are cancelled. Their records stay."
+            />
+          )}
+        </>
+      )}
       onEdit={
         can('people:work') && (person => stack.navigate('PersonForm', {person}))
       }>
@@ -52,23 +64,6 @@ export function PersonScreen({route}: ScreenProps<{id: string}>) {
             )}
             {!person.archived && <PersonActions person={person} />}
           </RowCard>
-          {module === 'business' && <CustomerSection person={person} />}
-          {module === 'property' && <ResidenciesSection personId={person.id} />}
-          {can('invoices:read') && (
-            <AccountSection kind="person" id={person.id} name={person.name} />
-          )}
-          {module === 'org' && <PersonFeesSection personId={person.id} />}
-          {can('activities:read') && (
-            <PersonActivitiesSection personId={person.id} />
-          )}
-          <AccessSection person={person} />
-          {can('people:work') && (
-            <ArchiveButton
-              record={person}
-              update={update}
-              effect="They leave your lists, any unit, and their access as a member. Upcoming bookings and sign-ups are cancelled. Their records stay."
-            />
-          )}
         </>
       )}
     </RecordPage>

@@ -46,7 +46,9 @@ export function PollFormScreen({
       initial={poll ?? buildDefaultValues(meeting)}
       submitLabel="Save draft"
       onSubmit={save}
-      onSaved={poll ? undefined : ({id}) => stack.replace('Poll', {id})}
+      onSaved={
+        poll ? undefined : ({id, status}) => stack.replace('Poll', {id, status})
+      }
       done="Draft saved">
       <Card>
         <TextField

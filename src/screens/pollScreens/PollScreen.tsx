@@ -1,4 +1,5 @@
 import {routes} from '@hallkeep/contract';
+import type {PollStatus} from '@hallkeep/contract';
 import {Notice} from '../../components/common';
 import {RecordPage} from '../../components/pages';
 import {BallotSection} from '../../components/polls/BallotSection';
@@ -18,16 +19,34 @@ import type {ScreenProps} from '../../navigator/navigation';
 import {useWorkspace} from '../../providers/workspaceContext';
 import {useRead} from '../../store/queries';
 
-export function PollScreen({route}: ScreenProps<{id: string}>) {
+type Params = {
+  id: string;
+  /** Lets the roll preview be requested before the poll has loaded. */
+  status?: PollStatus;
+};
+
+export function PollScreen({route}: ScreenProps<Params>) {
+  const {id} = route.params;
   const stack = useStack();
   const {can} = useWorkspace();
-  const reading = useRead(routes.getPoll, route.params);
+  const reading = useRead(routes.getPoll, {id});
+  const status = reading.data?.status ?? route.params.status;
+  const hasRollPreview = status && !hasOpened({status}) && can('polls:read');
   const editableDraft =
     can('polls:full') && reading.data?.status === 'draft' && reading.data;
   return (
     <RecordPage
       title="Poll"
       reading={reading}
+      sections={
+        hasRollPreview && (
+          <RollPreviewSection
+            pollId={id}
+            paidUpOnly={reading.data?.paidUpOnly}
+          />
+        )
+      }
+      renderEnd={poll => can('polls:full') && <PollActionButton poll={poll} />}
       onEdit={editableDraft && (poll => stack.navigate('PollForm', {poll}))}
       footer={editableDraft && <SchedulePollButton poll={editableDraft} />}>
       {poll => (
@@ -47,10 +66,6 @@ export function PollScreen({route}: ScreenProps<{id: string}>) {
           )}
           <PollRulesSection poll={poll} />
           <PollMeetingCard poll={poll} />
-          {!hasOpened(poll) && can('polls:read') && (
-            <RollPreviewSection poll={poll} />
-          )}
-          {can('polls:full') && <PollActionButton poll={poll} />}
         </>
       )}
     </RecordPage>

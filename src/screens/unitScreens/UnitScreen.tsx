@@ -1,5 +1,5 @@
 import {routes} from '@hallkeep/contract';
-import {ArchiveButton, RowCard} from '../../components/common';
+import {ArchiveButton, RowCard, archivedStatus} from '../../components/common';
 import {RecordPage} from '../../components/pages';
 import {areaOf} from '../../components/units/UnitCard';
 import {UnitSections} from '../../components/units/UnitSections';
@@ -14,35 +14,31 @@ export function UnitScreen({route}: ScreenProps<{id: string}>) {
   const canEdit = useWorkspace().can('units:full');
   const reading = useRead(routes.getUnit, {id});
   const update = useWrite(routes.updateUnit);
-
-  const sections = (
-    <>
-      <UnitSections
-        unit={reading.data ?? {id, label: 'this unit', archived: false}}
-      />
-      {canEdit && reading.data && (
-        <ArchiveButton
-          record={reading.data}
-          update={update}
-          effect="Billing runs will leave it out. Its records stay."
-        />
-      )}
-    </>
-  );
   return (
     <RecordPage
       title="Unit"
       reading={reading}
-      sections={sections}
+      sections={
+        <UnitSections
+          unit={reading.data ?? {id, label: 'this unit', archived: false}}
+        />
+      }
+      renderEnd={unit =>
+        canEdit && (
+          <ArchiveButton
+            record={unit}
+            update={update}
+            effect="Billing runs will leave it out. Its records stay."
+          />
+        )
+      }
       onEdit={canEdit && (unit => stack.navigate('UnitForm', {unit}))}>
       {unit => (
         <RowCard
           icon="home-city"
           title={unit.label}
           details={[areaOf(unit), unit.residentNames ? 'Occupied' : 'Vacant']}
-          status={
-            unit.archived ? {label: 'Archived', tone: 'muted'} : undefined
-          }
+          status={unit.archived ? archivedStatus : undefined}
         />
       )}
     </RecordPage>

@@ -3,7 +3,7 @@ import type {Visitor, VisitorSummary} from '@hallkeep/contract';
 import {CodeCard} from '../../components/CodeCard';
 import {ActionButton, Card, Facts} from '../../components/common';
 import {RecordPage} from '../../components/pages';
-import {VisitorCard} from '../../components/visitors/VisitorCard';
+import {VisitorRow} from '../../components/visitors/VisitorCard';
 import {useStack} from '../../navigator/navigation';
 import type {ScreenProps} from '../../navigator/navigation';
 import {useWorkspace} from '../../providers/workspaceContext';
@@ -35,7 +35,7 @@ export function VisitorScreen({route}: ScreenProps<{id: string}>) {
       }>
       {visitor => (
         <>
-          <VisitorCard item={visitor} />
+          <VisitorRow item={visitor} />
           {!visitor.walkIn && (
             <CodeCard
               label="Pass code"
