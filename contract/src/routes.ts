@@ -7,6 +7,7 @@ import {catalogueRoutes} from './catalogue';
 import {committeeRoutes} from './committee';
 import {dashboardRoutes} from './dashboard';
 import {documentRoutes, publicDocumentRoutes} from './documents';
+import {exportRoutes} from './exports';
 import {bookingRoutes, facilityRoutes} from './facilities';
 import {imageRoutes} from './images';
 import {importRoutes} from './imports';
@@ -21,6 +22,7 @@ import {outboxRoutes} from './outbox';
 import {peopleRoutes} from './people';
 import {pollRoutes} from './polls';
 import {postRoutes} from './posts';
+import {reportRoutes} from './reports';
 import {systemRoutes} from './system';
 import {unitRoutes} from './units';
 import {visitorRoutes} from './visitors';
@@ -41,6 +43,7 @@ export const routes = {
   ...committeeRoutes,
   ...dashboardRoutes,
   ...documentRoutes,
+  ...exportRoutes,
   ...facilityRoutes,
   ...imageRoutes,
   ...importRoutes,
@@ -56,6 +59,7 @@ export const routes = {
   ...pollRoutes,
   ...postRoutes,
   ...publicDocumentRoutes,
+  ...reportRoutes,
   ...sealRoutes,
   ...systemRoutes,
   ...tierRoutes,

@@ -1,6 +1,7 @@
 import {identify} from './accounts/identify';
 import {logEvent} from './audit/logEvent';
 import * as allDomains from './domains';
+import {createExportsDomain} from './exports/routes';
 import type {Database} from './platform/database/connect';
 import {createApp} from './platform/http/createApp';
 import {registerHandler} from './platform/http/registerHandler';
@@ -20,7 +21,8 @@ export interface ServerParts extends Pick<
 
 /** The whole server, on a migrated database. It neither listens nor runs jobs yet. */
 export async function createServer({database, ...parts}: ServerParts) {
-  const domains = Object.values(allDomains);
+  const featureDomains = Object.values(allDomains);
+  const domains = [...featureDomains, createExportsDomain(featureDomains)];
   const constraints = domains.flatMap(domain =>
     Object.entries(domain.constraints ?? {}),
   );

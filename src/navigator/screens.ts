@@ -20,6 +20,7 @@ export * from '../screens/orderScreens';
 export * from '../screens/peopleScreens';
 export * from '../screens/pollScreens';
 export * from '../screens/postScreens';
+export * from '../screens/reportScreens';
 export * from '../screens/teamScreens';
 export * from '../screens/unitScreens';
 export * from '../screens/visitorScreens';

@@ -20,6 +20,7 @@ export * from './outbox';
 export * from './people';
 export * from './polls';
 export * from './posts';
+export * from './reports';
 export * from './units';
 export * from './visitors';
 export * from './workspaces';

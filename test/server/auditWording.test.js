@@ -1,10 +1,12 @@
 import {describe, expect, test} from 'vitest';
-import {routes} from '@hallkeep/contract';
+import {
+  changedFields,
+  describeEntry,
+  entityWordings,
+  routes,
+} from '@hallkeep/contract';
 import {seedDemo} from '../../dev/demo/seedDemo';
-import {entityWordings} from '../../src/constants/auditWording';
 import {describeWorkspace} from '../../src/providers/workspaceContext';
-import {changedFields} from '../../src/utils/audit/changedFields';
-import {describeEntry} from '../../src/utils/audit/describeEntry';
 import {
   createInvoiceFixture,
   payInvoice,

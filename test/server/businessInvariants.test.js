@@ -1,16 +1,13 @@
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
 import {createShop} from '../support/business';
+import {applyToElement, pickElement, sumField} from '../support/histories';
 import {race, startTestServer} from '../support/testServer';
 
 const INITIAL_STOCK = 25;
 const BATCH_SIZE = 4;
 
 const server = await startTestServer();
-
-const pickElement = (elements, index) => elements[index % elements.length];
-const sumField = (rows, field) =>
-  rows.reduce((sum, row) => sum + row[field], 0);
 
 /** Each action applies one generated step, or does nothing while it has no target. */
 function createActions({shop, items, customers, voucher}) {
@@ -22,8 +19,6 @@ function createActions({shop, items, customers, voucher}) {
     personId: getPersonId(index),
     qty,
   });
-  const applyToElement = (elements, action) => async step =>
-    elements.length > 0 && action(pickElement(elements, step.index), step);
 
   return {
     place: async step =>

@@ -4,6 +4,7 @@ import type {RouteTable} from '../wire';
 import {invoiceRecord} from './invoices';
 import {paymentBody, paymentRecord} from './payments';
 import {periodValue} from './periods';
+import {formatInvoiceNumber, formatReceiptNumber} from './serialNumbers';
 
 /** A unit or a person, with the totals of the invoices addressed to it. */
 export const debtorRecord = is.shape({
@@ -30,6 +31,11 @@ const statementLineRecord = is.shape({
   balanceMinor: is.integer,
 });
 export type StatementLine = InferType<typeof statementLineRecord>;
+
+export const formatStatementLineNumber = ({kind, number}: StatementLine) =>
+  kind === 'invoice'
+    ? formatInvoiceNumber(number)
+    : formatReceiptNumber(number);
 
 export const debtorRoutes = {
   getDebtor: {

@@ -37,8 +37,8 @@ const reminderRecord = record({
 });
 export type Reminder = InferType<typeof reminderRecord>;
 
-/** A debtor whose reminder was recorded without any mail. */
-const unreachableDebtorRecord = is.shape({
+/** A debtor with no e-mail address. */
+export const unreachableDebtorRecord = is.shape({
   id: is.id,
   name: is.text,
   contacts: is.listOf(invoiceContactRecord),

@@ -7,6 +7,7 @@ export * from './defaulters';
 export * from './feeSchedules';
 export * from './invoices';
 export * from './payments';
+export * from './pdfs';
 export * from './periods';
 export * from './routes';
 export * from './serialNumbers';

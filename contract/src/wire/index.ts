@@ -1,3 +1,4 @@
+export * from './dayRangeFilter';
 export * from './errors';
 export * from './fields';
 export * from './lists';

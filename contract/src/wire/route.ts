@@ -27,9 +27,11 @@ export type RouteTable = Record<string, Route>;
 
 type ParamNames<Path> = Path extends `${string}:${infer Name}/${infer Rest}`
   ? Name | ParamNames<Rest>
-  : Path extends `${string}:${infer Name}`
+  : Path extends `${string}:${infer Name}.${string}`
     ? Name
-    : never;
+    : Path extends `${string}:${infer Name}`
+      ? Name
+      : never;
 
 export type ParamsOf<R extends Route> = Record<ParamNames<R['path']>, string>;
 

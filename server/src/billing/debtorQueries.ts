@@ -1,7 +1,12 @@
 import {sql} from 'kysely';
 import type {Debtor, QueryOf, StatementLine, routes} from '@hallkeep/contract';
 import {notFound} from '../platform/AppError';
-import {matches, onDays, ownedByCaller} from '../platform/database/filters';
+import {
+  always,
+  matches,
+  onDays,
+  ownedByCaller,
+} from '../platform/database/filters';
 import type {Condition} from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
 import type {WorkspaceScope} from '../platform/scopes';
@@ -43,9 +48,16 @@ export async function getDebtor(scope: WorkspaceScope, id: string) {
 }
 
 /** Every statement line of a debtor. The running balance follows `day`, then `id`. */
-export function selectStatementLines(scope: WorkspaceScope, debtorId: string) {
+export function selectStatementLines(
+  scope: WorkspaceScope,
+  debtorId: string,
+  invoiceCondition = always,
+) {
+  const debtorInvoices = queryDebtorInvoices(scope, debtorId)
+    .selectAll()
+    .where(invoiceCondition);
   const lines = sql<StatementLine>`(
-    with debtor_invoices as ${queryDebtorInvoices(scope, debtorId).selectAll()}
+    with debtor_invoices as ${debtorInvoices}
     select *, sum(amount_minor) over (order by day, id) as balance_minor
     from (
       select id, 'invoice' as kind, number, issued_on as day, period, fee_type, amount_minor

@@ -8,6 +8,7 @@ import {
   outstandingMinor,
 } from './invoiceConditions';
 import {queryInvoices} from './invoiceQueries';
+import {queryCollections} from './paymentQueries';
 
 export const billingGauges: Gauges = {
   permission: 'invoices:read',
@@ -19,12 +20,11 @@ export const billingGauges: Gauges = {
       onDays('issuedOn', days),
     ),
   }),
-  daily: ({db, workspace}, days) => ({
-    collectedMinor: db
-      .selectFrom('payments')
-      .select(['paidOn', 'amountMinor'])
-      .where('workspaceId', '=', workspace.id)
-      .where(onDays('paidOn', days)),
+  daily: (scope, days) => ({
+    collectedMinor: queryCollections(scope, days).select([
+      'paidOn',
+      'amountMinor',
+    ]),
   }),
   steps: scope => ({
     feeSchedules:

@@ -16,3 +16,7 @@ export const invoiceContacts = sql<InvoiceContact[]>`(
         where r.workspace_id = invoices.workspace_id and r.unit_id = invoices.unit_id
           and r.starts_on <= invoices.issued_on))
   ) contact)`;
+
+export const getUniqueEmails = (contacts: InvoiceContact[]) => [
+  ...new Set(contacts.flatMap(({email}) => email ?? [])),
+];

@@ -7,7 +7,7 @@ import {
   isMember,
   onDays,
 } from '../platform/database/filters';
-import type {Condition} from '../platform/database/filters';
+import type {Condition, DayRange} from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
 import {recordsIn} from '../platform/database/records';
 import type {WorkspaceScope} from '../platform/scopes';
@@ -51,6 +51,16 @@ export const payments = recordsIn('payments', 'payment', scope =>
       ),
     ),
 );
+
+/** What counts as collected in `days`: payments and reversals, each on its own date. */
+export const queryCollections = (
+  {db, workspace}: WorkspaceScope,
+  days: DayRange,
+) =>
+  db
+    .selectFrom('payments')
+    .where('workspaceId', '=', workspace.id)
+    .where(onDays('paidOn', days));
 
 async function buildPaymentSearch(
   scope: WorkspaceScope,

@@ -1,6 +1,7 @@
 import {sql} from 'kysely';
 import {formatMoney} from '@hallkeep/contract';
 import type {BookCheckResult, BooksReport} from '@hallkeep/contract';
+import {readSnapshot} from '../platform/database/readSnapshot';
 import type {Db} from '../platform/database/tables';
 import type {WorkspaceFacts} from '../platform/scopes';
 import {allBookChecks} from './allBookChecks';
@@ -47,19 +48,15 @@ export const checkBooks = (
   db: Db,
   workspace: WorkspaceFacts,
 ): Promise<BooksReport> =>
-  db
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .setAccessMode('read only')
-    .execute(async snapshot => {
-      // With the default, the hash joins of a large workspace spill to disk.
-      await sql`set local work_mem = '64MB'`.execute(snapshot);
-      const checks: BookCheckResult[] = [];
-      for (const check of allBookChecks) {
-        if (check.modules.includes(workspace.module)) {
-          checks.push(await runCheck(snapshot, workspace, check));
-        }
+  readSnapshot(db, async snapshot => {
+    // With the default, the hash joins of a large workspace spill to disk.
+    await sql`set local work_mem = '64MB'`.execute(snapshot);
+    const checks: BookCheckResult[] = [];
+    for (const check of allBookChecks) {
+      if (check.modules.includes(workspace.module)) {
+        checks.push(await runCheck(snapshot, workspace, check));
       }
-      const balanced = checks.every(check => check.differenceCount === 0);
-      return {balanced, checks};
-    });
+    }
+    const balanced = checks.every(check => check.differenceCount === 0);
+    return {balanced, checks};
+  });

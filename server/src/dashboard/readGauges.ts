@@ -56,6 +56,19 @@ const numbersFor = <Name extends string>(
     Object.keys(figures).map(name => [name, valueOf(name) ?? 0]),
   ) as Record<Name, number>;
 
+/** The dashboard's figures of one domain, for any range of days. */
+export async function readPeriodFigures(
+  scope: CallerScope,
+  gauges: Gauges,
+  days: {from: string; to: string},
+) {
+  const row = await readRow(
+    scope,
+    columns([gauges.figures?.(scope, days)], asValue),
+  );
+  return numbersFor(periodFigures, name => row[name]);
+}
+
 export async function readDashboard(
   scope: CallerScope,
   gauges: Gauges[],

@@ -13,7 +13,7 @@ import type {
   UnreachableDebtor,
 } from '@hallkeep/contract';
 import {assertInvoiceOpen} from '../billing/assertInvoiceOpen';
-import {invoiceContacts} from '../billing/invoiceContacts';
+import {getUniqueEmails, invoiceContacts} from '../billing/invoiceContacts';
 import {queryInvoices, selectInvoices} from '../billing/invoiceQueries';
 import {queueMail} from '../outbox/letters';
 import {notFound, refused} from '../platform/AppError';
@@ -58,10 +58,6 @@ interface Mailing {
 
 const getNextReminderTime = (invoice: LockedInvoice) =>
   addHours(invoice.lastRemindedAt ?? 0, REMINDER_INTERVAL_HOURS);
-
-const getUniqueEmails = (contacts: InvoiceContact[]) => [
-  ...new Set(contacts.flatMap(({email}) => email ?? [])),
-];
 
 function groupByDebtor(invoices: LockedInvoice[]) {
   const mailingByDebtorId = new Map<string, Mailing>();

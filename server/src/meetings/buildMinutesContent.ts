@@ -10,6 +10,7 @@ import {
   rankOptions,
 } from '@hallkeep/contract';
 import type {Meeting, Poll} from '@hallkeep/contract';
+import {buildSection} from '../platform/pdf/buildSection';
 import type {PdfBlock, PdfContent} from '../platform/pdf/types';
 import type {WorkspaceFacts} from '../platform/scopes';
 
@@ -23,17 +24,6 @@ interface MinutesSource {
 
 const formatNumberedList = (items: {text: string}[]) =>
   items.map(({text}, index) => `${index + 1}. ${text}`).join('\n');
-
-/** Returns no blocks when `text` is empty. */
-function buildSection(heading: string, text: string | null): PdfBlock[] {
-  if (!text) {
-    return [];
-  }
-  return [
-    {type: 'heading', text: heading},
-    {type: 'paragraph', text},
-  ];
-}
 
 const buildPollSection = (poll: Poll, timeZone: string): PdfBlock[] => [
   ...buildSection(`Vote: ${poll.question}`, describeOutcome(poll)),

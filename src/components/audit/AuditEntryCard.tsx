@@ -1,10 +1,12 @@
-import {formatNameList} from '@hallkeep/contract';
+import {
+  describeEntry,
+  formatNameList,
+  listChangedLabels,
+} from '@hallkeep/contract';
 import type {AuditEntry} from '@hallkeep/contract';
 import type {Tone} from '../../constants/theme';
 import {useStack} from '../../navigator/navigation';
 import {useWorkspace} from '../../providers/workspaceContext';
-import {listChangedLabels} from '../../utils/audit/changedFields';
-import {describeEntry} from '../../utils/audit/describeEntry';
 import {RowCard} from '../common';
 import type {IconName} from '../common';
 

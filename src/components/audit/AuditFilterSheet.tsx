@@ -1,8 +1,7 @@
 import {useRef} from 'react';
 import type {InferType} from 'yup';
-import {field, inWords, routes} from '@hallkeep/contract';
+import {field, getEntityLabel, inWords, routes} from '@hallkeep/contract';
 import {useRead} from '../../store/queries';
-import {getEntityLabel} from '../../utils/audit/describeEntry';
 import {DateField, LongChoiceField, RecordField} from '../fields';
 import type {RecordSource} from '../fields';
 import {FormSheet} from '../pages';

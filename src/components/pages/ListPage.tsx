@@ -7,6 +7,7 @@ import type {ItemOf, ListRoute, RouteInput} from '../../store/queries';
 import {isSameData} from '../../utils/data/isSameData';
 import type {EmptyStateProps} from '../common';
 import {ListControls} from './ListControls';
+import {ListExportButton} from './ListExportButton';
 import type {CardOf} from './ListRow';
 import {Page} from './Page';
 import {PagedList} from './PagedList';
@@ -57,7 +58,12 @@ export function ListPage<R extends ListRoute>(props: Props<R>) {
   return (
     <Page
       title={title}
-      actions={props.renderActions?.(query as QueryOf<R>)}
+      actions={
+        <>
+          {props.renderActions?.(query as QueryOf<R>)}
+          <ListExportButton route={route} input={{...input, query}} />
+        </>
+      }
       reading={listing}
       footer={props.footer}>
       <ListControls

@@ -1,11 +1,11 @@
 import {loyaltyTiles, salesTiles} from './commerceTiles';
 import {importTile} from './importTiles';
 import {createEventsTile, createPostsTile, messagesTile} from './postTiles';
-import {peopleTile} from './sharedTiles';
+import {peopleTile, reportsTile} from './sharedTiles';
 import type {TileGroups} from './Tile';
 
 export const businessTiles: TileGroups = {
-  Sales: salesTiles,
+  Sales: [...salesTiles, reportsTile],
   Customers: [peopleTile('Customers'), ...loyaltyTiles],
   Community: [
     createEventsTile('business'),

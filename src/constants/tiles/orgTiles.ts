@@ -1,6 +1,6 @@
 import {bankStatementTile, importTile} from './importTiles';
 import {createEventsTile, createPostsTile, messagesTile} from './postTiles';
-import {peopleTile} from './sharedTiles';
+import {peopleTile, reportsTile} from './sharedTiles';
 import {governanceTiles} from './governanceTiles';
 import type {TileGroups} from './Tile';
 import {billingTiles, feeSchedulesTile} from './billingTiles';
@@ -12,7 +12,7 @@ export const orgTiles: TileGroups = {
     createPostsTile('org'),
     messagesTile,
   ],
-  Money: [feeSchedulesTile, ...billingTiles],
+  Money: [feeSchedulesTile, ...billingTiles, reportsTile],
   Governance: governanceTiles,
   'From a file': [importTile, bankStatementTile],
 };

@@ -1,12 +1,12 @@
 import {countOf} from '@hallkeep/contract';
 import {bankStatementTile, importTile} from './importTiles';
 import {createPostsTile, messagesTile} from './postTiles';
-import {peopleTile} from './sharedTiles';
+import {peopleTile, reportsTile} from './sharedTiles';
 import type {TileGroups} from './Tile';
 import {billingTiles} from './billingTiles';
 
 export const propertyTiles: TileGroups = {
-  Money: billingTiles,
+  Money: [...billingTiles, reportsTile],
   'Day to day': [
     {
       label: 'Visitors',

@@ -9,3 +9,12 @@ export const peopleTile = (label: string): Tile => ({
   to: ['PersonList'],
   caption: ({activePeople = 0}) => countOf(activePeople, 'person', 'people'),
 });
+
+export const reportsTile: Tile = {
+  label: 'Reports',
+  icon: 'chart-box',
+  colour: 'purple',
+  permission: 'dashboard:read',
+  to: ['ReportList'],
+  caption: () => 'Month end',
+};

@@ -1,10 +1,9 @@
+import {changedFields, describeEntry} from '@hallkeep/contract';
 import type {AuditEntry} from '@hallkeep/contract';
 import {Card, Facts, Section, Text} from '../../components/common';
 import {ScrollPage} from '../../components/pages';
 import type {ScreenProps} from '../../navigator/navigation';
 import {useWorkspace} from '../../providers/workspaceContext';
-import {changedFields} from '../../utils/audit/changedFields';
-import {describeEntry} from '../../utils/audit/describeEntry';
 
 export function AuditEntryScreen({route}: ScreenProps<{entry: AuditEntry}>) {
   const {entry} = route.params;

@@ -1,12 +1,11 @@
 import {useState} from 'react';
-import {routes} from '@hallkeep/contract';
+import {getEntityLabel, routes} from '@hallkeep/contract';
 import {AuditEntryCard} from '../../components/audit/AuditEntryCard';
 import {AuditFilterSheet} from '../../components/audit/AuditFilterSheet';
 import type {AuditFilters} from '../../components/audit/AuditFilterSheet';
 import {IconButton, Notice} from '../../components/common';
 import {ListPage} from '../../components/pages';
 import {useWorkspace} from '../../providers/workspaceContext';
-import {getEntityLabel} from '../../utils/audit/describeEntry';
 
 export function AuditLogScreen() {
   const {day} = useWorkspace();

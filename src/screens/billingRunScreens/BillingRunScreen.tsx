@@ -1,5 +1,6 @@
 import {formatPeriod, getNextPeriod, routes} from '@hallkeep/contract';
 import {InvoiceCard} from '../../components/billing/InvoiceCard';
+import {MailRunButton} from '../../components/billingPdfs/MailRunButton';
 import {RunSummaryCard} from '../../components/billingRuns/RunSummaryCard';
 import {Button} from '../../components/common';
 import {ListSection, ReasonButton, RecordPage} from '../../components/pages';
@@ -26,6 +27,9 @@ export function BillingRunScreen({route}: ScreenProps<{id: string}>) {
         return (
           <>
             <RunSummaryCard run={run} />
+            {can('invoices:work') && !isVoid && run.totalMinor > 0 && (
+              <MailRunButton runId={id} />
+            )}
             <ListSection
               title={isVoid ? 'Kept because they have payments' : 'Invoices'}
               route={routes.listInvoices}

@@ -3,6 +3,7 @@ import {InvoiceCorrectionButtons} from '../../components/billing/InvoiceCorrecti
 import {InvoiceLinks} from '../../components/billing/InvoiceLinks';
 import {InvoiceSummaryCard} from '../../components/billing/InvoiceSummaryCard';
 import {PaymentCard} from '../../components/billing/PaymentCard';
+import {InvoicePdfButtons} from '../../components/billingPdfs/InvoicePdfButtons';
 import {FollowUpSections} from '../../components/defaulters/FollowUpSections';
 import {ListSection, Pending, ScrollPage} from '../../components/pages';
 import type {ScreenProps} from '../../navigator/navigation';
@@ -25,6 +26,7 @@ export function InvoiceScreen({route}: ScreenProps<{id: string}>) {
       ) : (
         <Pending reading={reading} />
       )}
+      {invoice && <InvoicePdfButtons invoice={invoice} />}
       {showSections && (
         <ListSection
           title="Payments"

@@ -6,6 +6,7 @@ import {
 } from '@hallkeep/contract';
 import {AmountCard} from '../../components/billing/AmountCard';
 import {getPaymentPill} from '../../components/billing/PaymentCard';
+import {ReceiptPdfButtons} from '../../components/billingPdfs/ReceiptPdfButtons';
 import {Facts, MenuRow} from '../../components/common';
 import {ReasonButton, RecordPage} from '../../components/pages';
 import {useStack} from '../../navigator/navigation';
@@ -38,6 +39,7 @@ export function PaymentScreen({route}: ScreenProps<{id: string}>) {
               }}
             />
           </AmountCard>
+          <ReceiptPdfButtons payment={payment} />
           <MenuRow
             icon="receipt-text"
             label={`Invoice ${formatInvoiceNumber(payment.invoiceNumber)}`}

@@ -1,6 +1,7 @@
 import {moduleNames} from '@hallkeep/contract';
 import {Button, Card, Facts} from '../../components/common';
 import {ScrollPage} from '../../components/pages';
+import {WorkspaceArchiveCard} from '../../components/workspaces/WorkspaceArchiveCard';
 import {useStack} from '../../navigator/navigation';
 import {useWorkspace} from '../../providers/workspaceContext';
 
@@ -28,6 +29,7 @@ export function WorkspaceSettingsScreen() {
           onPress={() => stack.navigate('WorkspaceForm')}
         />
       )}
+      {workspace.can('settings:full') && <WorkspaceArchiveCard />}
     </ScrollPage>
   );
 }

@@ -7,3 +7,4 @@ export * from './business';
 export * from './documents';
 export * from './members';
 export * from './polls';
+export * from './reports';

@@ -42,7 +42,10 @@ export async function saveFile(tx: Write, {bytes, name, mediaType}: NewFile) {
 }
 
 // A query for each chunk, so that a slow reader holds no connection.
-async function* chunksOf({db, workspace}: WorkspaceScope, fileId: string) {
+export async function* readFileChunks(
+  {db, workspace}: WorkspaceScope,
+  fileId: string,
+) {
   for (let position = 0; ; position++) {
     const chunk = await db
       .selectFrom('fileChunks')
@@ -57,14 +60,14 @@ async function* chunksOf({db, workspace}: WorkspaceScope, fileId: string) {
 }
 
 export const readFileBytes = (scope: WorkspaceScope, fileId: string) =>
-  buffer(chunksOf(scope, fileId));
+  buffer(readFileChunks(scope, fileId));
 
 export async function fileReply(
   scope: WorkspaceScope,
   fileId: string,
 ): Promise<RawReply> {
   const {name, mediaType, size} = await files.get(scope, fileId);
-  return attachment(name, Readable.from(chunksOf(scope, fileId)), {
+  return attachment(name, Readable.from(readFileChunks(scope, fileId)), {
     'content-type': mediaType,
     'content-length': String(size),
   });

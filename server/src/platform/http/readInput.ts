@@ -57,7 +57,7 @@ const isPlainData = (value: unknown, depth = 0): boolean =>
       ([key, inner]) => !(key in {}) && isPlainData(inner, depth + 1),
     ));
 
-function validated(schema: AnyObjectSchema | undefined, sent: unknown) {
+export function validated(schema: AnyObjectSchema | undefined, sent: unknown) {
   if (!isPlainData(sent)) {
     throw invalid(
       {},

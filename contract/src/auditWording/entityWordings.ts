@@ -34,7 +34,10 @@ export const entityWordings: Record<string, EntityWording> = {
   bank_lines: {record: 'a bank credit of {amountMinor}', label: 'Bank credits'},
   billing_runs: {
     record: 'the {feeType} billing for {period}',
-    actions: {create: 'ran {record}'},
+    actions: {
+      create: 'ran {record}',
+      mailed: 'mailed the invoices of {record}',
+    },
     toggles: {voidReason: ['voided {record}']},
   },
   bookings: {record: 'a booking of {facilityId} for {personId}'},
@@ -172,6 +175,11 @@ export const entityWordings: Record<string, EntityWording> = {
       create: 'moved {personId} into {unitId}',
       delete: 'moved {personId} out of {unitId}',
     },
+  },
+  statement_mailings: {
+    record: 'the statement of {debtorId}',
+    label: 'Mailed statements',
+    actions: {create: 'mailed {record}'},
   },
   tiers: {record: 'tier {name}'},
   units: {record: 'unit {label}'},

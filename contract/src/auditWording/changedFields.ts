@@ -1,8 +1,7 @@
-import {inWords} from '@hallkeep/contract';
-import type {AuditEntry, AuditValues} from '@hallkeep/contract';
-import type {OpenWorkspace} from '../../providers/workspaceContext';
-import {isSameData} from '../data/isSameData';
+import type {AuditEntry, AuditValues} from '../audit';
+import {inWords} from '../text';
 import {formatAuditValue} from './formatAuditValue';
+import type {ValueFormats} from './formatAuditValue';
 
 // Bookkeeping columns, and columns that repeat another in a less readable form.
 const HIDDEN_FIELDS = new Set([
@@ -36,8 +35,10 @@ const fieldLabels: Record<string, string> = {
   email: 'E-mail',
   fields: 'Signature fields',
   hashMismatch: 'Stored PDF altered',
+  mailCount: 'E-mails',
   minPoints: 'Minimum points',
   pointsDelta: 'Points earned',
+  q: 'Search',
   ratePerSqm: 'Rate per m²',
   regDeadline: 'Sign-up deadline',
   signedIp: 'Signed from',
@@ -68,7 +69,8 @@ const listChangedFieldNames = ({before, after}: AuditEntry) =>
   Object.keys({...before, ...after}).filter(
     field =>
       !HIDDEN_FIELDS.has(field) &&
-      !isSameData(getShownValue(before, field), getShownValue(after, field)),
+      JSON.stringify(getShownValue(before, field)) !==
+        JSON.stringify(getShownValue(after, field)),
   );
 
 export const listChangedLabels = (entry: AuditEntry) =>
@@ -77,7 +79,7 @@ export const listChangedLabels = (entry: AuditEntry) =>
 /** The fields that an entry changed, as people write them. */
 export function changedFields(
   entry: AuditEntry,
-  workspace: OpenWorkspace,
+  workspace: ValueFormats,
 ): ChangedField[] {
   const formatField = (values: AuditValues | null, field: string) =>
     values

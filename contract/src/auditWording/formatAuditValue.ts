@@ -1,22 +1,21 @@
-import {
-  countOf,
-  formatInvoiceNumber,
-  formatNumber,
-  formatOrderLines,
-  formatPeriod,
-  formatReceiptNumber,
-  formatSignedNumber,
-  inWords,
-  isDay,
-  isId,
-  isInstant,
-} from '@hallkeep/contract';
-import type {AuditEntry, OrderLine} from '@hallkeep/contract';
-import type {OpenWorkspace} from '../../providers/workspaceContext';
+import type {AuditEntry} from '../audit';
+import {formatInvoiceNumber, formatReceiptNumber} from '../billing';
+import {formatPeriod, isDay, isInstant} from '../dates';
+import {formatOrderLines} from '../orders';
+import type {OrderLine} from '../orders';
+import {countOf, formatNumber, formatSignedNumber, inWords} from '../text';
+import {isId} from '../wire';
+
+/** How a workspace writes money, days and instants. */
+export interface ValueFormats {
+  money(minor: number): string;
+  day(day: string): string;
+  instant(instant: string): string;
+}
 
 export interface AuditContext {
   entry: AuditEntry;
-  workspace: OpenWorkspace;
+  workspace: ValueFormats;
 }
 
 const REFERENCE_FIELDS = /(Ids?|By)$/;

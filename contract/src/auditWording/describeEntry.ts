@@ -1,16 +1,12 @@
-import {inWords} from '@hallkeep/contract';
-import type {AuditEntry} from '@hallkeep/contract';
-import {
-  defaultActions,
-  defaultToggles,
-  entityWordings,
-} from '../../constants/auditWording';
-import type {OpenWorkspace} from '../../providers/workspaceContext';
+import type {AuditEntry} from '../audit';
+import {inWords} from '../text';
+import {defaultActions, defaultToggles, entityWordings} from './entityWordings';
 import {
   formatAuditValue,
   getEntryValues,
   isEnumField,
 } from './formatAuditValue';
+import type {ValueFormats} from './formatAuditValue';
 
 // The sort order and parameters that follow the action in a route's summary.
 const API_DETAILS =
@@ -53,7 +49,7 @@ function getDefaultTemplate({action, before, after}: AuditEntry) {
   return defaultActions[action] ?? `${inWords(action).toLowerCase()} {record}`;
 }
 
-function describeAction(entry: AuditEntry, workspace: OpenWorkspace) {
+function describeAction(entry: AuditEntry, workspace: ValueFormats) {
   const values = getEntryValues(entry);
   if (entry.action === 'denied') {
     const attempt = String(values.attempted).replace(API_DETAILS, '');
@@ -73,5 +69,5 @@ function describeAction(entry: AuditEntry, workspace: OpenWorkspace) {
 }
 
 /** An audit entry as a sentence: "Ana added unit A-2". */
-export const describeEntry = (entry: AuditEntry, workspace: OpenWorkspace) =>
+export const describeEntry = (entry: AuditEntry, workspace: ValueFormats) =>
   `${getActorName(entry)} ${describeAction(entry, workspace)}`;

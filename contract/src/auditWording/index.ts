@@ -1,0 +1,4 @@
+export * from './changedFields';
+export * from './describeEntry';
+export {entityWordings} from './entityWordings';
+export type {ValueFormats} from './formatAuditValue';

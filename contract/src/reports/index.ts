@@ -1,0 +1,3 @@
+export * from './definitions';
+export * from './records';
+export * from './routes';

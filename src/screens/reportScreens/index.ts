@@ -1,0 +1,2 @@
+export {ReportListScreen as ReportList} from './ReportListScreen';
+export {ReportScreen as Report} from './ReportScreen';

@@ -1,0 +1,1 @@
+export const Report = {params: {name: 'collections'}};
