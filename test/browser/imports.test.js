@@ -106,7 +106,8 @@ test('from an empty workspace to 800 units with arrears, a billed month and a ma
   await phone.back();
   await phone.screenshot('tiles');
 
-  await phone.tap('Defaulters');
+  await phone.tap('Reports');
+  await phone.tap('Aged debt');
   await phone.sees(formatMoney(expectedOwedMinor, 'USD'));
 });
 
