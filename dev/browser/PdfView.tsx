@@ -65,6 +65,7 @@ export function PdfView({source, page, onError}: PdfViewProps) {
   return (
     <div
       ref={container}
+      role="document"
       className={`absolute inset-0 grid content-start gap-2 ${page ? 'overflow-hidden' : 'overflow-y-auto'}`}
     />
   );

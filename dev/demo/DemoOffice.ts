@@ -13,7 +13,12 @@ import {testLogins} from './logins';
 export type Cast = Record<Role, Client>;
 
 /** A demo workspace with the test logins in their roles, ready to be filled through the API. */
-export async function openDemoOffice(cast: Cast, name: string, module: Module) {
+export async function openDemoOffice(
+  cast: Cast,
+  name: string,
+  module: Module,
+  invitedRoles = rolesIn[module],
+) {
   const {server} = cast.owner;
   const {timeZone} = new Intl.DateTimeFormat().resolvedOptions();
   const workspace = await cast.owner.call(routes.createWorkspace, {
@@ -46,7 +51,7 @@ export async function openDemoOffice(cast: Cast, name: string, module: Module) {
     },
   };
 
-  for (const role of rolesIn[module].filter(each => each !== 'owner')) {
+  for (const role of invitedRoles.filter(each => each !== 'owner')) {
     const {email} = testLogins[role];
     if (role === 'member' || role === 'committee') {
       office.people.unshift(
