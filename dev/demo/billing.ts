@@ -14,6 +14,9 @@ type RunBody = Omit<BodyOf<typeof routes.createBillingRun>, 'dueDate'>;
 
 const BILLED_MONTH_COUNT = 4;
 const PAYMENT_WINDOW_DAYS = 24;
+// A run in the last week gives the dashboard figures on any day of the month.
+const RECENT_RUN_DAY_OFFSET = -6;
+const RECENT_PAYMENT_WINDOW_DAYS = 9;
 
 /** Day offsets from today of the first days of recent months, oldest first. */
 function getMonthStartOffsets({day}: DemoOffice) {
@@ -32,6 +35,7 @@ async function billAndCollect(
   {call, day, travelTo}: DemoOffice,
   dayOffset: number,
   body: RunBody,
+  paymentWindowDays = PAYMENT_WINDOW_DAYS,
 ) {
   const issuedOn = day(dayOffset);
   travelTo(dayOffset, '08:00');
@@ -42,9 +46,9 @@ async function billAndCollect(
     query: {billingRunId: run.id, limit: MAX_PAGE_SIZE},
   });
 
-  travelTo(dayOffset + PAYMENT_WINDOW_DAYS, '16:00');
+  travelTo(dayOffset + paymentWindowDays, '16:00');
   for (const [index, {id, number, amountMinor}] of invoices.entries()) {
-    const paidAt = shiftDay(issuedOn, (index * 7) % PAYMENT_WINDOW_DAYS);
+    const paidAt = shiftDay(issuedOn, (index * 7) % paymentWindowDays);
     const isDefaulter = index % 17 === 4;
     const isCash = index % 5 === 3;
     if (!isDefaulter && paidAt <= day(0)) {
@@ -80,6 +84,17 @@ export async function seedUnitBilling(office: DemoOffice) {
       ratePerSqm: '1.8',
     });
   }
+  await billAndCollect(
+    office,
+    RECENT_RUN_DAY_OFFSET,
+    {
+      period: getMonthPeriod(day(RECENT_RUN_DAY_OFFSET)),
+      feeType: 'Sinking fund',
+      ratePerSqm: '4.5',
+    },
+    RECENT_PAYMENT_WINDOW_DAYS,
+  );
+
   const {items: defaulters} = await call('staff', routes.listDefaulters, {});
   const {id} = defaulters[0]!;
   await call('staff', routes.remindInvoice, {id});
@@ -116,4 +131,17 @@ export async function seedMemberFees(office: DemoOffice) {
       period: getCyclePeriod(cycle, day(offset)),
     });
   }
+
+  const levy = await call('manager', routes.createFeeSchedule, {
+    body: {name: 'Regatta levy', amountMinor: 6000, cycle: 'once'},
+  });
+  await billAndCollect(
+    office,
+    RECENT_RUN_DAY_OFFSET,
+    {
+      feeScheduleId: levy.id,
+      period: getCyclePeriod(levy.cycle, day(RECENT_RUN_DAY_OFFSET)),
+    },
+    RECENT_PAYMENT_WINDOW_DAYS,
+  );
 }

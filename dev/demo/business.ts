@@ -1,3 +1,4 @@
+import {subMinutes} from 'date-fns/subMinutes';
 import {routes} from '@hallkeep/contract';
 import type {BodyOf, CatalogItem, PaymentMethod} from '@hallkeep/contract';
 import type {DemoOffice} from './DemoOffice';
@@ -6,11 +7,11 @@ type ItemBody = BodyOf<typeof routes.createCatalogItem>;
 
 const menu: (Partial<ItemBody> & Pick<ItemBody, 'name' | 'priceMinor'>)[] = [
   {name: 'Flat white', priceMinor: 475},
-  {name: 'Almond bun', priceMinor: 400, stock: 90},
+  {name: 'Almond bun', priceMinor: 400, stock: 140},
   {name: 'Cold brew', priceMinor: 500},
   {name: 'Lunch set', priceMinor: 1400},
   {name: 'Matcha latte', priceMinor: 550},
-  {name: 'House blend, 250 g', priceMinor: 1650, stock: 60},
+  {name: 'House blend, 250 g', priceMinor: 1650, stock: 80},
   {name: 'Sourdough toastie', priceMinor: 950},
 ];
 
@@ -27,10 +28,10 @@ const tiers = [
   {name: 'Gold', minPoints: 300, pointsPerUnit: 1.5, anniversaryPoints: 100},
 ];
 
-const dailySaleCounts = [2, 3, 2, 2, 3, 4, 3];
+const dailySaleCounts = [5, 4, 5, 3, 4, 3, 3];
 const paymentMethodCycle: PaymentMethod[] = ['card', 'cash', 'card'];
 const SALES_DAYS = 30;
-const REGULAR_CUSTOMER_COUNT = 11;
+const REGULAR_CUSTOMER_COUNT = 37;
 
 const getCyclic = <T>(elements: T[], index: number) =>
   elements[index % elements.length]!;
@@ -115,7 +116,10 @@ async function seedLoyalty({call, day, people}: DemoOffice) {
 
 const buildLines = (items: CatalogItem[], orderIndex: number) => [
   {itemId: getCyclic(items, orderIndex % 3).id, qty: 1 + (orderIndex % 2)},
-  {itemId: getCyclic(items, orderIndex).id, qty: 1},
+  {
+    itemId: getCyclic(items.slice(3), orderIndex).id,
+    qty: getCyclic([1, 2, 1, 1, 3], orderIndex),
+  },
 ];
 
 async function seedSales(
@@ -141,10 +145,10 @@ async function seedSales(
 }
 
 async function seedOpenOrders(
-  {call, travelTo, people}: DemoOffice,
+  {call, server, people}: DemoOffice,
   items: CatalogItem[],
 ) {
-  travelTo(0, '23:59');
+  server.clock.set(subMinutes(Date.now(), 10));
   for (const [index, status] of (['ready', 'accepted'] as const).entries()) {
     const {id} = await call('staff', routes.placeOrder, {
       body: {
@@ -153,6 +157,7 @@ async function seedOpenOrders(
       },
     });
     await call('staff', routes.changeOrderStatus, {id, body: {status}});
+    server.clock.advance({minutes: 5});
   }
   await call('member', routes.placeOrder, {
     body: {lines: buildLines(items, 15), note: 'Oat milk, please'},

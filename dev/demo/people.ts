@@ -3,11 +3,11 @@ import type {DemoOffice} from './DemoOffice';
 
 const PEOPLE = 40;
 const GIVEN =
-  'Mira Omar Sam Yuki Elena Tomás Aisha Noah Wei Freya Ravi Zoë Kofi'.split(
+  'Mira Omar Sam Yuki Elena Tomás Aisha Noah Wei Freya Ravi Zoë Kofi Ben Chloé Dev Farah Gita Hugo Ines Jamal Kate Luca Maya Nils Olivia Paulo Quinn Rosa Stefan Tara Uma Victor Wren Xavier Yara Zain Anton Bianca Carlos Dana'.split(
     ' ',
   );
 const FAMILY =
-  'Tan Haddad Okafor Sato Rossi Silva Rahman Klein Chen Larsen Menon'.split(
+  'Tan Haddad Okafor Sato Rossi Silva Rahman Klein Chen Larsen Menon Novak Duarte Walsh Ito Mensah Kowalski Reyes Singh Dubois Park Hughes Aziz'.split(
     ' ',
   );
 

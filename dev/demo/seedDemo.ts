@@ -41,6 +41,17 @@ export async function seedDemo(server: DevServer) {
   return {cast, offices};
 }
 
+/** Seeding signs in on every simulated day, and never opens an Inbox. */
+async function removeSeedingArtifacts({services: {db}}: DevServer) {
+  await db.deleteFrom('sessions').execute();
+  await db
+    .updateTable('alerts')
+    .set({read: true})
+    .where('at', '<', subDays(Date.now(), 1).toISOString())
+    .where('kind', '!=', 'signature_due')
+    .execute();
+}
+
 export async function seedDemoOnce(server: DevServer) {
   const anyone = await server.services.db
     .selectFrom('users')
@@ -49,5 +60,6 @@ export async function seedDemoOnce(server: DevServer) {
   if (!anyone) {
     console.log('Making the demo workspaces…');
     await seedDemo(server);
+    await removeSeedingArtifacts(server);
   }
 }
