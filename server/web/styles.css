@@ -254,7 +254,14 @@ input {
   mix-blend-mode: multiply;
 }
 button.field-marker {
+  overflow: visible;
   cursor: pointer;
+}
+/* Extends the target to 44px without changing the field's drawn size. */
+button.field-marker::after {
+  content: '';
+  position: absolute;
+  inset: min(0px, 50% - 22px) 0;
 }
 
 .action-bar {

@@ -15,7 +15,8 @@ export function CodeCard({label, code, size = 30, shareMessage}: Props) {
   const {run} = useTask();
   const shareCode = () => Share.share({message: `${shareMessage} ${code}`});
   return (
-    <Card className="items-center gap-1 p-4">
+    <Card
+      className={`items-center gap-1 px-4 pt-4 ${shareMessage ? 'pb-1' : 'pb-4'}`}>
       <Text size={14} tone="muted" className="text-center">
         {label}
       </Text>

@@ -8,7 +8,7 @@ export function WorkspaceHeader() {
   const stack = useStack();
   const {name, module, role} = useWorkspace();
   return (
-    <View className="flex-row items-center gap-3 pb-1 pl-4 pr-1.5 pt-4">
+    <View className="flex-row items-center gap-3 pb-2 pl-4 pr-1.5 pt-3">
       <Avatar name={name} />
       <View className="flex-1">
         <Text role="heading" size={18} weight="bold" numberOfLines={2}>

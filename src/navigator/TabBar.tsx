@@ -19,7 +19,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
             role="tab"
             aria-selected={isOpen}
             onPress={() => navigation.navigate(name)}
-            className="h-[75px] min-w-11 flex-auto items-center justify-center gap-1">
+            className="h-[75px] min-w-11 flex-auto items-center justify-center gap-1 min-[360px]:min-w-[19%]">
             <Icon name={icon} tone={tone} />
             <Text
               size={12}

@@ -2,16 +2,16 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import {routes} from '@hallkeep/contract';
 import type {DashboardPeriod} from '@hallkeep/contract';
-import {Chips, KpiCard, TwoColumns} from '../components/common';
+import {Chips} from '../components/common';
 import type {Option} from '../components/common';
 import {ChartSection} from '../components/dashboard/ChartSection';
 import {ChecklistSection} from '../components/dashboard/ChecklistSection';
+import {KpiSection} from '../components/dashboard/KpiSection';
 import {NeedsSection} from '../components/dashboard/NeedsSection';
 import {BestSellersSection} from '../components/orders/BestSellersSection';
 import {RecordPage} from '../components/pages';
 import {WorkspaceHeader} from '../components/WorkspaceHeader';
-import {kpisOf} from '../constants/dashboard/kpis';
-import {useOpen} from '../navigator/navigation';
+import {getKpis} from '../constants/dashboard/kpis';
 import {useWorkspace} from '../providers/workspaceContext';
 import {useRead} from '../store/queries';
 
@@ -22,7 +22,6 @@ const periods: Option<DashboardPeriod>[] = [
 ];
 
 export function DashboardScreen() {
-  const open = useOpen();
   const workspace = useWorkspace();
   const [period, setPeriod] = useState<DashboardPeriod>('7d');
   const dashboard = useRead(routes.getDashboard, {query: {period}});
@@ -35,7 +34,7 @@ export function DashboardScreen() {
   const header = (
     <>
       <WorkspaceHeader />
-      <View className="px-4 py-1">
+      <View className="px-4 pb-1">
         <Chips
           label="Period"
           options={periods}
@@ -47,21 +46,21 @@ export function DashboardScreen() {
   );
   return (
     <RecordPage header={header} reading={dashboard}>
-      {figures => (
-        <>
-          <TwoColumns>
-            {kpisOf(figures, workspace)
-              .filter(({permission}) => workspace.can(permission))
-              .map(kpi => (
-                <KpiCard key={kpi.icon} {...kpi} onPress={() => open(kpi.to)} />
-              ))}
-          </TwoColumns>
-          <ChecklistSection checklist={figures.checklist} />
-          <ChartSection series={figures.series} />
-          {overview && <NeedsSection overview={overview} />}
-          <BestSellersSection items={bestSellers?.items} />
-        </>
-      )}
+      {figures => {
+        const kpis = getKpis(figures, workspace).filter(({permission}) =>
+          workspace.can(permission),
+        );
+        return (
+          <>
+            <KpiSection kpis={kpis.filter(({compact}) => !compact)} />
+            <ChecklistSection checklist={figures.checklist} />
+            <ChartSection series={figures.series} />
+            <KpiSection kpis={kpis.filter(({compact}) => compact)} />
+            {overview && <NeedsSection overview={overview} />}
+            <BestSellersSection items={bestSellers?.items} />
+          </>
+        );
+      }}
     </RecordPage>
   );
 }

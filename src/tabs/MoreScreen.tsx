@@ -1,7 +1,7 @@
 import {useContext} from 'react';
 import {View} from 'react-native';
 import {inWords} from '@hallkeep/contract';
-import {Avatar, MenuRow, Text} from '../components/common';
+import {Avatar, MenuRow, Section, Text} from '../components/common';
 import {LeaveWorkspaceButton} from '../components/LeaveWorkspaceButton';
 import {ScrollPage} from '../components/pages';
 import {menu} from '../constants/menu';
@@ -17,11 +17,16 @@ export function MoreScreen() {
   const {run} = useTask();
   const {displayName, email = ''} = useUser() ?? {};
   const workspace = useContext(WorkspaceContext);
-  const rows = menu.filter(
-    ({access}) =>
-      access === 'signedIn' ||
-      (workspace && (access === 'anyRole' || workspace.can(access))),
-  );
+  const sections = Object.entries(menu)
+    .map(([title, rows]) => ({
+      title,
+      rows: rows.filter(
+        ({access}) =>
+          access === 'signedIn' ||
+          (workspace && (access === 'anyRole' || workspace.can(access))),
+      ),
+    }))
+    .filter(({rows}) => rows.length > 0);
   const details = [
     displayName && email,
     workspace && `${inWords(workspace.role)} at ${workspace.name}`,
@@ -38,17 +43,19 @@ export function MoreScreen() {
           {details.filter(Boolean).join('\n')}
         </Text>
       </View>
-      <View className="gap-2">
-        {rows.map(row => (
-          <MenuRow key={row.label} {...row} onPress={() => open(row.to)} />
-        ))}
-        <MenuRow
-          icon="logout"
-          tone="red"
-          label="Sign out"
-          onPress={() => run(() => dispatch(signOut()))}
-        />
-      </View>
+      {sections.map(({title, rows}) => (
+        <Section key={title} title={title}>
+          {rows.map(row => (
+            <MenuRow key={row.label} {...row} onPress={() => open(row.to)} />
+          ))}
+        </Section>
+      ))}
+      <MenuRow
+        icon="logout"
+        tone="red"
+        label="Sign out"
+        onPress={() => run(() => dispatch(signOut()))}
+      />
       {workspace && <LeaveWorkspaceButton />}
     </ScrollPage>
   );

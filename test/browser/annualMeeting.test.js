@@ -24,7 +24,7 @@ async function addMeeting(phone, day) {
   await phone.tap('New meeting');
   await phone.fill('Title', 'Annual general meeting');
   await phone.pickDate('Date', day);
-  await phone.fill('Quorum (optional)', '3');
+  await phone.fill('Quorum', '3');
   await phone.tap('Add an agenda item');
   await phone.fill('Agenda item 1', 'Election of the committee');
   await phone.screenshot('meeting-form');

@@ -40,7 +40,7 @@ test('an announcement goes from a draft to the wall and to one block’s mail', 
     buffer: PNG_BYTES,
   });
   await expect(phone.control('Remove photo 1')).toBeEnabled();
-  await phone.tap('Later');
+  await phone.tap('Draft');
   await phone.screenshot('post-form-mail');
   await phone.tap('Save draft');
   await phone.sees('Goes out when you publish');

@@ -71,7 +71,7 @@ test('an office keeps its units and residents, and finds the change in the log',
   await phone.fill('Name', 'Mira Tan');
   await phone.back();
   await phone.screenshot('discard');
-  await phone.tap('Not now');
+  await phone.tap('Keep editing');
   await phone.tap('Save');
   await phone.sees('Owner since');
   await phone.tap('Edit');

@@ -1,9 +1,10 @@
-import {currencySymbol, formatNumber, formatPeriod} from '@hallkeep/contract';
+import {formatNumber, formatPeriod} from '@hallkeep/contract';
 import type {BillingRunDetail} from '@hallkeep/contract';
 import {useWorkspace} from '../../providers/workspaceContext';
 import {AmountCard} from '../billing/AmountCard';
 import {Facts} from '../common';
 import {getRunPill} from './BillingRunCard';
+import {formatRate} from './formatRate';
 import {RunNotices} from './RunNotices';
 
 export function RunSummaryCard({run}: {run: BillingRunDetail}) {
@@ -18,7 +19,7 @@ export function RunSummaryCard({run}: {run: BillingRunDetail}) {
         of={{
           'Invoices created': formatNumber(run.created),
           Each: amountMinor !== null && money(amountMinor),
-          'Per m²': ratePerSqm && currencySymbol(currency) + ratePerSqm,
+          'Per m²': ratePerSqm && formatRate(ratePerSqm, currency),
           'Of each overdue amount': percent !== null && `${percent}%`,
           Due: day(run.dueDate),
           Generated: instant(run.createdAt),

@@ -9,6 +9,7 @@ interface Props {
   title: string;
   message: string;
   confirmLabel: string;
+  cancelLabel?: string;
   danger?: boolean;
   onConfirm(): void;
   onClose(): void;
@@ -30,7 +31,11 @@ export function ConfirmSheet(props: Props) {
             runAfterSheetCloses(onConfirm);
           }}
         />
-        <Button label="Not now" look="link" onPress={onClose} />
+        <Button
+          label={props.cancelLabel ?? 'Not now'}
+          look="link"
+          onPress={onClose}
+        />
       </SheetContent>
     </Sheet>
   );

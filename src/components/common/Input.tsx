@@ -9,7 +9,7 @@ export function Input({className = '', ...props}: TextInputProps) {
     <TextInput
       maxFontSizeMultiplier={2}
       placeholderTextColor={palette.hint}
-      className={`min-w-0 flex-1 p-3 font-regular text-[16px] text-ink web:outline-none ${className}`}
+      className={`min-w-0 flex-1 self-stretch p-3 font-regular text-[16px] text-ink web:outline-none ${className}`}
       style={liningFigures}
       {...props}
     />

@@ -20,7 +20,9 @@ export function ProgressSteps({steps, reached}: Props) {
         const isReached = index < reached;
         const tone = isReached ? 'purple' : 'muted';
         return (
-          <View key={index} className="flex-auto items-center gap-0.5">
+          <View
+            key={index}
+            className="flex-auto items-center gap-0.5 min-[360px]:flex-1">
             <Icon name={icon} size={20} tone={tone} />
             <Text size={12} weight="semibold" tone={tone} numberOfLines={1}>
               {label}

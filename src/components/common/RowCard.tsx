@@ -12,6 +12,7 @@ import {Text} from './Text';
 import {Touchable} from './Touchable';
 
 const FIGURE_CHARACTER_WIDTH = 9;
+const MAX_UNBROKEN_DETAIL_LENGTH = 14;
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -29,10 +30,21 @@ interface Props extends PropsWithChildren {
   onPress?(): void;
 }
 
+/** Lines break between short details, not inside a date or a plate number. */
+const joinDetails = (details: Props['details'] = []) =>
+  details
+    .flatMap(detail => detail || [])
+    .map(detail =>
+      detail.length > MAX_UNBROKEN_DETAIL_LENGTH
+        ? detail
+        : detail.replaceAll(' ', '\u00A0'),
+    )
+    .join(' · ');
+
 /** The card of a list. Children, such as buttons, go beneath the row. */
 export function RowCard(props: Props) {
   const {title, icon, figure, status, trailing, onPress, children} = props;
-  const details = props.details?.filter(Boolean).join(' · ');
+  const details = joinDetails(props.details);
   const {width, fontScale} = useWindowDimensions();
   // A figure wider than a third of the screen goes beneath the text.
   const isFigureWide =

@@ -23,6 +23,7 @@ export * from './LineChart';
 export * from './MenuRow';
 export * from './Notice';
 export * from './NumberedList';
+export * from './OptionRow';
 export * from './ProgressBar';
 export * from './ProgressSteps';
 export * from './RowCard';

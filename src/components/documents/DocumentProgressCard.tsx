@@ -70,8 +70,7 @@ export function DocumentProgressCard({document, onPress}: Props) {
     <RowCard
       title={document.title}
       details={[
-        describeProgress(document),
-        instant(completedAt ?? sentAt ?? createdAt),
+        `${describeProgress(document)}\n${instant(completedAt ?? sentAt ?? createdAt)}`,
       ]}
       status={documentStatusPills[document.status]}
       onPress={onPress}>

@@ -3,13 +3,13 @@ import {useWorkspace} from '../../providers/workspaceContext';
 import {useWrite} from '../../store/queries';
 import {useTask} from '../../utils/feedback/useTask';
 import {SheetButton} from '../common';
-import {RecordSheet} from '../fields';
 import {ListSection} from '../pages';
-import {FeeScheduleCard, cycleLabels} from './FeeScheduleCard';
+import {FeeScheduleCard} from './FeeScheduleCard';
+import {FeeScheduleSheet} from './FeeScheduleSheet';
 
 /** The fee schedules that apply to a member. */
 export function PersonFeesSection({personId}: {personId: string}) {
-  const {can, money} = useWorkspace();
+  const {can} = useWorkspace();
   const {run} = useTask();
   const setAssignments = useWrite(routes.setFeeAssignments);
   const assignFee = (id: string) =>
@@ -28,14 +28,9 @@ export function PersonFeesSection({personId}: {personId: string}) {
         can('billing:full') && (
           <SheetButton look="link" label="Assign a fee">
             {close => (
-              <RecordSheet
+              <FeeScheduleSheet
                 title="Assign a fee"
-                route={routes.listFeeSchedules}
-                input={{query: {appliesToAll: false}}}
-                describe={({name, amountMinor, cycle}) => ({
-                  title: name,
-                  detail: `${money(amountMinor)} · ${cycleLabels[cycle]}`,
-                })}
+                query={{appliesToAll: false}}
                 onPick={({id}) => assignFee(id)}
                 onClose={close}
               />

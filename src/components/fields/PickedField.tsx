@@ -36,7 +36,7 @@ export function PickedField(props: Props) {
             Keyboard.dismiss();
             setOpen(true);
           }}
-          className="flex-1 flex-row items-center gap-2 p-3">
+          className="min-h-11 flex-1 flex-row items-center gap-2 px-3 py-2.5">
           <Text tone={text ? 'ink' : 'muted'} className="flex-1">
             {text || placeholder}
           </Text>

@@ -12,6 +12,7 @@ export * from './LocalChoiceSheet';
 export * from './LongChoiceField';
 export * from './MoneyField';
 export * from './NumberField';
+export * from './RadioField';
 export * from './RecordField';
 export * from './RecordListField';
 export * from './RecordSheet';

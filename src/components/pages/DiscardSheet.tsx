@@ -7,6 +7,7 @@ export function DiscardSheet(props: {onConfirm(): void; onClose(): void}) {
       title="Discard what you entered?"
       message="It has not been saved."
       confirmLabel="Discard"
+      cancelLabel="Keep editing"
       {...props}
     />
   );

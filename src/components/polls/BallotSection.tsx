@@ -3,8 +3,7 @@ import {View} from 'react-native';
 import {formatOptionLabels, getChosenOptions, routes} from '@hallkeep/contract';
 import type {Poll} from '@hallkeep/contract';
 import {useWrite} from '../../store/queries';
-import {ActionButton, Card, Section, Text} from '../common';
-import {BallotOption} from './BallotOption';
+import {ActionButton, Card, OptionRow, Section, Text} from '../common';
 
 export function BallotSection({poll}: {poll: Poll}) {
   const castBallot = useWrite(routes.castBallot);
@@ -35,7 +34,7 @@ export function BallotSection({poll}: {poll: Poll}) {
           aria-label="Options"
           className="gap-2">
           {poll.options.map(({id, label}) => (
-            <BallotOption
+            <OptionRow
               key={id}
               role={isMultiple ? 'checkbox' : 'radio'}
               label={label}

@@ -1,7 +1,7 @@
 import {inWords, rolesManagedBy} from '@hallkeep/contract';
 import {rolePurposes} from '../../constants/memberships';
 import {useWorkspace} from '../../providers/workspaceContext';
-import {ChoiceField} from '../fields';
+import {RadioField} from '../fields';
 
 export function RoleField({name = 'role'}: {name?: string}) {
   const options = rolesManagedBy(useWorkspace()).map(role => ({
@@ -9,5 +9,5 @@ export function RoleField({name = 'role'}: {name?: string}) {
     label: inWords(role),
     hint: rolePurposes[role],
   }));
-  return <ChoiceField name={name} label="Role" options={options} />;
+  return <RadioField name={name} label="Role" options={options} />;
 }

@@ -31,6 +31,7 @@ export function WorkspaceCard({item}: {item: Workspace}) {
       details={[
         moduleNames[item.module],
         inWords(item.role),
+        isOpen && 'Open now',
         awaitsApproval && 'Waiting for approval',
       ]}
       status={isActive ? undefined : membershipPills[item.status]}

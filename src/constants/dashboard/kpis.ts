@@ -4,10 +4,21 @@ import type {Kpi} from '../../components/common';
 import type {Destination} from '../../navigator/navigation';
 import type {OpenWorkspace} from '../../providers/workspaceContext';
 
-type DashboardKpi = Kpi & {permission: Permission; to: Destination};
+export type DashboardKpi = Kpi & {permission: Permission; to: Destination};
+
+/** Payments of earlier invoices can exceed what was billed in the period. */
+function describeCollections(
+  {collectedMinor, billedMinor}: Dashboard,
+  currency: string,
+) {
+  const billed = `${formatMoneyShort(billedMinor, currency)} billed`;
+  return collectedMinor > billedMinor
+    ? `Collected · ${billed}`
+    : `of ${billed}`;
+}
 
 /** Every card. The dashboard shows those that the role may read in this module. */
-export const kpisOf = (
+export const getKpis = (
   figures: Dashboard,
   {currency, module}: OpenWorkspace,
 ): DashboardKpi[] => [
@@ -16,7 +27,7 @@ export const kpisOf = (
     icon: 'cash-multiple',
     tone: 'green',
     value: formatMoneyShort(figures.collectedMinor, currency),
-    label: `of ${formatMoneyShort(figures.billedMinor, currency)} billed`,
+    label: describeCollections(figures, currency),
     to: ['PaymentList', {from: figures.from}],
   },
   {
@@ -57,6 +68,7 @@ export const kpisOf = (
     tone: 'red',
     value: formatNumber(figures.engagedPeople),
     label: 'Engaged customers',
+    compact: true,
     to: ['EngagedPersonList', {from: figures.from, to: figures.to}],
   },
   {
@@ -65,6 +77,7 @@ export const kpisOf = (
     tone: 'green',
     value: formatNumber(figures.newMembers),
     label: 'New members',
+    compact: true,
     to: [
       'PersonList',
       {status: 'active', joinedFrom: figures.from, joinedTo: figures.to},
@@ -76,6 +89,7 @@ export const kpisOf = (
     tone: 'red',
     value: formatNumber(figures.departedMembers),
     label: 'Departed',
+    compact: true,
     to: ['PersonList', {leftFrom: figures.from, leftTo: figures.to}],
   },
   {

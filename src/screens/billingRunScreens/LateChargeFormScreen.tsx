@@ -10,6 +10,7 @@ import {getBillingDefaults} from '../../components/billing/getBillingDefaults';
 import {RunFormPage} from '../../components/billingRuns/RunFormPage';
 import {Chips} from '../../components/common';
 import {MoneyField, NumberField} from '../../components/fields';
+import {FieldFrame} from '../../components/fields/FieldFrame';
 import {useWorkspace} from '../../providers/workspaceContext';
 import {useWrite} from '../../store/queries';
 
@@ -37,13 +38,15 @@ export function LateChargeFormScreen() {
       initial={{...getBillingDefaults(today), minDaysOverdue: 1}}
       periodHint="An overdue invoice is charged once in each period."
       createRun={useWrite(routes.createLateChargeRun)}>
-      <Chips
-        wrap
-        label="Charge"
-        options={basisOptions}
-        value={isPercent}
-        onPick={setPercent}
-      />
+      <FieldFrame label="Charge">
+        <Chips
+          wrap
+          label="Charge"
+          options={basisOptions}
+          value={isPercent}
+          onPick={setPercent}
+        />
+      </FieldFrame>
       {isPercent ? (
         <NumberField
           name="percent"

@@ -10,9 +10,11 @@ import {
 } from '@hallkeep/contract';
 import type {BillingRun} from '@hallkeep/contract';
 import {getBillingDefaults} from '../../components/billing/getBillingDefaults';
+import {formatRate} from '../../components/billingRuns/formatRate';
 import {RunFormPage} from '../../components/billingRuns/RunFormPage';
 import {Chips} from '../../components/common';
 import {DecimalField, MoneyField, TextField} from '../../components/fields';
+import {FieldFrame} from '../../components/fields/FieldFrame';
 import type {ScreenProps} from '../../navigator/navigation';
 import {useWorkspace} from '../../providers/workspaceContext';
 import {useWrite} from '../../store/queries';
@@ -36,7 +38,6 @@ export function UnitRunFormScreen({
   const {currency, today} = useWorkspace();
   const [isPerArea, setPerArea] = useState(Boolean(template?.ratePerSqm));
   const {period, dueDate} = getBillingDefaults(today);
-  const symbol = currencySymbol(currency);
   return (
     <RunFormPage
       title="Run billing"
@@ -45,22 +46,24 @@ export function UnitRunFormScreen({
       periodHint="Units already billed this fee for the period are skipped."
       createRun={useWrite(routes.createBillingRun)}>
       <TextField name="feeType" label="Fee type" />
-      <Chips
-        wrap
-        label="Charge"
-        options={basisOptions}
-        value={isPerArea}
-        onPick={setPerArea}
-      />
+      <FieldFrame label="Charge">
+        <Chips
+          wrap
+          label="Charge"
+          options={basisOptions}
+          value={isPerArea}
+          onPick={setPerArea}
+        />
+      </FieldFrame>
       {isPerArea ? (
         <DecimalField<string>
           name="ratePerSqm"
           label="Rate per m²"
           places={RATE_DECIMAL_PLACES}
-          prefix={symbol}
+          prefix={currencySymbol(currency)}
           toValue={String}
           toDecimal={String}
-          echo={rate => `${symbol}${rate} per m²`}
+          echo={rate => `${formatRate(rate, currency)} per m²`}
         />
       ) : (
         <MoneyField name="amountMinor" label="Amount per unit" />

@@ -22,7 +22,7 @@ export function MeetingAttendanceScreen({
       title="Attendance"
       route={routes.listMeetingAttendance}
       input={canEdit ? {id} : {id, query: {present: true}}}
-      searchHint="Name, e-mail or phone"
+      searchHint="Name, phone or e-mail"
       filters={canEdit ? editorFilters : undefined}
       summary={meeting && <AttendanceSummaryCard meeting={meeting} />}
       Card={canEdit ? AttendanceCard : AttendeeCard}

@@ -50,10 +50,11 @@ export function MeetingFormScreen({
         />
         <ChoiceField name="kind" label="Kind" options={kindOptions} />
         <InstantField name="startsAt" label="Date" />
-        <TextField name="venue" label="Venue (optional)" />
+        <TextField name="venue" label="Venue" placeholder="Optional" />
         <NumberField
           name="quorum"
-          label="Quorum (optional)"
+          label="Quorum"
+          placeholder="Optional"
           hint="How many members must be present."
         />
       </Card>

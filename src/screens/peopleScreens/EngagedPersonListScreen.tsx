@@ -8,10 +8,10 @@ import {useWorkspace} from '../../providers/workspaceContext';
 export function EngagedPersonListScreen({
   route,
 }: ScreenProps<{from: string; to: string}>) {
-  const {day} = useWorkspace();
+  const {day, module} = useWorkspace();
   return (
     <ListPage
-      title="Took part"
+      title={module === 'business' ? 'Engaged customers' : 'Took part'}
       route={routes.listEngagedPeople}
       input={{query: route.params}}
       searchHint="Name, phone or e-mail"

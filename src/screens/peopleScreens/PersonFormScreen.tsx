@@ -38,8 +38,18 @@ export function PersonFormScreen({route}: ScreenProps<Params | undefined>) {
       done="Saved">
       <Card>
         <TextField name="name" label="Name" kind="name" autoFocus={!person} />
-        <TextField name="phone" label="Phone" kind="phone" />
-        <TextField name="email" label="E-mail" kind="email" />
+        <TextField
+          name="phone"
+          label="Phone"
+          kind="phone"
+          placeholder="Optional"
+        />
+        <TextField
+          name="email"
+          label="E-mail"
+          kind="email"
+          placeholder="Optional"
+        />
         <DateField name="joinedAt" label="Joined" />
         {person &&
           person.status !== 'waiting' &&

@@ -11,7 +11,7 @@ export function MemberWithoutAccountListScreen({
       title="Cannot vote yet"
       route={routes.listMembersWithoutAccount}
       input={route.params}
-      searchHint="Name, e-mail or phone"
+      searchHint="Name, phone or e-mail"
       Card={MemberWithoutAccountCard}
       empty={{
         icon: 'account-check',

@@ -9,15 +9,15 @@ import {
 } from '../../components/fields';
 import {FormPage} from '../../components/pages';
 import {PostKindFields} from '../../components/posts/PostKindFields';
-import {getPostKindLabel} from '../../constants/posts';
+import {getPostKindLabel, postLabels} from '../../constants/posts';
 import {useStack} from '../../navigator/navigation';
 import type {ScreenProps} from '../../navigator/navigation';
 import {useWorkspace} from '../../providers/workspaceContext';
 import {useSave} from '../../store/queries';
 
 const statusOptions = [
-  {value: 'published', label: 'Now'},
-  {value: 'draft', label: 'Later', hint: 'Only the office sees a draft.'},
+  {value: 'published', label: 'Published'},
+  {value: 'draft', label: 'Draft', hint: 'Only the office sees a draft.'},
 ];
 
 function getPublishLabel({
@@ -41,13 +41,15 @@ export function PostFormScreen({
   const {module} = useWorkspace();
   const savePost = useSave(routes.createPost, routes.updatePost, post);
   const isPublished = post?.status === 'published';
+  const isEvent = (post?.kind ?? kind) === 'event';
+  const noun = isEvent ? postLabels[module].event.toLowerCase() : 'post';
   const kindOptions = postKinds.map(value => ({
     value,
     label: getPostKindLabel(value, module),
   }));
   return (
     <FormPage
-      title={post ? 'Edit post' : 'New post'}
+      title={`${post ? 'Edit' : 'New'} ${noun}`}
       submitLabel={isPublished ? 'Save' : getPublishLabel}
       schema={routes.createPost.body}
       initial={post ?? {kind, status: 'published', mailAudience: 'nobody'}}
@@ -63,7 +65,7 @@ export function PostFormScreen({
       </Card>
       <Card>
         <InstantField optional name="eventAt" label="Date" placeholder="None" />
-        <TextField name="venue" label="Venue" />
+        <TextField name="venue" label="Venue" placeholder="Optional" />
       </Card>
       <PostKindFields post={post} />
       <Card>
@@ -71,11 +73,7 @@ export function PostFormScreen({
       </Card>
       {!isPublished && (
         <Card>
-          <ChoiceField
-            name="status"
-            label="Publish it"
-            options={statusOptions}
-          />
+          <ChoiceField name="status" label="Save as" options={statusOptions} />
         </Card>
       )}
     </FormPage>

@@ -1,6 +1,6 @@
 import {moduleNames, modules, routes} from '@hallkeep/contract';
 import {Card} from '../../components/common';
-import {ChoiceField, TextField} from '../../components/fields';
+import {RadioField, TextField} from '../../components/fields';
 import {FormPage} from '../../components/pages';
 import {PlaceFields} from '../../components/workspaces/PlaceFields';
 import {modulePurposes} from '../../constants/modules';
@@ -26,8 +26,13 @@ export function CreateWorkspaceScreen() {
       onSubmit={body => create({body})}
       onSaved={workspace => dispatch(workspaceOpened(workspace))}>
       <Card>
-        <TextField name="name" label="Name" kind="name" />
-        <ChoiceField name="module" label="Module" options={moduleOptions} />
+        <TextField
+          name="name"
+          label="Name"
+          kind="name"
+          placeholder="Your shop, building or association"
+        />
+        <RadioField name="module" label="Module" options={moduleOptions} />
       </Card>
       <Card>
         <PlaceFields />

@@ -1,11 +1,13 @@
 import {routes} from '@hallkeep/contract';
-import {MenuRow} from '../../components/common';
+import {Button, Notice} from '../../components/common';
 import {ListPage} from '../../components/pages';
 import {WorkspaceCard} from '../../components/workspaces/WorkspaceCard';
 import {useStack} from '../../navigator/navigation';
+import {useUser} from '../../store/hooks';
 
 export function WorkspacePickerScreen() {
   const stack = useStack();
+  const user = useUser();
   return (
     <ListPage
       title="Workspaces"
@@ -17,7 +19,20 @@ export function WorkspacePickerScreen() {
         onPress: () => stack.navigate('CreateWorkspace'),
       }}
       summary={
-        <MenuRow
+        !user?.displayName && (
+          <Notice
+            icon="account-edit"
+            message="Others see you by your e-mail address."
+            action={{
+              label: 'Add name',
+              onPress: () => stack.navigate('Profile'),
+            }}
+          />
+        )
+      }
+      footer={
+        <Button
+          look="outline"
           icon="key-variant"
           label="Join with a code"
           onPress={() => stack.navigate('JoinWorkspace')}
