@@ -231,6 +231,16 @@ describe('listing', async () => {
   });
 });
 
+test('the overview counts a document only when the caller signs next', async () => {
+  const signingOffice = await server.openOffice('business');
+  const {owner} = signingOffice;
+  const [otherEmail] = createSignerEmails(1);
+  await createSentDocument(signingOffice, {emails: [owner.email, otherEmail]});
+  await createSentDocument(signingOffice, {emails: [otherEmail, owner.email]});
+
+  expect((await owner.get('/overview')).documentsAwaitingSignature).toBe(1);
+});
+
 describe('a member', async () => {
   const member = await office.hire('member');
   const [otherEmail] = createSignerEmails(1);

@@ -46,6 +46,7 @@ export const overviewFigures = {
   badges: count,
   bookingRequests: count,
   currentOfficeTerms: count,
+  documentsAwaitingSignature: count,
   draftPosts: count,
   facilities: count,
   latestPostTitle: is.text.optional(),

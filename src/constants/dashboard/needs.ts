@@ -39,6 +39,15 @@ export const needs: Need[] = [
     to: ['OrderList'],
   },
   {
+    count: 'documentsAwaitingSignature',
+    permission: 'documents:read',
+    icon: 'draw-pen',
+    tone: 'purple',
+    title: count => `${countOf(count, 'document')} to sign`,
+    detail: () => 'It is your turn',
+    to: ['DocumentList', {outForSigning: true}],
+  },
+  {
     count: 'lowStockItems',
     permission: 'catalogue:read',
     icon: 'package-variant',
