@@ -1,4 +1,11 @@
-import {can, dayIn, routes, shiftDay} from '@hallkeep/contract';
+import {
+  can,
+  dayIn,
+  reportDefinitions,
+  reportNames,
+  routes,
+  shiftDay,
+} from '@hallkeep/contract';
 import type {Permission, Seat} from '@hallkeep/contract';
 import {testLogins} from '../demo/logins';
 import {loadFirstId, loadFirstItem, loadRecord} from './Visit';
@@ -85,7 +92,11 @@ const visitGroups: VisitGroup[] = [
   ]},
   {permissions: ['dashboard:read'], visits: [
     {screen: 'EngagedPersonList', loadParams: loadLastWeek},
+    {screen: 'ReportList'},
   ]},
+  ...reportNames.map(name => ({permissions: [reportDefinitions[name].permission], visits: [
+    {screen: 'Report', variant: name, loadParams: async () => ({name})},
+  ]})),
 
   {permissions: ['people:read'], visits: [
     {screen: 'PersonList'},

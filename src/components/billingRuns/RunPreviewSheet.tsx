@@ -8,6 +8,12 @@ import {RunNotices} from './RunNotices';
 
 const emptySchema = field.shape({});
 
+const noCandidateMessages: Record<BillingRunResult['kind'], string> = {
+  units: 'There are no units to bill. Add them under Units first.',
+  fee_schedule: 'No active member pays this fee. Add or assign members first.',
+  late_charges: 'No invoice is overdue by this many days.',
+};
+
 interface Props {
   preview: BillingRunResult;
   onConfirm(): Promise<BillingRunResult>;
@@ -20,10 +26,15 @@ export function RunPreviewSheet({preview, onConfirm, onClose}: Props) {
   const {created, firstCharges} = preview;
   const subtitle = `${preview.feeType} · ${formatPeriod(preview.period)} · due ${day(preview.dueDate)}`;
   if (created === 0) {
+    const hasCandidates = preview.skipped + preview.unbillable.length > 0;
     return (
       <Sheet title="Nothing new to bill" subtitle={subtitle} onClose={onClose}>
         <SheetContent>
-          <Text tone="muted">This run would create no invoices.</Text>
+          <Text tone="muted">
+            {hasCandidates
+              ? 'This run would create no invoices.'
+              : noCandidateMessages[preview.kind]}
+          </Text>
           <RunNotices run={preview} />
         </SheetContent>
       </Sheet>

@@ -29,7 +29,7 @@ export function SignerCard({document, signer}: Props) {
         <ButtonRow>
           <ActionButton
             pill
-            look="outline"
+            look={signedAt ? 'link' : 'outline'}
             label="Send new link"
             confirm={{
               title: 'Send a new link?',

@@ -1,10 +1,12 @@
-import {countOf} from '@hallkeep/contract';
+import {countOf, dayIn} from '@hallkeep/contract';
 import type {Meeting} from '@hallkeep/contract';
+import {useWorkspace} from '../../providers/workspaceContext';
 import {Card, ProgressBar, Text} from '../common';
 import {QuorumNotice} from '../polls/QuorumNotice';
 
 export function AttendanceSummaryCard({meeting}: {meeting: Meeting}) {
-  const {attendeeCount, quorum} = meeting;
+  const {zone, today} = useWorkspace();
+  const {attendeeCount, quorum, startsAt} = meeting;
   return (
     <Card>
       <Text weight="semibold">{countOf(attendeeCount, 'member')} present</Text>
@@ -14,7 +16,11 @@ export function AttendanceSummaryCard({meeting}: {meeting: Meeting}) {
           fraction={attendeeCount / quorum}
         />
       )}
-      <QuorumNotice count={attendeeCount} quorum={quorum} />
+      <QuorumNotice
+        count={attendeeCount}
+        quorum={quorum}
+        isFinal={dayIn(startsAt, zone) < today}
+      />
     </Card>
   );
 }

@@ -54,6 +54,8 @@ export function ListPage<R extends ListRoute>(props: Props<R>) {
   const query = {...input?.query, ...filterQuery, q};
   const listing = useList(route, {...input!, query});
   const action = add && {...add, disabled: isOffline};
+  const isEmpty = listing.data?.length === 0;
+  const hasNothingToFind = isEmpty && !filters && !q && search.value === '';
 
   return (
     <Page
@@ -61,18 +63,22 @@ export function ListPage<R extends ListRoute>(props: Props<R>) {
       actions={
         <>
           {props.renderActions?.(query as QueryOf<R>)}
-          <ListExportButton route={route} input={{...input, query}} />
+          {!isEmpty && (
+            <ListExportButton route={route} input={{...input, query}} />
+          )}
         </>
       }
       reading={listing}
       footer={props.footer}>
-      <ListControls
-        search={{...search, hint: searchHint}}
-        action={action}
-        chipLabels={filters?.map(({label}) => label)}
-        chipIndex={chip}
-        onPickChip={setChip}
-      />
+      {!hasNothingToFind && (
+        <ListControls
+          search={{...search, hint: searchHint}}
+          action={action}
+          chipLabels={filters?.map(({label}) => label)}
+          chipIndex={chip}
+          onPickChip={setChip}
+        />
+      )}
       <PagedList
         key={JSON.stringify(query)}
         listing={listing}

@@ -24,7 +24,11 @@ export function TurnoutSection({poll}: {poll: Poll}) {
       }>
       <Card>
         <TurnoutBar poll={poll} />
-        <QuorumNotice count={poll.voted} quorum={getQuorumCount(poll)} />
+        <QuorumNotice
+          count={poll.voted}
+          quorum={getQuorumCount(poll)}
+          isFinal={poll.status === 'closed'}
+        />
         {poll.status === 'open' && (
           <Text size={14} tone="muted">
             Nobody sees the counts until voting closes.

@@ -7,7 +7,7 @@ export const feeSchedulesTile: Tile = {
   colour: 'orange',
   permission: 'billing:read',
   to: ['FeeScheduleList'],
-  caption: () => 'What members pay',
+  caption: () => 'Schedules',
 };
 
 export const billingTiles: Tile[] = [
@@ -45,6 +45,6 @@ export const billingTiles: Tile[] = [
     colour: 'yellow',
     permission: 'invoices:read',
     to: ['PaymentList'],
-    caption: () => 'Money received',
+    caption: () => 'Receipts',
   },
 ];

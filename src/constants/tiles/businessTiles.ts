@@ -5,12 +5,12 @@ import {peopleTile, reportsTile} from './sharedTiles';
 import type {TileGroups} from './Tile';
 
 export const businessTiles: TileGroups = {
-  Sales: [...salesTiles, reportsTile],
+  Sales: salesTiles,
   Customers: [peopleTile('Customers'), ...loyaltyTiles],
   Community: [
     createEventsTile('business'),
     messagesTile,
     createPostsTile('business'),
   ],
-  'From a file': [importTile],
+  Records: [reportsTile, importTile],
 };

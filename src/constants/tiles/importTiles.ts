@@ -12,7 +12,7 @@ export const importTile: Tile = {
 export const bankStatementTile: Tile = {
   label: 'Bank',
   icon: 'bank',
-  colour: 'purple',
+  colour: 'blue',
   permission: 'oversight:full',
   to: ['NewImport', {kind: 'bank-statement'}],
   caption: () => 'Statements',

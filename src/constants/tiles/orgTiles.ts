@@ -12,7 +12,7 @@ export const orgTiles: TileGroups = {
     createPostsTile('org'),
     messagesTile,
   ],
-  Money: [feeSchedulesTile, ...billingTiles, reportsTile],
   Governance: governanceTiles,
-  'From a file': [importTile, bankStatementTile],
+  Money: [feeSchedulesTile, ...billingTiles, bankStatementTile],
+  Records: [reportsTile, importTile],
 };

@@ -21,8 +21,7 @@ export const createEventsTile = (module: Module): Tile => ({
   colour: 'green',
   permission: 'posts:work',
   to: ['ActivityList'],
-  caption: ({upcomingEvents = 0}) =>
-    `${formatNumber(upcomingEvents)} coming up`,
+  caption: ({upcomingEvents = 0}) => `${formatNumber(upcomingEvents)} upcoming`,
 });
 
 export const messagesTile: Tile = {

@@ -6,7 +6,7 @@ import type {TileGroups} from './Tile';
 import {billingTiles} from './billingTiles';
 
 export const propertyTiles: TileGroups = {
-  Money: [...billingTiles, reportsTile],
+  Money: [...billingTiles, bankStatementTile, reportsTile],
   'Day to day': [
     {
       label: 'Visitors',
@@ -30,7 +30,8 @@ export const propertyTiles: TileGroups = {
       colour: 'green',
       permission: 'facilities:read',
       to: ['FacilityList'],
-      caption: ({facilities = 0}) => countOf(facilities, 'calendar'),
+      caption: ({facilities = 0}) =>
+        countOf(facilities, 'facility', 'facilities'),
     },
     {
       label: 'Bookings',
@@ -43,6 +44,13 @@ export const propertyTiles: TileGroups = {
           ? `${bookingRequests} to approve`
           : `${upcomingBookings} upcoming`,
     },
+  ],
+  Residents: [
+    peopleTile('Residents'),
+    messagesTile,
+    createPostsTile('property'),
+  ],
+  Building: [
     {
       label: 'Units',
       icon: 'home-city',
@@ -51,11 +59,6 @@ export const propertyTiles: TileGroups = {
       to: ['UnitList'],
       caption: ({units = 0}) => countOf(units, 'unit'),
     },
+    importTile,
   ],
-  Residents: [
-    peopleTile('Residents'),
-    messagesTile,
-    createPostsTile('property'),
-  ],
-  'From a file': [importTile, bankStatementTile],
 };

@@ -4,13 +4,12 @@ import {ListPage} from '../../components/pages';
 import {useStack} from '../../navigator/navigation';
 import type {ScreenProps} from '../../navigator/navigation';
 
-const allOrders = {label: 'All', query: {}};
-
-const filters = [
-  {label: 'Open', query: {open: true}},
-  ...orderStatuses.map(status => ({label: inWords(status), query: {status}})),
-  allOrders,
-];
+const openFilter = {label: 'Open', query: {open: true}};
+const allFilter = {label: 'All'};
+const statusFilters = orderStatuses.map(status => ({
+  label: inWords(status),
+  query: {status},
+}));
 
 export function OrderListScreen({
   route,
@@ -23,13 +22,16 @@ export function OrderListScreen({
       route={routes.listOrders}
       input={{query: {personId}}}
       searchHint={personId ? 'Order number' : 'Number or customer'}
-      filters={filters}
-      startOn={personId ? allOrders.query : undefined}
+      filters={
+        personId
+          ? [allFilter, openFilter, ...statusFilters]
+          : [openFilter, ...statusFilters, allFilter]
+      }
       Card={OrderCard}
       add={{label: 'New sale', onPress: () => stack.navigate('CounterSale')}}
       empty={{
         icon: 'cart',
-        title: 'No open orders',
+        title: personId ? 'No orders yet' : 'No open orders',
         message: 'New orders appear here as they are placed.',
       }}
     />

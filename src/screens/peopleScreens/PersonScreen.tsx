@@ -9,6 +9,7 @@ import {ArchiveButton, Avatar, Facts, RowCard} from '../../components/common';
 import {RecordPage} from '../../components/pages';
 import {AccessSection} from '../../components/people/AccessSection';
 import {ApprovalButtons} from '../../components/people/ApprovalButtons';
+import {CallButton} from '../../components/people/CallButton';
 import {PersonActions} from '../../components/people/PersonActions';
 import {personPill} from '../../components/people/PersonCard';
 import {PersonSections} from '../../components/people/PersonSections';
@@ -50,7 +51,12 @@ export function PersonScreen({route}: ScreenProps<{id: string}>) {
           <RowCard
             leading={<Avatar name={person.name} />}
             title={person.name}
-            status={personPill(person)}>
+            status={personPill(person)}
+            trailing={
+              person.phone && (
+                <CallButton name={person.name} phone={person.phone} />
+              )
+            }>
             <Facts
               of={{
                 Phone: person.phone,

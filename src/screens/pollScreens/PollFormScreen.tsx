@@ -57,7 +57,12 @@ export function PollFormScreen({
           placeholder="Who should join the committee?"
           autoFocus={!poll}
         />
-        <TextField multiline name="description" label="Background (optional)" />
+        <TextField
+          multiline
+          name="description"
+          label="Background"
+          placeholder="Optional"
+        />
       </Card>
       <Card>
         <PollOptionsField />
@@ -89,7 +94,8 @@ export function PollFormScreen({
         />
         <NumberField
           name="quorumPercent"
-          label="Quorum in % (optional)"
+          label="Quorum in %"
+          placeholder="Optional"
           hint="The share of the roll that must vote or abstain."
         />
       </Card>
