@@ -89,3 +89,15 @@ test('a secretary adds and invites a member, then sets their role and status', a
   await phone.tap('1 Departed');
   await phone.sees('Mira Tan');
 });
+
+test('an applicant withdraws from the workspace picker', async () => {
+  const office = await openClub();
+  const {code} = await office.owner.post('/join-code');
+  const applicant = await server.signIn();
+  await applicant.post('/join', {code, name: 'Lena Ortiz'});
+  const phone = await openPhone(applicant, undefined, {width: 320});
+  await phone.sees('Waiting for approval');
+  await phone.screenshot('application-waiting');
+  await phone.confirm('Withdraw', 'Stop waiting to join Rowing Club?');
+  await phone.seesNo('Rowing Club');
+});

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {beforeEach, describe, expect, test} from 'vitest';
+import {runImport} from '../support/imports';
 import {
   createActivityAs,
   createPostAs,
@@ -364,6 +365,15 @@ describe('a member who becomes inactive', () => {
     });
     await member.post('/leave');
     expect((await getActivity(activity)).registeredCount).toBe(0);
+  });
+
+  test('by an import frees their capacity', async () => {
+    const {activity, registrations} = await createFullActivity(2);
+    await runImport(owner, 'people', [
+      'Name,Status',
+      `${registrations[0].personName},left`,
+    ]);
+    expect((await getActivity(activity)).registeredCount).toBe(1);
   });
 
   test('keeps a registration for an activity that has started', async () => {

@@ -171,3 +171,13 @@ test.each(['active', 'suspended'])(
     ).toMatchObject({status: 403});
   },
 );
+
+test('staff cannot link an active account to a waiting person', async () => {
+  const {membershipId} = await office.hire('member');
+  const {id: personId} = await staff.post('/people', {name: 'Mira Tan'});
+  expect(
+    await server.refusal(() =>
+      staff.patch(`/memberships/${membershipId}`, {version: 2, personId}),
+    ),
+  ).toMatchObject({status: 403});
+});

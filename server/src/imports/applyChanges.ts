@@ -1,3 +1,4 @@
+import {cancelFutureRegistrations} from '../activities/cancelFutureRegistrations';
 import {createInvoices} from '../billing/createInvoices';
 import {recordStockMovements} from '../catalogue/stock';
 import {creditPoints} from '../loyalty/creditPoints';
@@ -50,9 +51,13 @@ export const applyChanges = (
     ...buildSteps(changes.units, units =>
       upsertRecords(tx, 'units', UNIT_COLUMNS, units),
     ),
-    ...buildSteps(changes.people, people =>
-      upsertRecords(tx, 'people', PERSON_COLUMNS, people),
-    ),
+    ...buildSteps(changes.people, async people => {
+      await upsertRecords(tx, 'people', PERSON_COLUMNS, people);
+      const inactiveIds = people
+        .filter(({status}) => status !== 'active')
+        .map(({id}) => id);
+      await cancelFutureRegistrations(tx, inactiveIds);
+    }),
     ...buildSteps(changes.residencies, residencies => {
       tx.recheckAccess(residencies.map(({personId}) => personId));
       return upsertRecords(tx, 'residencies', RESIDENCY_COLUMNS, residencies);

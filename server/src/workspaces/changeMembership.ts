@@ -1,5 +1,6 @@
 import {
   can,
+  canChangePersonStatus,
   mayApprove,
   nextMembershipStatuses,
   rolesIn,
@@ -37,6 +38,15 @@ export async function getReadableMembership(scope: CallerScope, id: string) {
   return membership;
 }
 
+async function assertCanLinkPerson(scope: CallerScope, personId: string) {
+  const person = await people.get(scope, personId);
+  // Once linked, the person's status follows each change to the membership's.
+  if (!canChangePersonStatus(scope.caller, person)) {
+    throw notPermitted();
+  }
+  assertPersonLinkable(person);
+}
+
 export async function changeMembership(
   tx: CallerWrite,
   id: string,
@@ -57,7 +67,7 @@ export async function changeMembership(
   }
   await memberships.lock(tx, id, changes.version);
   if (isRelinked && personId) {
-    assertPersonLinkable(await people.get(tx, personId));
+    await assertCanLinkPerson(tx, personId);
   }
 
   const moves = status !== current.status;
