@@ -1,10 +1,9 @@
 import {createServer} from 'node:net';
 import {once} from 'node:events';
 import {expect as playwrightExpect} from '@playwright/test';
-import {mergeConfig, preview} from 'vite';
 import {afterAll, inject, onTestFinished} from 'vitest';
 import {launchChromium} from '../../dev/chromium';
-import {previewConfig} from '../../dev/previewConfig';
+import {serveSite} from '../../dev/previewSite';
 import {phoneOn} from './phone';
 import {startTestServer} from './testServer';
 
@@ -27,14 +26,7 @@ export async function startBrowserTest() {
   await server.app.listen({host: '127.0.0.1', port});
   await server.startJobs();
 
-  const site = await preview(
-    mergeConfig(previewConfig('production', apiUrl), {
-      // The proxy would log each request that a test makes with the API stopped.
-      logLevel: 'silent',
-      build: {outDir: inject('previewDir')},
-      preview: {host: '127.0.0.1', port: await freePort()},
-    }),
-  );
+  const site = await serveSite(inject('previewDir'), apiUrl, await freePort());
   const browser = await launchChromium();
   afterAll(() => browser.close().then(() => site.close()));
 

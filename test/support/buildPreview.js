@@ -1,12 +1,8 @@
-import {mkdtemp, rm} from 'node:fs/promises';
-import {tmpdir} from 'node:os';
-import {join} from 'node:path';
-import {build, mergeConfig} from 'vite';
-import {previewConfig} from '../../dev/previewConfig';
+import {rm} from 'node:fs/promises';
+import {buildSite} from '../../dev/previewSite';
 
 export default async function setup(project) {
-  const outDir = await mkdtemp(join(tmpdir(), 'hallkeep-preview-'));
-  await build(mergeConfig(previewConfig('production'), {build: {outDir}}));
+  const outDir = await buildSite();
   project.provide('previewDir', outDir);
   return () => rm(outDir, {recursive: true});
 }

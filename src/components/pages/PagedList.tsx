@@ -51,6 +51,7 @@ export function PagedList<Item extends {id: string}>(props: Props<Item>) {
 
   return (
     <FlatList
+      testID="list"
       data={listing.data}
       keyExtractor={idOf}
       renderItem={renderItem}
