@@ -92,7 +92,7 @@ test('an office keeps its units and residents, and finds the change in the log',
   await phone.seesNo('Mira Tan');
   await phone.screenshot('audit');
   await phone.tap(/changed unit A-10/);
-  await phone.sees('1204.75');
+  await phone.sees('1,204.75');
   await phone.screenshot('audit-entry');
 });
 

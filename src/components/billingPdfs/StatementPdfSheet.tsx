@@ -1,9 +1,8 @@
 import {useState} from 'react';
-import {ScrollView} from 'react-native';
 import {formatStatementNumber, routes} from '@hallkeep/contract';
 import {useWorkspace} from '../../providers/workspaceContext';
 import {useDownload, useWrite} from '../../store/queries';
-import {Sheet} from '../common';
+import {Sheet, SheetContent} from '../common';
 import {DateInput} from '../fields';
 import {PdfButtons} from './PdfButtons';
 
@@ -15,13 +14,13 @@ interface Props {
 export function StatementPdfSheet({debtorId: id, onClose}: Props) {
   const {today} = useWorkspace();
   const download = useDownload(routes.downloadStatement);
-  const mail = useWrite(routes.mailStatement);
+  const mail = useWrite(routes.mailStatement, {keyByContent: true});
   const [from, setFrom] = useState<string>();
   const [to, setTo] = useState(today);
   const fileName = `${formatStatementNumber(id, to)}.pdf`;
   return (
     <Sheet title="Statement as PDF" onClose={onClose}>
-      <ScrollView contentContainerClassName="gap-3 p-4">
+      <SheetContent>
         <DateInput
           optional
           mode="date"
@@ -44,7 +43,7 @@ export function StatementPdfSheet({debtorId: id, onClose}: Props) {
           onDownload={() => download({id, query: {from, to}}, fileName)}
           onMail={() => mail({id, body: {from, to}})}
         />
-      </ScrollView>
+      </SheetContent>
     </Sheet>
   );
 }

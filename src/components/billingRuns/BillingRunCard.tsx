@@ -33,7 +33,12 @@ export function BillingRunCard({item}: {item: BillingRun}) {
           tone: 'blue',
         }
       }
-      onPress={() => stack.navigate('BillingRun', {id: item.id})}
+      onPress={() =>
+        stack.navigate('BillingRun', {
+          id: item.id,
+          isVoid: item.voidReason !== null,
+        })
+      }
     />
   );
 }

@@ -15,7 +15,7 @@ export function BreakdownCard({table}: {table: Report['breakdowns'][number]}) {
   const openRecord = (id: string) =>
     stack.navigate(dimension === 'debtor' ? 'Statement' : 'CatalogItem', {id});
   return (
-    <Card className="gap-2 p-4">
+    <Card>
       <View className="flex-row items-baseline gap-3">
         <Text role="heading" size={18} weight="bold" className="flex-1">
           By {dimensionLabels[dimension].toLowerCase()}

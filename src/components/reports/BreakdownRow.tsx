@@ -1,9 +1,8 @@
-import {View} from 'react-native';
 import {measureLabels} from '@hallkeep/contract';
 import type {Measure, ReportRow} from '@hallkeep/contract';
 import {useWorkspace} from '../../providers/workspaceContext';
 import {formatMeasure} from '../../utils/reports/formatMeasure';
-import {ProgressBar, Text, Touchable} from '../common';
+import {BarRow, Text} from '../common';
 
 interface Props {
   row: ReportRow;
@@ -25,29 +24,18 @@ export function BreakdownRow(props: Props) {
     .filter(measure => row.values[measure])
     .map(measure => `${measureLabels[measure]}: ${formatValue(measure)}`)
     .join(' · ');
-  const Row = onPress ? Touchable : View;
   return (
-    <Row {...(onPress && {onPress})} className="min-h-11 justify-center gap-1">
-      <View className="flex-row gap-3">
-        <Text
-          size={14}
-          weight="semibold"
-          tone={onPress ? 'purple' : 'ink'}
-          className="flex-1">
-          {row.label}
-        </Text>
-        <Text size={14} weight="figures" tone={value < 0 ? 'red' : 'ink'}>
-          {formatValue(barMeasure)}
-        </Text>
-      </View>
-      <View aria-hidden>
-        <ProgressBar label={row.label} fraction={Math.abs(value) / maxValue} />
-      </View>
+    <BarRow
+      label={row.label}
+      figure={formatValue(barMeasure)}
+      figureTone={value < 0 ? 'red' : 'ink'}
+      fraction={Math.abs(value) / maxValue}
+      onPress={onPress}>
       {!!details && (
         <Text size={12} tone="muted">
           {details}
         </Text>
       )}
-    </Row>
+    </BarRow>
   );
 }

@@ -1,12 +1,10 @@
 import {moduleNames} from '@hallkeep/contract';
-import {Button, Card, Facts} from '../../components/common';
+import {Card, Facts, FormButton} from '../../components/common';
 import {ScrollPage} from '../../components/pages';
 import {WorkspaceArchiveCard} from '../../components/workspaces/WorkspaceArchiveCard';
-import {useStack} from '../../navigator/navigation';
 import {useWorkspace} from '../../providers/workspaceContext';
 
 export function WorkspaceSettingsScreen() {
-  const stack = useStack();
   const workspace = useWorkspace();
   return (
     <ScrollPage title="Settings">
@@ -23,10 +21,10 @@ export function WorkspaceSettingsScreen() {
         />
       </Card>
       {workspace.can('settings:full') && (
-        <Button
+        <FormButton
           label="Edit settings"
           look="outline"
-          onPress={() => stack.navigate('WorkspaceForm')}
+          to={['WorkspaceForm']}
         />
       )}
       {workspace.can('settings:full') && <WorkspaceArchiveCard />}
