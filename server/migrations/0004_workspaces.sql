@@ -24,15 +24,15 @@ create table people (
   archived boolean not null default false,
   joined_at date not null,
   left_at date,
+  search_text text generated always as
+    (searchable(name, email, phone, regexp_replace(phone, '\D', '', 'g'))) stored,
   foreign key (workspace_id) references workspaces
 );
 create index on people (workspace_id, archived, name, id);
 create index on people (workspace_id, status, name, id) where not archived;
-create index on people (workspace_id, joined_at);
+create index on people (workspace_id, joined_at, archived, status);
 create index on people (workspace_id, left_at) where left_at is not null;
-create index people_search on people using gin (
-  workspace_id,
-  searchable(name, email, phone, regexp_replace(phone, '\D', '', 'g')) gin_trgm_ops);
+create index people_search on people using gin (workspace_id, search_text gin_trgm_ops);
 call keep_history('people');
 
 create table memberships (
@@ -53,4 +53,6 @@ create table memberships (
 );
 create index on memberships (user_id);
 create index on memberships (workspace_id, role);
+create index on memberships (workspace_id) where role <> 'member';
+create index on memberships (workspace_id, status) where status <> 'active';
 call keep_history('memberships');

@@ -11,6 +11,7 @@ create table incidents (
   unit_id uuid,
   location jsonb,
   resolved_at timestamptz,
+  search_text text generated always as (searchable(title, description, '#' || number::text)) stored,
   unique (workspace_id, number),
   check ((status = 'open') = (assignee_id is null)),
   check ((status in ('resolved', 'closed')) = (resolved_at is not null)),
@@ -25,8 +26,7 @@ create index on incidents (workspace_id, assignee_id, number);
 create index on incidents (workspace_id, person_id, number);
 create index on incidents (workspace_id, unit_id, number);
 create index on incidents (workspace_id, created_at) include (person_id);
-create index incidents_search on incidents using gin (
-  workspace_id, searchable(title, description, '#' || number::text) gin_trgm_ops);
+create index incidents_search on incidents using gin (workspace_id, search_text gin_trgm_ops);
 call keep_history('incidents');
 
 create table incident_photos (

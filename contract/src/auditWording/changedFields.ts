@@ -20,6 +20,7 @@ const HIDDEN_FIELDS = new Set([
   'pageAspectRatios',
   'position',
   'resultHash',
+  'searchText',
   'sha256',
   'signerIdx',
   'sortKey',

@@ -1,16 +1,11 @@
 import {sql} from 'kysely';
 import {parseSerialNumber} from '@hallkeep/contract';
 import {personMatches} from '../people/queries';
-import {
-  always,
-  amongIds,
-  matches,
-  ownedByCaller,
-} from '../platform/database/filters';
+import {buildIdFilter} from '../platform/database/buildIdFilter';
+import {always, ownedByCaller} from '../platform/database/filters';
 import type {Condition} from '../platform/database/filters';
 import type {WorkspaceScope} from '../platform/scopes';
-
-const MAX_INDEXED_DEBTORS = 50;
+import {matchesUnit} from '../units/queries';
 
 function selectMatchingDebtorIds(scope: WorkspaceScope, search: string) {
   const workspaceId = scope.workspace.id;
@@ -20,7 +15,7 @@ function selectMatchingDebtorIds(scope: WorkspaceScope, search: string) {
       where people.workspace_id = ${workspaceId} and ${personMatches(search)}
         and ${ownedByCaller(scope, 'people.id')})
     select units.id from units
-    where units.workspace_id = ${workspaceId} and ${matches(search, 'units.label')}
+    where units.workspace_id = ${workspaceId} and ${matchesUnit(search)}
     union all
     select matching_people.id from matching_people
     union all
@@ -38,21 +33,8 @@ export async function buildDebtorSearch(
   if (!search) {
     return always;
   }
-  const debtorId = sql.ref(`${table}.debtorId`);
-  const matchingIds = selectMatchingDebtorIds(scope, search);
-  const {rows} = await sql<{
-    id: string;
-  }>`${matchingIds} limit ${sql.lit(MAX_INDEXED_DEBTORS + 1)}`.execute(
-    scope.db,
-  );
-  // A few debtors are fastest through the debtor index. With many, a scan in
-  // list order fills the page sooner than sorting all of their rows.
-  const matchesDebtor =
-    rows.length <= MAX_INDEXED_DEBTORS
-      ? amongIds(
-          debtorId,
-          rows.map(({id}) => id),
-        )
-      : sql`${debtorId} in (${matchingIds})`;
+  const matchesDebtor = await buildIdFilter(scope, {
+    [`${table}.debtorId`]: selectMatchingDebtorIds(scope, search),
+  });
   return sql`(${matchesDebtor} or ${sql.ref(`${table}.number`)} = ${parseSerialNumber(search)})`;
 }

@@ -75,8 +75,9 @@ export async function readDashboard(
   period: DashboardPeriod,
 ): Promise<Dashboard> {
   const days = getPeriodRange(period, scope.today);
-  const engagedCount = sql`select count(distinct id)
-    from (${selectEngagedIds(scope, gauges, days)}) people (id)`;
+  // `count(distinct id)` always sorts, whereas this can hash.
+  const engagedCount = sql`select count(id) from (
+    select distinct id from (${selectEngagedIds(scope, gauges, days)}) ids (id)) people`;
   const row = await readRow(scope, [
     ...columns(
       gauges.map(each => each.figures?.(scope, days)),

@@ -9,13 +9,14 @@ import {
   hideFromMembers,
   isMember,
   matches,
+  matchesSearchText,
   ownedByCaller,
   referencesMatchingRow,
 } from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
 import {recordsIn} from '../platform/database/records';
 import type {WorkspaceScope} from '../platform/scopes';
-import {unitLabel} from '../units/queries';
+import {matchesUnit, unitLabel} from '../units/queries';
 
 // Bounds the size of an incident, whose reply contains all its comments.
 export const MAX_COMMENTS = 200;
@@ -103,12 +104,12 @@ export const listIncidents = (
       .$if(query.q !== undefined, all =>
         all.where(eb =>
           eb.or([
-            matches(query.q, 'title', 'description', sql`'#' || number::text`),
+            matchesSearchText(query.q, 'incidents.searchText'),
             referencesMatchingRow(
               scope,
               'unitId',
               'units',
-              matches(query.q, 'label'),
+              matchesUnit(query.q),
             ),
           ]),
         ),

@@ -1,7 +1,7 @@
 import type {QueryOf, routes} from '@hallkeep/contract';
 import type {ImageReference} from '../images/ImageReference';
 import {selectImageUrl} from '../images/queries';
-import {referencesMatchingPerson, personName} from '../people/queries';
+import {buildPersonSearch, personName} from '../people/queries';
 import {equals, matches, ownedByCaller} from '../platform/database/filters';
 import type {Condition} from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
@@ -78,7 +78,7 @@ export async function listBadgeAwards(
   await badges.get(scope, badgeId);
   return readAwardPage(scope, query, [
     equals('badgeId', badgeId),
-    referencesMatchingPerson(scope, 'badgeAwards.personId', query.q),
+    await buildPersonSearch(scope, 'badgeAwards.personId', query.q),
   ]);
 }
 

@@ -5,7 +5,7 @@ import type {
   VoucherStatus,
   routes,
 } from '@hallkeep/contract';
-import {referencesMatchingPerson, personName} from '../people/queries';
+import {buildPersonSearch, personName} from '../people/queries';
 import {notFound} from '../platform/AppError';
 import {
   always,
@@ -133,7 +133,7 @@ export async function listVoucherIssues(
   await vouchers.get(scope, voucherId);
   return readIssuePage(scope, query, [
     equals('voucherId', voucherId),
-    referencesMatchingPerson(scope, 'voucherIssues.personId', query.q),
+    await buildPersonSearch(scope, 'voucherIssues.personId', query.q),
   ]);
 }
 

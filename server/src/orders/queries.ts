@@ -1,7 +1,7 @@
 import {sql} from 'kysely';
 import {openOrderStatuses} from '@hallkeep/contract';
 import type {QueryOf, routes} from '@hallkeep/contract';
-import {referencesMatchingPerson, personName} from '../people/queries';
+import {buildPersonSearch, personName} from '../people/queries';
 import {
   equals,
   equalsEnum,
@@ -64,14 +64,14 @@ export const orders = recordsIn('orders', 'order', scope =>
     .where(ownedByCaller(scope, 'personId')),
 );
 
-function matchesOrder(scope: WorkspaceScope, search?: string) {
+async function buildOrderSearch(scope: WorkspaceScope, search?: string) {
   const number = search?.match(ORDER_NUMBER)?.[1];
   return number
     ? equals('number', number)
-    : referencesMatchingPerson(scope, 'orders.personId', search);
+    : buildPersonSearch(scope, 'orders.personId', search);
 }
 
-export function listOrders(
+export async function listOrders(
   scope: WorkspaceScope,
   query: QueryOf<typeof routes.listOrders>,
 ) {
@@ -83,7 +83,7 @@ export function listOrders(
       .where(equals(isOpen, query.open))
       .where(equals('personId', query.personId))
       .where(onDays('completedOn', {from, to}))
-      .where(matchesOrder(scope, query.q)),
+      .where(await buildOrderSearch(scope, query.q)),
     query,
     // A period is sorted by its own index, so that the scan stops at its first day.
     from || to

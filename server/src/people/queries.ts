@@ -1,12 +1,15 @@
 import {sql} from 'kysely';
 import type {QueryOf, routes} from '@hallkeep/contract';
 import {isInTier, selectLoyaltyColumns} from '../loyalty/personColumns';
+import {buildIdFilter} from '../platform/database/buildIdFilter';
 import {
   always,
   equals,
-  matches,
+  equalsEnum,
+  matchesSearchText,
   onDays,
   ownedByCaller,
+  selectIds,
 } from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
 import {recordsIn} from '../platform/database/records';
@@ -52,31 +55,26 @@ export const personName = ({workspace}: WorkspaceScope, personColumn: string) =>
 
 /** Finds by name, address, or phone number however it is spaced. */
 export const personMatches = (search?: string) =>
-  matches(
-    search,
-    'people.name',
-    'people.email',
-    'people.phone',
-    sql`regexp_replace(people.phone, '\\D', '', 'g')`,
-  );
+  matchesSearchText(search, 'people.searchText');
 
 export const isPendingApproval = ({workspace}: WorkspaceScope) =>
-  sql<boolean>`people.id in (
+  sql<boolean>`people.id = any(array(
     select id from people
     where workspace_id = ${workspace.id} and status = 'waiting' and not archived
     union all
     select person_id from memberships
-    where workspace_id = ${workspace.id} and needs_approval)`;
+    where workspace_id = ${workspace.id} and needs_approval))`;
 
 /** `personMatches` for a table that holds a person's id in `personColumn`. */
-export const referencesMatchingPerson = (
-  {workspace}: WorkspaceScope,
+export const buildPersonSearch = async (
+  scope: WorkspaceScope,
   personColumn: string,
   search?: string,
 ) =>
   search
-    ? sql<boolean>`${sql.ref(personColumn)} in (select people.id from people
-        where people.workspace_id = ${workspace.id} and ${personMatches(search)})`
+    ? buildIdFilter(scope, {
+        [personColumn]: selectIds(scope, 'people', personMatches(search)),
+      })
     : always;
 
 export const listPeople = (
@@ -92,8 +90,8 @@ export const listPeople = (
           query.archived ?? (query.leftFrom ? undefined : false),
         ),
       )
-      .where(equals('people.status', query.status))
-      .where(equals('memberships.role', query.role))
+      .where(equalsEnum('people.status', query.status))
+      .where(equalsEnum('memberships.role', query.role))
       .where(equals(sql`people.email is not null`, query.hasEmail))
       .where(equals(isPendingApproval(scope), query.needsApproval))
       .where(onDays('joinedAt', {from: query.joinedFrom, to: query.joinedTo}))

@@ -6,7 +6,7 @@ import {
   always,
   equals,
   isMember,
-  matches,
+  matchesSearchText,
   ownedByCaller,
 } from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
@@ -36,6 +36,9 @@ export function inCallersUnit(
 export const unitLabel = ({workspace}: WorkspaceScope, unitColumn: string) =>
   sql<string>`(select u.label from units u
     where u.workspace_id = ${workspace.id} and u.id = ${sql.ref(unitColumn)})`;
+
+export const matchesUnit = (search?: string) =>
+  matchesSearchText(search, 'units.searchText');
 
 const itsResidencies = sql`residencies r
   where r.workspace_id = units.workspace_id and r.unit_id = units.id`;
@@ -67,7 +70,7 @@ export const listUnits = (
       .where(
         equals(sql`not exists (select from ${itsResidencies})`, query.vacant),
       )
-      .where(matches(query.q, 'label')),
+      .where(matchesUnit(query.q)),
     query,
     {label: 'label', id: 'id'},
   );

@@ -1,6 +1,6 @@
 import {sql} from 'kysely';
 import {routes} from '@hallkeep/contract';
-import {equals, matches} from '../platform/database/filters';
+import {equals, equalsEnum, matches} from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
 import type {Domain} from '../platform/Domain';
 import {handle} from '../platform/http/handle';
@@ -67,8 +67,8 @@ export const workspacesDomain: Domain = {
       readPage(
         memberships
           .select(scope)
-          .where(equals('role', query.role))
-          .where(equals('memberships.status', query.status))
+          .where(equalsEnum('role', query.role))
+          .where(equalsEnum('memberships.status', query.status))
           .where(equals('needsApproval', query.needsApproval))
           .where(equals(sql`role <> 'member'`, query.team))
           .where(matches(query.q, 'users.email', holderName, 'people.name')),

@@ -9,6 +9,15 @@ export interface Database {
   pool: pg.Pool;
 }
 
+const SESSION_SETTINGS = [
+  'TimeZone=UTC',
+  'DateStyle=ISO',
+  'jit=off',
+  // The default of 4 models a spinning disk. It makes the planner sort a whole
+  // list where an index would supply one page.
+  'random_page_cost=1.1',
+];
+
 const {builtins} = pg.types;
 
 /** `2025-05-18 02:00:00.5+00` to `2025-05-18T02:00:00.500Z`, without the cost of a Date. */
@@ -41,7 +50,7 @@ export function connectDatabase(
     max: poolSize,
     connectionTimeoutMillis: 15_000,
     idleTimeoutMillis: 300_000,
-    options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
+    options: SESSION_SETTINGS.map(setting => `-c ${setting}`).join(' '),
     types,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,

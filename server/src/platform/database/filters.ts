@@ -9,6 +9,7 @@ export type Condition = RawBuilder<boolean>;
 type Column = string | Expression<unknown>;
 
 const MAX_SEARCH_WORDS = 6;
+export const TRIGRAM_LENGTH = 3;
 
 export const always: Condition = sql`true`;
 
@@ -58,39 +59,58 @@ export function duringDays(
 }
 
 // Escaped after folding, which turns some look-alike characters into wildcards.
-const containing = (word: string) =>
-  sql`'%' || regexp_replace(searchable(${word}::text), '[%_\\\\]', '\\\\\\&', 'g') || '%'`;
+// As a subquery, it is evaluated once instead of for each row.
+const selectLikePattern = (word: string) =>
+  sql`(select '%' || regexp_replace(searchable(${word}::text), '[%_\\\\]', '\\\\\\&', 'g') || '%')`;
+
+// A trigram index returns every row for a shorter word, so `strpos` bypasses it.
+const containsWord = (searchText: Column, word: string) =>
+  word.length < TRIGRAM_LENGTH
+    ? sql`strpos(${refTo(searchText)}, (select searchable(${word}::text))) > 0`
+    : sql`${refTo(searchText)} like ${selectLikePattern(word)}`;
+
+/** `matches` for the result of `searchable()`, which large tables store in `search_text`. */
+export function matchesSearchText(
+  search: string | undefined,
+  searchText: Column,
+) {
+  if (!search) {
+    return always;
+  }
+  const words = search.split(/\s+/, MAX_SEARCH_WORDS);
+  const conditions = words.map(word => containsWord(searchText, word));
+  return sql<boolean>`(${sql.join(conditions, sql` and `)})`;
+}
 
 /**
  * Every word of the search occurs in the columns, whatever its case or accents.
  * A trigram index on `searchable()` of the same columns serves it.
  */
-export function matches(search: string | undefined, ...columns: Column[]) {
-  if (!search) {
-    return always;
-  }
-  const text = sql`searchable(${sql.join(columns.map(refTo))})`;
-  const words = search.split(/\s+/, MAX_SEARCH_WORDS);
-  const found = words.map(word => sql`${text} like ${containing(word)}`);
-  return sql<boolean>`(${sql.join(found, sql` and `)})`;
-}
+export const matches = (search: string | undefined, ...columns: Column[]) =>
+  matchesSearchText(search, sql`searchable(${sql.join(columns.map(refTo))})`);
 
 /** A word after a space starts with `prefix`. A trigram index serves this even for one character. */
 export const matchesWordPrefix = (
   prefix: string,
-  ...columns: Column[]
+  searchText: Column,
 ): Condition =>
-  sql`searchable(${sql.join(columns.map(refTo))}) like ${containing(` ${prefix}`)}`;
+  sql`${refTo(searchText)} like ${selectLikePattern(` ${prefix}`)}`;
+
+export const selectIds = (
+  {workspace}: WorkspaceScope,
+  table: keyof Tables,
+  condition: Condition,
+) => sql`select id from ${sql.table(table)}
+  where workspace_id = ${workspace.id} and ${condition}`;
 
 /** `idColumn` references a row of `table` that meets `condition`. Indexable inside an OR, unlike `in`. */
 export const referencesMatchingRow = (
-  {workspace}: WorkspaceScope,
+  scope: WorkspaceScope,
   idColumn: Column,
   table: keyof Tables,
   condition: Condition,
-): Condition => sql`${refTo(idColumn)} = any(array(
-  select id from ${sql.table(table)}
-  where workspace_id = ${workspace.id} and ${condition}))`;
+): Condition =>
+  sql`${refTo(idColumn)} = any(array(${selectIds(scope, table, condition)}))`;
 
 export const isMember = ({caller}: WorkspaceScope) => caller?.role === 'member';
 
