@@ -63,6 +63,16 @@ describe('a report with more debtors than it shows', async () => {
     });
   });
 
+  test('includes the omitted rows in its figures', async () => {
+    const {figures} = await getReport(office, 'aged-debt', {to: '2025-06-01'});
+    expect(figures).toEqual({
+      outstandingMinor: 250_000,
+      overdueMinor: 250_000,
+      notDueMinor: 0,
+      defaulterCount: 25,
+    });
+  });
+
   test('exports all of them with their total', async () => {
     expect(await office.owner.get('/reports/aged-debt/export.csv')).toContain(
       'B-25,100.00,100.00,0.00,0.00,0.00,0.00\r\nTotal,2500.00,2500.00,0.00',

@@ -19,10 +19,9 @@ import type {WorkspaceScope} from '../platform/scopes';
 import {buildTable, sumMeasures} from './aggregate';
 import type {ReportReader} from './ReportData';
 
-type DebtorFact = MeasureValues & {
-  id: string;
-  label: string;
-  overdueMinor: number;
+type DebtSummary = MeasureValues & {
+  debtorCount: number;
+  debtors: (MeasureValues & {id: string; label: string})[];
 };
 
 const bandMeasures: Record<AgeingBand, Measure> = {
@@ -59,7 +58,7 @@ function selectDebtEntries(scope: WorkspaceScope, day: string) {
     from ${laterPayments} payment, lateral ${paidInvoice} invoice`;
 }
 
-async function readDebtors(scope: WorkspaceScope, day: string) {
+function selectDebtorTotals(scope: WorkspaceScope, day: string) {
   const isOverdueBy = (band?: AgeingBand): Condition =>
     sql`(issued_on <= ${day} and ${onDays('dueDate', getDueDateRange(day, band))})`;
   const sumOwed = (measure: Measure, condition: Condition) =>
@@ -69,37 +68,60 @@ async function readDebtors(scope: WorkspaceScope, day: string) {
     sumOwed('notDueMinor', sql`not ${isOverdueBy()}`),
     ...ageingBands.map(band => sumOwed(bandMeasures[band], isOverdueBy(band))),
   ];
-  const {rows} = await sql<DebtorFact>`
-    select *, ${selectDebtorName(scope, 'debtors.id')} as label
-    from (
+  return sql`
+    select * from (
       select debtor_id as id, sum(owed_minor) as outstanding_minor, ${sql.join(totals)}
       from (${selectDebtEntries(scope, day)}) entries group by debtor_id
-    ) debtors
-    where overdue_minor <> 0 or not_due_minor <> 0
-    order by outstanding_minor desc, label`.execute(scope.db);
-  return rows;
+    ) totals
+    where overdue_minor <> 0 or not_due_minor <> 0`;
 }
 
-export const readAgedDebt: ReportReader = async (scope, {to}) => {
-  const debtors = await readDebtors(scope, to);
-  const totals = sumMeasures(debtors, ageMeasures);
+/** The totals of all debtors, and the `maxRows` who owe most. */
+async function readDebtSummary(
+  scope: WorkspaceScope,
+  day: string,
+  maxRows?: number,
+) {
+  const sums = ['outstandingMinor', 'overdueMinor', ...ageMeasures].map(
+    measure => sql`sum(${sql.id(measure)}) as ${sql.id(measure)}`,
+  );
+  const {rows} = await sql<DebtSummary>`
+    with debtor_totals as (${selectDebtorTotals(scope, day)})
+    select ${sql.join(sums)}, count(*) as debtor_count,
+      count(*) filter (where overdue_minor > 0) as defaulter_count,
+      (select coalesce(json_agg(named order by named.outstanding_minor desc, label), '[]')
+        from (
+          select *, ${selectDebtorName(scope, 'largest.id')} as label
+          from (
+            select * from debtor_totals
+            order by outstanding_minor desc, id limit ${maxRows ?? null}
+          ) largest
+        ) named) as debtors
+    from debtor_totals`.execute(scope.db);
+  return rows[0]!;
+}
+
+export const readAgedDebt: ReportReader = async (scope, {to}, maxRows) => {
+  const {debtors, debtorCount, ...totals} = await readDebtSummary(
+    scope,
+    to,
+    maxRows,
+  );
   const ages = ageMeasures.map(measure => ({
     label: measureLabels[measure],
     outstandingMinor: totals[measure],
   }));
   return {
-    figures: {
-      ...sumMeasures(debtors, [
-        'outstandingMinor',
-        'overdueMinor',
-        'notDueMinor',
-      ]),
-      defaulterCount: debtors.filter(({overdueMinor}) => overdueMinor > 0)
-        .length,
-    },
+    figures: sumMeasures(
+      [totals],
+      ['outstandingMinor', 'overdueMinor', 'notDueMinor', 'defaulterCount'],
+    ),
     breakdowns: [
       buildTable('age', ['outstandingMinor'], ages),
-      buildTable('debtor', ['outstandingMinor', ...ageMeasures], debtors),
+      {
+        ...buildTable('debtor', ['outstandingMinor', ...ageMeasures], debtors),
+        rowCount: debtorCount,
+      },
     ],
   };
 };

@@ -41,6 +41,7 @@ export async function readReport(
   scope: CallerScope,
   reportName: string,
   query: DayRange,
+  maxRows?: number,
 ) {
   const name = reportNames.find(each => each === reportName);
   if (!name) {
@@ -51,7 +52,7 @@ export async function readReport(
   }
   const range = resolveRange(name, query, scope.today);
   const data = await readSnapshot(scope.db, db =>
-    readers[name]({...scope, db}, range),
+    readers[name]({...scope, db}, range, maxRows),
   );
   return {name, range, ...data};
 }

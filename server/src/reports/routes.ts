@@ -1,5 +1,4 @@
 import {getReportFileName, routes} from '@hallkeep/contract';
-import type {ReportTable} from '@hallkeep/contract';
 import {logExport} from '../exports/logExport';
 import type {Domain} from '../platform/Domain';
 import {handle} from '../platform/http/handle';
@@ -7,13 +6,18 @@ import {attachment} from '../platform/http/rawReply';
 import {buildSeries} from './buildSeries';
 import {formatReportCsv} from './formatReportCsv';
 import {readReport} from './readReport';
+import type {Breakdown} from './ReportData';
 
 const MAX_BREAKDOWN_ROWS = 20;
 
-const truncateTable = (table: ReportTable) => ({
+const truncateTable = ({
+  rows,
+  rowCount = rows.length,
+  ...table
+}: Breakdown) => ({
   ...table,
-  rows: table.rows.slice(0, MAX_BREAKDOWN_ROWS),
-  omittedRowCount: Math.max(table.rows.length - MAX_BREAKDOWN_ROWS, 0),
+  rows: rows.slice(0, MAX_BREAKDOWN_ROWS),
+  omittedRowCount: Math.max(rowCount - MAX_BREAKDOWN_ROWS, 0),
 });
 
 export const reportsDomain: Domain = {
@@ -23,6 +27,7 @@ export const reportsDomain: Domain = {
         scope,
         report,
         query,
+        MAX_BREAKDOWN_ROWS,
       );
       return {
         ...range,

@@ -23,6 +23,8 @@ export function BreakdownRow(props: Props) {
   const details = detailMeasures
     .filter(measure => row.values[measure])
     .map(measure => `${measureLabels[measure]}: ${formatValue(measure)}`)
+    // No-break spaces keep each label on the same line as its value.
+    .map(detail => detail.replaceAll(' ', '\u00A0'))
     .join(' · ');
   return (
     <BarRow

@@ -11,7 +11,7 @@ import {Card, LineChart, Text} from '../common';
 
 const datePatterns: Partial<Record<Dimension, {axis: string; full: string}>> = {
   day: {axis: 'd MMM', full: 'd MMM yyyy'},
-  month: {axis: 'MMM yy', full: 'MMMM yyyy'},
+  month: {axis: 'MMM ’yy', full: 'MMMM yyyy'},
   year: {axis: 'yyyy', full: 'yyyy'},
 };
 

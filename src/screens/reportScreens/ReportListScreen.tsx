@@ -1,6 +1,6 @@
+import {View} from 'react-native';
 import {reportDefinitions, reportNames} from '@hallkeep/contract';
 import type {ReportName} from '@hallkeep/contract';
-import {View} from 'react-native';
 import {RowCard} from '../../components/common';
 import type {IconName} from '../../components/common';
 import {ScrollPage} from '../../components/pages';
@@ -15,7 +15,7 @@ const cards: Record<
   collections: {
     icon: 'cash-multiple',
     tone: 'green',
-    details: ['Money received, by method and fee type'],
+    details: ['By payment method and fee type'],
   },
   'aged-debt': {
     icon: 'clock-alert',
@@ -35,7 +35,7 @@ const cards: Record<
   membership: {
     icon: 'account-switch',
     tone: 'blue',
-    details: ['How many joined and how many left'],
+    details: ['How many joined and left'],
   },
 };
 
