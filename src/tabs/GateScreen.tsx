@@ -93,6 +93,7 @@ export function GateScreen() {
         key={q ?? group.label}
         listing={{...roster, data: visitors}}
         Card={VisitorCard}
+        hasTallRows
         summary={notices.length > 0 && notices}
         empty={{...emptyState, action}}
       />

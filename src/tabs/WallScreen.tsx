@@ -35,6 +35,7 @@ export function WallScreen() {
       ]}
       renderActions={() => messagesButton}
       Card={PostCard}
+      hasTallRows
       empty={{
         icon: postIcons.wall,
         title: 'Nothing posted yet',

@@ -1,3 +1,4 @@
+import {screen} from '@testing-library/react-native';
 import {routes} from '@hallkeep/contract';
 import {createStore} from '../../src/store/createStore';
 import {createReadSelectors} from '../../src/store/queries/createReadSelectors';
@@ -5,6 +6,8 @@ import {serverQueries} from '../../src/store/queries/serverQueries';
 import {accessChanged, signedOut} from '../../src/store/slices/sessionSlice';
 import {createFakeApi} from './support/fakeApi';
 import {createFakeDevice} from './support/fakeDevice';
+import {tap} from './support/gestures';
+import {settle, startApp, startInWorkspace} from './support/renderApp';
 
 const invoicesRead = {
   path: routes.listInvoices.path,
@@ -73,3 +76,15 @@ test.each([signedOut(), accessChanged(null)])(
     expect(listSnapshots()).toEqual([]);
   },
 );
+
+test('the app recovers from a snapshot that crashes its screen', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const {api, device, unmount} = await startInWorkspace();
+  unmount();
+  const snapshots = device.stored.get('persist:snapshots');
+  device.stored.set('persist:snapshots', snapshots.replace('series', 'points'));
+  await startApp({api, device});
+  await tap('Start again');
+  await settle();
+  expect(screen.getByText('Collections by day')).toBeOnTheScreen();
+});

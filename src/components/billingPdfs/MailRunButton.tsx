@@ -3,7 +3,7 @@ import {countOf, routes} from '@hallkeep/contract';
 import type {ReplyOf} from '@hallkeep/contract';
 import {useWrite} from '../../store/queries';
 import {ActionButton} from '../common';
-import {ReminderResultSheet} from '../defaulters/ReminderResultSheet';
+import {MailResultSheet} from '../defaulters/MailResultSheet';
 
 type Result = ReplyOf<typeof routes.mailBillingRun>;
 
@@ -33,7 +33,7 @@ export function MailRunButton({runId}: {runId: string}) {
         onPress={async () => setResult(await mailRun({id: runId}))}
       />
       {result && (
-        <ReminderResultSheet
+        <MailResultSheet
           title="Invoices by mail"
           message={formatResult(result)}
           unreachableDebtors={result.unreachableDebtors}

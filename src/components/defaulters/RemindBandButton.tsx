@@ -11,7 +11,7 @@ import {useWrite} from '../../store/queries';
 import {SheetButton, Text} from '../common';
 import {ChoiceField} from '../fields';
 import {FormSheet} from '../pages';
-import {ReminderResultSheet} from './ReminderResultSheet';
+import {MailResultSheet} from './MailResultSheet';
 
 type Result = ReplyOf<typeof routes.remindBand>;
 
@@ -68,7 +68,7 @@ export function RemindBandButton({bands}: {bands: BandTotal[]}) {
         )}
       </SheetButton>
       {result && (
-        <ReminderResultSheet
+        <MailResultSheet
           title="Reminders"
           message={formatResult(result)}
           unreachableDebtors={result.unreachableDebtors}

@@ -5,7 +5,7 @@ import {useWrite} from '../../store/queries';
 import {toast} from '../../utils/feedback/toast';
 import {ActionButton} from '../common';
 import type {ButtonProps} from '../common';
-import {ReminderResultSheet} from './ReminderResultSheet';
+import {MailResultSheet} from './MailResultSheet';
 
 interface Props extends Pick<ButtonProps, 'look' | 'pill'> {
   invoiceId: string;
@@ -29,7 +29,7 @@ export function ReminderButton({invoiceId, ...button}: Props) {
     <>
       <ActionButton {...button} label="Send reminder" onPress={sendReminder} />
       {unreachableDebtors.length > 0 && (
-        <ReminderResultSheet
+        <MailResultSheet
           title="No mail was sent"
           message="The reminder is recorded, but there is no e-mail address to send it to."
           unreachableDebtors={unreachableDebtors}

@@ -19,6 +19,8 @@ interface Props<Item> {
   summary?: ReactNode;
   /** Puts the first row at the bottom, and disables pull to refresh. */
   inverted?: boolean;
+  /** For cards with buttons or pictures: fewer of them fill the first frame. */
+  hasTallRows?: boolean;
 }
 
 const idOf = ({id}: {id: string}) => id;
@@ -55,6 +57,7 @@ export function PagedList<Item extends {id: string}>(props: Props<Item>) {
       data={listing.data}
       keyExtractor={idOf}
       renderItem={renderItem}
+      initialNumToRender={props.hasTallRows ? 5 : 10}
       windowSize={7}
       // Android dismisses the sheet of a clipped row, and the keyboard can clip one.
       removeClippedSubviews={false}

@@ -42,6 +42,7 @@ export function IncidentListScreen({route}: ScreenProps<Params | undefined>) {
       )}
       startOn={filters[filter].query}
       Card={IncidentCard}
+      hasTallRows
       add={
         canWork && {
           label: 'Report an incident',

@@ -16,6 +16,7 @@ export function UnsentMailListScreen() {
         {label: 'Queued', query: {status: 'queued'}},
       ]}
       Card={UnsentMailCard}
+      hasTallRows
       summary={<RetryAllButton />}
       empty={{
         icon: 'email-check',

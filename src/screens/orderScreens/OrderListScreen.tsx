@@ -28,6 +28,7 @@ export function OrderListScreen({
           : [openFilter, ...statusFilters, allFilter]
       }
       Card={OrderCard}
+      hasTallRows
       add={{label: 'New sale', onPress: () => stack.navigate('CounterSale')}}
       empty={{
         icon: 'cart',

@@ -23,6 +23,7 @@ export function PostListScreen() {
         {label: 'Archived', query: {archived: true}},
       ]}
       Card={PostCard}
+      hasTallRows
       add={{
         label: 'Write a post',
         onPress: () => stack.navigate('PostForm', {kind}),

@@ -12,8 +12,8 @@ interface Props {
   onClose(): void;
 }
 
-/** Reports a reminder's outcome, with phone numbers for the debtors that got no mail. */
-export function ReminderResultSheet({
+/** Reports a mailing's outcome, with phone numbers for the debtors that got no mail. */
+export function MailResultSheet({
   message,
   unreachableDebtors,
   ...sheet
