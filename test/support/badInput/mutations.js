@@ -145,7 +145,7 @@ export function getBoundaryMutations(route) {
     groups.push(
       buildFileGroup(
         'truncated file',
-        file => new File([file.slice(0, file.size >> 1)], file.name),
+        file => new File([file.slice(0, 20)], file.name),
       ),
       buildFileGroup(
         'NUL in the file',
