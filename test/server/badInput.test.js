@@ -3,13 +3,14 @@ import {routes} from '@hallkeep/contract';
 import {getInvalidMutations} from '../support/badInput/mutations';
 import {
   expectClientError,
+  routeEntries,
   selectMutations,
   startMutationTest,
 } from '../support/badInput/startMutationTest';
 
 const {prepareSample, takeChangedTables} = await startMutationTest();
 
-test.each(Object.entries(routes))(
+test.each(routeEntries)(
   '%s refuses invalid input and changes nothing',
   async (name, route) => {
     const send = await prepareSample(name);

@@ -3,13 +3,14 @@ import {routes} from '@hallkeep/contract';
 import {getBoundaryMutations} from '../support/badInput/mutations';
 import {
   expectClientError,
+  routeEntries,
   selectMutations,
   startMutationTest,
 } from '../support/badInput/startMutationTest';
 
 const {prepareSample, takeChangedTables} = await startMutationTest();
 
-const cases = Object.entries(routes)
+const cases = routeEntries
   .map(([name, route]) => [
     name,
     selectMutations(name, getBoundaryMutations(route)),

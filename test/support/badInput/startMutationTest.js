@@ -9,6 +9,15 @@ import {trackRowChanges} from './trackRowChanges';
 
 const samples = {...workspaceSamples, ...otherSamples};
 
+export const routeEntries = Object.entries({
+  ...routes,
+  // An export reads only the filters of its list, which is `people` in the sample.
+  exportList: {
+    ...routes.exportList,
+    query: routes.listPeople.query.omit(['limit', 'cursor']),
+  },
+});
+
 const SEED = process.env.BAD_INPUT_SEED ?? '20250518';
 
 /** The seed selects one mutation from each group. The seed `all` selects every mutation. */
