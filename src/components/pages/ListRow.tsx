@@ -1,7 +1,6 @@
 import {memo} from 'react';
 import type {ComponentType} from 'react';
 import {isSameData} from '../../utils/data/isSameData';
-import {Card} from '../common';
 
 export type CardOf<Item> = ComponentType<{item: Item}>;
 
