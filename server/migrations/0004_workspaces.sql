@@ -28,9 +28,11 @@ create table people (
     (searchable(name, email, phone, regexp_replace(phone, '\D', '', 'g'))) stored,
   foreign key (workspace_id) references workspaces
 );
-create index on people (workspace_id, archived, name, id);
+create index on people (workspace_id, name, id);
+create index on people (workspace_id, name, id) where archived;
 create index on people (workspace_id, status, name, id) where not archived;
-create index on people (workspace_id, joined_at, archived, status);
+create index on people (workspace_id, joined_at);
+create index on people (workspace_id, joined_at) where not archived and status = 'active';
 create index on people (workspace_id, left_at) where left_at is not null;
 create index people_search on people using gin (workspace_id, search_text gin_trgm_ops);
 call keep_history('people');

@@ -32,13 +32,13 @@ export const identify: Gatekeeper['identify'] = async (
   if (!row) {
     return undefined;
   }
-  const {userId, sessionId, expiresAt, ...seat} = row;
-  const {membershipId, role, status, personId, ...workspace} = seat;
+  const {userId, sessionId, expiresAt, membershipId} = row;
   const session = {userId, sessionId, expiresAt};
   if (!membershipId) {
     return {session};
   }
-  const {module} = workspace;
-  const caller = {...session, membershipId, module, role, personId};
+  const {id, name, module, currency, timeZone, role, status, personId} = row;
+  const workspace = {id, name, module, currency, timeZone};
+  const caller = {membershipId, module, role, personId, ...session};
   return {session, workspace, caller: status === 'active' ? caller : undefined};
 };

@@ -40,23 +40,24 @@ const isRecordStillReadable = sql<boolean>`case
       and i.person_id = memberships.person_id)
   else true end`;
 
+// A subquery, because a join is planned as a sort of all the user's alerts.
+const canRecipientRead = sql<boolean>`(
+  select concat_ws(' ', module, role, alerts.kind) = any(${allowedCombinations})
+    and ${isRecordStillReadable}
+  from memberships join workspaces on workspaces.id = memberships.workspace_id
+  where memberships.workspace_id = alerts.workspace_id
+    and memberships.user_id = alerts.user_id and memberships.status = 'active')`;
+
+const workspaceName = sql<string>`(select name from workspaces
+  where workspaces.id = alerts.workspace_id)`;
+
 /** Filters by each recipient's current access, so a demotion or suspension hides older alerts. */
 export const selectVisibleAlerts = (db: Db) =>
   db
     .selectFrom('alerts')
-    .innerJoin('workspaces', 'workspaces.id', 'alerts.workspaceId')
-    .innerJoin('memberships', join =>
-      join
-        .onRef('memberships.workspaceId', '=', 'alerts.workspaceId')
-        .onRef('memberships.userId', '=', 'alerts.userId'),
-    )
     .selectAll('alerts')
-    .select('workspaces.name as workspaceName')
-    .where('memberships.status', '=', 'active')
-    .where(
-      sql<boolean>`concat_ws(' ', module, role, kind) = any(${allowedCombinations})`,
-    )
-    .where(isRecordStillReadable);
+    .select(workspaceName.as('workspaceName'))
+    .where(canRecipientRead);
 
 const selectOwnAlerts = ({db, session}: SignedInScope) =>
   selectVisibleAlerts(db).where('alerts.userId', '=', session.userId);

@@ -16,7 +16,10 @@ export type Select = Expression<unknown>;
 type Selects<Name extends string> = Partial<Record<Name, Select>>;
 type Days = Required<DayRange>;
 
-/** What a domain adds to the dashboard. All of it is read in one statement. */
+/**
+ * What a domain adds to the dashboard. All of it is read in one statement, which
+ * is compiled once a day: only `overview` may use the scope's `now` or `caller`.
+ */
 export interface Gauges {
   permission: Permission;
   /** Each selects one number. */
@@ -39,7 +42,9 @@ const selecting =
       sql` and `,
     )}`;
 
-export const rowsOf = selecting(sql`1`);
+// The order selects the primary key. A table scan would read other workspaces' rows first.
+export const rowsOf: ReturnType<typeof selecting> = (...source) =>
+  sql`${selecting(sql`1`)(...source)} order by id limit 1`;
 export const countRows = selecting(sql`count(*)`);
 export const sumOf = (column: string) =>
   selecting(sql`sum(${sql.ref(column)})`);

@@ -1,4 +1,4 @@
-import {sql} from 'kysely';
+import {CompiledQuery, sql} from 'kysely';
 import {
   checklistSteps,
   dailyFigures,
@@ -7,11 +7,20 @@ import {
   periodFigures,
 } from '@hallkeep/contract';
 import type {Dashboard, DashboardPeriod, Overview} from '@hallkeep/contract';
+import {memoizeBy} from '../platform/memoize';
 import type {CallerScope} from '../platform/scopes';
 import type {Gauges, Select} from './Gauges';
 
 type Selects = Partial<Record<string, Select>> | undefined;
-type AmountsByDay = [day: string, amount: number][];
+type AmountsByDay = Record<string, number>;
+type Row = Record<string, unknown>;
+
+interface DashboardRequest {
+  scope: CallerScope;
+  /** Those that the caller's role can read. */
+  gauges: Gauges[];
+  period: DashboardPeriod;
+}
 
 const columns = (
   groups: Selects[],
@@ -25,13 +34,13 @@ const asValue = (select: Select, name: string) =>
   sql`(${select}) as ${sql.id(name)}`;
 
 const asAmountsByDay = (select: Select, name: string) => sql`(
-  select json_agg(json_build_array(day, total))
+  select json_object_agg(day, total)
   from (
     select day, sum(amount) as total from (${select}) amounts (day, amount) group by day
   ) totals) as ${sql.id(name)}`;
 
 const asStep = (select: Select, name: string) =>
-  sql`exists (${select}) as ${sql.id(`${name}Done`)}`;
+  sql`exists (select from (${select}) step) as ${sql.id(`${name}Done`)}`;
 
 export function selectEngagedIds(
   scope: CallerScope,
@@ -42,19 +51,24 @@ export function selectEngagedIds(
   return sql.join([sql`select null::uuid`, ...selects], sql` union all `);
 }
 
+const selectRow = (selected: Select[]) =>
+  sql<Row>`select ${sql.join(selected)}`;
+
 async function readRow({db}: CallerScope, selected: Select[]) {
-  const {rows} = await sql<Record<string, unknown>>`
-    select ${sql.join(selected)}`.execute(db);
+  const {rows} = await selectRow(selected).execute(db);
   return rows[0]!;
 }
 
-const numbersFor = <Name extends string>(
+function collectFigures<Name extends string>(
   figures: Record<Name, unknown>,
-  valueOf: (name: string) => unknown,
-) =>
-  Object.fromEntries(
-    Object.keys(figures).map(name => [name, valueOf(name) ?? 0]),
-  ) as Record<Name, number>;
+  getValue: (name: string) => unknown,
+) {
+  const values = {} as Record<Name, number>;
+  for (const name in figures) {
+    values[name] = Number(getValue(name) ?? 0);
+  }
+  return values;
+}
 
 /** The dashboard's figures of one domain, for any range of days. */
 export async function readPeriodFigures(
@@ -66,19 +80,15 @@ export async function readPeriodFigures(
     scope,
     columns([gauges.figures?.(scope, days)], asValue),
   );
-  return numbersFor(periodFigures, name => row[name]);
+  return collectFigures(periodFigures, name => row[name]);
 }
 
-export async function readDashboard(
-  scope: CallerScope,
-  gauges: Gauges[],
-  period: DashboardPeriod,
-): Promise<Dashboard> {
+function compileDashboard({scope, gauges, period}: DashboardRequest) {
   const days = getPeriodRange(period, scope.today);
   // `count(distinct id)` always sorts, whereas this can hash.
   const engagedCount = sql`select count(id) from (
     select distinct id from (${selectEngagedIds(scope, gauges, days)}) ids (id)) people`;
-  const row = await readRow(scope, [
+  const query = selectRow([
     ...columns(
       gauges.map(each => each.figures?.(scope, days)),
       asValue,
@@ -92,21 +102,46 @@ export async function readDashboard(
       asStep,
     ),
     asValue(engagedCount, 'engagedPeople'),
-  ]);
+  ]).compile(scope.db);
+  return {
+    days,
+    seriesDays: eachDay(days.from, days.to),
+    // Without its syntax tree, which is far larger than the text.
+    query: CompiledQuery.raw(query.sql, [...query.parameters]),
+  };
+}
 
-  const total = (name: string, onlyDay?: string) =>
-    ((row[name] ?? []) as AmountsByDay)
-      .filter(([day]) => !onlyDay || day === onlyDay)
-      .reduce((sum, [, amount]) => sum + amount, 0);
+// Caches the statement, never its result.
+const getCompiledDashboard = memoizeBy(
+  ({scope: {workspace, caller, today}, period}: DashboardRequest) =>
+    [workspace.id, workspace.timeZone, caller.role, today, period].join(),
+  compileDashboard,
+);
+
+export async function readDashboard(
+  scope: CallerScope,
+  gauges: Gauges[],
+  period: DashboardPeriod,
+): Promise<Dashboard> {
+  const {days, seriesDays, query} = getCompiledDashboard({
+    scope,
+    gauges,
+    period,
+  });
+  const row = (await scope.db.executeQuery<Row>(query)).rows[0]!;
+
+  const getAmounts = (name: string) => (row[name] ?? {}) as AmountsByDay;
+  const getTotal = (name: string) =>
+    Object.values(getAmounts(name)).reduce((sum, amount) => sum + amount, 0);
 
   return {
     ...days,
-    ...numbersFor(periodFigures, name => row[name]),
-    ...numbersFor(dailyFigures, total),
+    ...collectFigures(periodFigures, name => row[name]),
+    ...collectFigures(dailyFigures, getTotal),
     engagedPeople: Number(row.engagedPeople),
-    series: eachDay(days.from, days.to).map(day => ({
+    series: seriesDays.map(day => ({
       day,
-      ...numbersFor(dailyFigures, name => total(name, day)),
+      ...collectFigures(dailyFigures, name => getAmounts(name)[day]),
     })),
     checklist: checklistSteps
       .filter(step => `${step}Done` in row)

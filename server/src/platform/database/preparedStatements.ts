@@ -8,10 +8,8 @@ const MAX_PARAMETERS = 100;
 
 function buildRows({fields, rows}: pg.QueryArrayResult) {
   const keys = fields.map(({name}) => toCamelCase(name));
-  // Copying an object of the final shape is faster than adding keys one by one.
-  const emptyRow = Object.fromEntries<unknown>(keys.map(key => [key, null]));
   return rows.map(values => {
-    const row = {...emptyRow};
+    const row: Record<string, unknown> = {};
     keys.forEach((key, index) => {
       row[key] = values[index];
     });
