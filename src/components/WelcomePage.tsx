@@ -47,7 +47,7 @@ export function WelcomePage({heading, lead, children}: Props) {
             {lead}
           </Text>
         </View>
-        {children}
+        <View className="w-full max-w-md gap-4 self-center">{children}</View>
       </ScrollView>
     </Page>
   );

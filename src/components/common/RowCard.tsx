@@ -12,6 +12,7 @@ import {Text} from './Text';
 import {Touchable} from './Touchable';
 
 const FIGURE_CHARACTER_WIDTH = 9;
+const MIN_THREE_COLUMN_WIDTH = 340;
 const MAX_UNBROKEN_DETAIL_LENGTH = 14;
 
 interface Props extends PropsWithChildren {
@@ -39,7 +40,7 @@ const joinDetails = (details: Props['details'] = []) =>
         ? detail
         : detail.replaceAll(' ', '\u00A0'),
     )
-    .join(' · ');
+    .join('\u00A0· ');
 
 /** The card of a list. Children, such as buttons, go beneath the row. */
 export function RowCard(props: Props) {
@@ -49,6 +50,8 @@ export function RowCard(props: Props) {
   // A figure wider than a third of the screen goes beneath the text.
   const isFigureWide =
     (figure?.length ?? 0) * FIGURE_CHARACTER_WIDTH * fontScale > width / 3;
+  const hasRoomForIcon =
+    !(figure || status) || width / fontScale >= MIN_THREE_COLUMN_WIDTH;
   const figureAndStatus = (
     <View
       className={
@@ -67,7 +70,9 @@ export function RowCard(props: Props) {
         <Row
           {...(onPress && {onPress: () => onPress()})}
           className="flex-1 flex-row items-center gap-3 px-4 py-3.5">
-          {icon ? <IconDisc icon={icon} tone={props.tone} /> : props.leading}
+          {icon
+            ? hasRoomForIcon && <IconDisc icon={icon} tone={props.tone} />
+            : props.leading}
           <View className="flex-1">
             <Text weight="bold" numberOfLines={3}>
               {title}

@@ -33,7 +33,7 @@ export function PageHeader({title, actions}: PageHeaderProps) {
         size={20}
         weight="bold"
         numberOfLines={2}
-        className="max-w-[60%] shrink text-center">
+        className="max-w-[66%] shrink text-center">
         {title}
       </Text>
       <View className="min-w-11 grow basis-0 flex-row justify-end">

@@ -10,12 +10,16 @@ export const holderOf = ({displayName, personName, email}: Membership) =>
 export function MembershipCard({item}: {item: Membership}) {
   const stack = useStack();
   const name = holderOf(item);
+  const role = inWords(item.role);
+  const isActive = item.status === 'active';
   return (
     <RowCard
       leading={<Avatar name={name} />}
       title={name}
-      details={[inWords(item.role), name !== item.email && item.email]}
-      status={membershipPills[item.status]}
+      details={[!isActive && role, name !== item.email && item.email]}
+      status={
+        isActive ? {label: role, tone: 'purple'} : membershipPills[item.status]
+      }
       onPress={() => stack.navigate('Membership', {id: item.id})}
     />
   );

@@ -21,6 +21,9 @@ export function WorkspaceCard({item}: {item: Workspace}) {
     isOpen ? stack.popToTop() : dispatch(workspaceOpened(item));
 
   const isActive = item.status === 'active';
+  const currentStatus = isOpen
+    ? ({label: 'Current', tone: 'purple'} as const)
+    : undefined;
   const mustAccept = item.status === 'invited' && item.role === 'owner';
   const awaitsApproval =
     !isActive && !mustAccept && item.status !== 'suspended';
@@ -31,10 +34,9 @@ export function WorkspaceCard({item}: {item: Workspace}) {
       details={[
         moduleNames[item.module],
         inWords(item.role),
-        isOpen && 'Open now',
         awaitsApproval && 'Waiting for approval',
       ]}
-      status={isActive ? undefined : membershipPills[item.status]}
+      status={isActive ? currentStatus : membershipPills[item.status]}
       onPress={isActive ? open : undefined}>
       {awaitsApproval && (
         <ButtonRow>

@@ -30,7 +30,7 @@ export function CreateWorkspaceScreen() {
           name="name"
           label="Name"
           kind="name"
-          placeholder="Your shop, building or association"
+          placeholder="Shop, building or club"
         />
         <RadioField name="module" label="Module" options={moduleOptions} />
       </Card>
