@@ -1,9 +1,9 @@
 /** What the screenshot entry point offers to the script. */
 export interface NavigationDriver {
   getScreenNames(): string[];
+  /** Call before `openTab` and `openScreen`, which replace the stack. */
   getTabNames(): string[];
   openTab(name: string): void;
-  /** Replaces the stack, after which the tabs are gone. */
   openScreen(name: string, params?: object): void;
 }
 

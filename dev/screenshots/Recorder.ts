@@ -1,6 +1,10 @@
 import {mkdir, writeFile} from 'node:fs/promises';
 import {dirname, join} from 'node:path';
-import {findAxeViolations, findLayoutProblems} from './inspectPage';
+import {
+  findAxeViolations,
+  findLayoutProblems,
+  findRawValues,
+} from './inspectPage';
 import {PHONE_WIDTH} from './openPage';
 import type {TrackedPage} from './openPage';
 import type {Options} from './parseOptions';
@@ -56,6 +60,7 @@ export class Recorder {
     if (!this.options.skipsAxe) {
       this.addProblems(await findAxeViolations(page), name);
     }
+    this.addProblems(await findRawValues(page), name);
     this.addProblems(consoleProblems.splice(0), name);
   }
 

@@ -76,6 +76,18 @@ export const findLayoutProblems = (page: Page) =>
     return problems;
   });
 
+// A missing value, a UUID, an ISO timestamp or a snake_case enum.
+const RAW_VALUE_PATTERN =
+  /\b(null|undefined|NaN|object Object|[\da-f]{8}-[\da-f-]{27}|\d{4}-\d\d-\d\dT\d\d|[a-z]+_[a-z_]+)\b/g;
+
+/** Returns the values on the page that were not formatted for people. */
+export async function findRawValues(page: Page) {
+  const text = await page.evaluate(() => document.body.innerText);
+  return (text.match(RAW_VALUE_PATTERN) ?? []).map(
+    value => `raw value: ${value}`,
+  );
+}
+
 /** Returns an array that receives the page's errors and warnings as they occur. */
 export function collectConsoleProblems(page: Page) {
   const problems: string[] = [];

@@ -1,4 +1,3 @@
-import {StackActions} from '@react-navigation/native';
 import type {
   NavigationContainerRef,
   ParamListBase,
@@ -16,7 +15,7 @@ export const createNavigationDriver = (
   getTabNames: () =>
     container.getRootState()?.routes[0]?.state?.routeNames ?? [],
   openTab: name =>
-    container.dispatch(StackActions.popTo('Home', {screen: name})),
+    container.reset({routes: [{name: 'Home', params: {screen: name}}]}),
   openScreen: (name, params) =>
     container.reset({routes: [BASE_ROUTE, {name, params}]}),
 });
