@@ -25,7 +25,7 @@ async function startServer() {
     database: await openDatabase(settings),
     settings,
     clock: {now: () => new Date()},
-    mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    mailer: createSmtpMailer(settings),
   });
   logProcessErrors(server.app.log);
   await server.app.listen({host: settings.HOST, port: settings.PORT});

@@ -83,7 +83,8 @@ export async function sendCode(scope: PublicScope, key: CodeKey) {
     .execute();
 
   try {
-    await services.mailer.send(renderLetter(email, codeEmails[purpose](code)));
+    const mail = renderLetter(email, codeEmails[purpose](code));
+    await services.mailer.send({...mail, isUrgent: true});
   } catch (error) {
     services.log.error({err: error}, `Cannot mail a ${purpose} code`);
     await refundUse(scope, resend);

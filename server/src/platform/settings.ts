@@ -45,6 +45,7 @@ const schema = object({
       (protocol === 'smtp:' &&
         (LOOPBACK.test(hostname) || searchParams.get('requireTLS') === 'true')),
   ),
+  SMTP_CODE_CONNECTIONS: count(7, 1000),
   MAIL_FROM: required.matches(/.@./, 'must hold an e-mail address'),
   MAIL_DAILY_CAP_PER_WORKSPACE: count(20_000),
   MAIL_DAILY_CAP_PER_CREATOR: count(50_000),

@@ -12,6 +12,8 @@ export interface Mail {
   text: string;
   html: string;
   attachments?: Attachment[];
+  /** A user is waiting for it, so it must not queue behind other mail. */
+  isUrgent?: boolean;
 }
 
 export interface Mailer {
