@@ -70,7 +70,7 @@ describe('signing', () => {
   test.each([
     ['no consent', {consent: false}, 'consent'],
     ['an invisible name', {name: '\u200b'}, 'name'],
-    ['a typed name that the fonts lack', {name: 'สมชาย'}, 'name'],
+    ['a typed name that the fonts lack', {name: 'አበበ ቢቂላ'}, 'name'],
     [
       'an image that is not a PNG',
       {signaturePng: 'bm90IGEgUE5H'},

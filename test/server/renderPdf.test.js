@@ -33,6 +33,32 @@ test('Latin, Vietnamese and Chinese text is legible', async () => {
   expect(await readPdfText(bytes)).toContain('Łucja Nguyễn 陈');
 });
 
+test.each([
+  ['Arabic', 'محمد بن عبدالله'],
+  ['Bengali', 'রবীন্দ্রনাথ'],
+  ['Devanagari', 'लक्ष्मी त्रिपाठी'],
+  ['Hebrew', 'דוד כהן'],
+  ['Korean', '김민준'],
+  ['Tamil', 'கோபால்'],
+  ['Thai', 'สมศักดิ์ น้ำใจ'],
+])('a name in %s can be printed', async (_, name) => {
+  expect(await runPdfTask('canStampSignature', {name})).toBe(true);
+});
+
+test('the parts of a right-to-left line are placed from the right', async () => {
+  const items = await renderItems({
+    type: 'paragraph',
+    text: 'דירה First בניין Second',
+  });
+  const getX = word => items.find(({text}) => text.includes(word)).x;
+  expect(getX('First')).toBeGreaterThan(getX('Second'));
+});
+
+test('a word in a script without a font is marked as left out', async () => {
+  const {bytes} = await renderBlocks({type: 'paragraph', text: 'Ato አበበ'});
+  expect(await readPdfText(bytes)).toContain('Ato […]');
+});
+
 test('fonts are embedded as subsets', async () => {
   const {bytes} = await renderBlocks({type: 'paragraph', text: '陈'});
   expect(bytes.length).toBeLessThan(100_000);

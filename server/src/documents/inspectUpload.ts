@@ -18,7 +18,11 @@ const rejectionMessages: Record<PdfRejection, string> = {
 
 /** Returns the page aspect ratios of a PDF that can be signed, and refuses any other file. */
 export async function inspectUpload(bytes: Buffer) {
-  const inspection = await runPdfTask('inspectPdf', bytes).catch(error => {
+  // One copy that is transferred: posting `bytes` would copy them twice.
+  const copy = new Uint8Array(bytes);
+  const inspection = await runPdfTask('inspectPdf', copy, {
+    transferList: [copy.buffer],
+  }).catch(error => {
     throw error instanceof TaskLimitError
       ? invalidField(
           'file',

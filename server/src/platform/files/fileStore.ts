@@ -1,5 +1,5 @@
 import {Readable} from 'node:stream';
-import {buffer} from 'node:stream/consumers';
+import {sql} from 'kysely';
 import {recordsIn} from '../database/records';
 import {attachment} from '../http/rawReply';
 import type {RawReply} from '../http/rawReply';
@@ -59,8 +59,20 @@ export async function* readFileChunks(
   }
 }
 
-export const readFileBytes = (scope: WorkspaceScope, fileId: string) =>
-  buffer(readFileChunks(scope, fileId));
+/** Fills one buffer, since collecting and joining the chunks would hold the file several times. */
+export async function readFileBytes(scope: WorkspaceScope, fileId: string) {
+  const {size} = await scope.db
+    .selectFrom('fileChunks')
+    .select(sql<number>`coalesce(sum(length(bytes)), 0)`.as('size'))
+    .where(eb => eb.and({workspaceId: scope.workspace.id, fileId}))
+    .executeTakeFirstOrThrow();
+  const bytes = Buffer.alloc(size);
+  let offset = 0;
+  for await (const chunk of readFileChunks(scope, fileId)) {
+    offset += chunk.copy(bytes, offset);
+  }
+  return bytes;
+}
 
 export async function fileReply(
   scope: WorkspaceScope,

@@ -1,19 +1,24 @@
-import {readFileSync} from 'node:fs';
-import {createRequire} from 'node:module';
-import type {EmbeddedFont, PDF} from '@libpdf/core';
+import type {PDF} from '@libpdf/core';
+import {memoize} from '../../memoize';
+import {createEmbeddedFont} from './createEmbeddedFont';
+import {createShapedFont} from './createShapedFont';
+import {
+  FACE_PATHS,
+  findShapedFontPath,
+  getFallbackFontPath,
+} from './fontCatalog';
+import type {Face} from './fontCatalog';
+import type {RunFont, TextRun} from './RunFont';
+import {splitByDirection} from './splitByDirection';
+import type {Segment} from './splitByDirection';
 
-const FONT_PATHS = {
-  regular: 'noto-sans/400Regular/NotoSans_400Regular.ttf',
-  semibold: 'noto-sans/600SemiBold/NotoSans_600SemiBold.ttf',
-  italic: 'noto-sans/400Regular_Italic/NotoSans_400Regular_Italic.ttf',
-  fallback: 'noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf',
-};
-const REPLACEMENT_CHARACTER = '\uFFFD';
+/** Replaces each sequence of characters that no font has. */
+const OMISSION_MARK = '[…]';
 const LINE_BREAK_OPPORTUNITY = /(?<=[ \p{Script=Han}])/u;
-// Noto Sans has these glyphs, but they are misordered without a shaping engine.
-const NEEDS_SHAPING = /\p{Script=Devanagari}/u;
-
-type Face = keyof typeof FONT_PATHS;
+const CHARACTER_BOUNDARY = /(?=\P{M})/u;
+// A joiner after an Arabic or Indic letter is kept, because it changes the letter's form.
+const INVISIBLE_CHARACTER =
+  /(?!(?<=[\u0600-\u0bff])\p{Join_Control})\p{Default_Ignorable_Code_Point}/gu;
 
 export interface TextStyle {
   face: Face;
@@ -21,58 +26,36 @@ export interface TextStyle {
   color: string;
 }
 
-interface TextRun {
-  font: EmbeddedFont;
-  text: string;
-}
-
-const {resolve} = createRequire(import.meta.url);
-
-const fontFiles: Partial<Record<Face, Buffer>> = {};
-
-const readFontFile = (face: Face) =>
-  (fontFiles[face] ??= readFileSync(
-    resolve(`@expo-google-fonts/${FONT_PATHS[face]}`),
-  ));
-
 const normalizeText = (text: string) =>
   text
     .normalize('NFC')
     .replace(/\p{Cc}/gu, ' ')
-    .replace(/\p{Default_Ignorable_Code_Point}/gu, '');
+    .replace(INVISIBLE_CHARACTER, '');
 
-/** The fonts of one PDF. A face is embedded when its first character is needed. */
+/** The fonts of one PDF. A font is loaded when its first character is needed. */
 export class FontSet {
-  private readonly fonts: Partial<Record<Face, EmbeddedFont>> = {};
+  private readonly getEmbeddedFont;
+  private readonly getShapedFont;
 
-  constructor(private readonly pdf: PDF) {}
+  constructor(pdf: PDF) {
+    this.getEmbeddedFont = memoize(path => createEmbeddedFont(pdf, path));
+    this.getShapedFont = memoize(path => createShapedFont(pdf, path));
+  }
 
   canRender(text: string, {face}: TextStyle) {
-    return [...normalizeText(text)].every(character =>
-      this.findFont(character, face),
+    return this.splitByFont(normalizeText(text), face).every(({font}) => font);
+  }
+
+  /** Returns the runs of one line, from left to right. */
+  layOutLine(line: string, {face}: TextStyle) {
+    return splitByDirection(normalizeText(line)).flatMap(segment =>
+      this.layOutSegment(segment, face),
     );
   }
 
-  /** Splits one line wherever it changes font. */
-  splitRuns(line: string, {face}: TextStyle) {
-    const runs: TextRun[] = [];
-    for (const character of normalizeText(line)) {
-      const supportingFont = this.findFont(character, face);
-      const font = supportingFont ?? this.getFont(face);
-      const text = supportingFont ? character : REPLACEMENT_CHARACTER;
-      const lastRun = runs.at(-1);
-      if (lastRun?.font === font) {
-        lastRun.text += text;
-      } else {
-        runs.push({font, text});
-      }
-    }
-    return runs;
-  }
-
   measureWidth(line: string, style: TextStyle) {
-    return this.splitRuns(line, style).reduce(
-      (width, {font, text}) => width + font.widthOfTextAtSize(text, style.size),
+    return this.layOutLine(line, style).reduce(
+      (sum, run) => sum + run.width * style.size,
       0,
     );
   }
@@ -88,7 +71,11 @@ export class FontSet {
     // A word that is wider than the line breaks between characters.
     const tokens = text
       .split(LINE_BREAK_OPPORTUNITY)
-      .flatMap(word => (measure(word.trimEnd()) > maxWidth ? [...word] : word));
+      .flatMap(word =>
+        measure(word.trimEnd()) > maxWidth
+          ? word.split(CHARACTER_BOUNDARY)
+          : word,
+      );
     const lines: string[] = [];
     let line = '';
     let lineWidth = 0;
@@ -104,15 +91,44 @@ export class FontSet {
     return [...lines, line.trimEnd()];
   }
 
-  private findFont(character: string, preferredFace: Face) {
-    const faces: Face[] = [preferredFace, 'fallback'];
-    const face = faces.find(each => this.getFont(each).canEncode(character));
-    return face && !NEEDS_SHAPING.test(character)
-      ? this.getFont(face)
-      : undefined;
+  private layOutSegment(segment: Segment, face: Face): TextRun[] {
+    const {isRightToLeft} = segment;
+    const runs = this.splitByFont(segment.text, face).map(({font, text}) =>
+      font
+        ? font.layOut({text, isRightToLeft})
+        : this.getEmbeddedFont(FACE_PATHS[face]).layOut({
+            text: OMISSION_MARK,
+            isRightToLeft,
+          }),
+    );
+    return isRightToLeft ? runs.reverse() : runs;
   }
 
-  private getFont(face: Face) {
-    return (this.fonts[face] ??= this.pdf.embedFont(readFontFile(face)));
+  private splitByFont(text: string, face: Face) {
+    const parts: {font?: RunFont; text: string}[] = [];
+    for (const character of text) {
+      const lastPart = parts.at(-1);
+      const font = /\p{Join_Control}/u.test(character)
+        ? lastPart?.font
+        : this.findFont(character, face);
+      if (lastPart && lastPart.font === font) {
+        lastPart.text += character;
+      } else {
+        parts.push({font, text: character});
+      }
+    }
+    return parts;
+  }
+
+  private findFont(character: string, face: Face) {
+    const shapedPath = findShapedFontPath(character);
+    const preferredFont = shapedPath
+      ? this.getShapedFont(shapedPath)
+      : this.getEmbeddedFont(FACE_PATHS[face]);
+    if (preferredFont.hasGlyph(character)) {
+      return preferredFont;
+    }
+    const fallbackFont = this.getEmbeddedFont(getFallbackFontPath(character));
+    return fallbackFont.hasGlyph(character) ? fallbackFont : undefined;
   }
 }

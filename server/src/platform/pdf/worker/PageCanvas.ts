@@ -1,9 +1,8 @@
-import {PdfString, ops} from '@libpdf/core';
+import {ops} from '@libpdf/core';
 import type {PDFImage, PDFPage} from '@libpdf/core';
 import type {FontSet, TextStyle} from './FontSet';
 import {getViewport} from './getViewport';
-
-type Operator = ReturnType<typeof ops.fill>;
+import type {Operator} from './RunFont';
 
 export interface Box {
   x: number;
@@ -15,12 +14,6 @@ export interface Box {
 function setFillColor(hexColor: string) {
   const [red = 0, green = 0, blue = 0] = Buffer.from(hexColor.slice(1), 'hex');
   return ops.setNonStrokingRGB(red / 255, green / 255, blue / 255);
-}
-
-function encodeGlyphIds(glyphIds: number[]) {
-  const bytes = Buffer.alloc(glyphIds.length * 2);
-  glyphIds.forEach((glyphId, index) => bytes.writeUInt16BE(glyphId, index * 2));
-  return PdfString.fromBytes(bytes);
 }
 
 /**
@@ -39,19 +32,14 @@ export class PageCanvas {
   }
 
   drawText(line: string, x: number, baseline: number, style: TextStyle) {
-    const runOperators = this.fonts
-      .splitRuns(line, style)
-      .flatMap(({font, text}) => [
-        ops.setFont(this.page.registerFont(font), style.size),
-        ops.showText(encodeGlyphIds(font.encodeTextToGids(text))),
-      ]);
-    this.operators.push(
-      setFillColor(style.color),
-      ops.beginText(),
-      ops.moveText(x, this.viewport.height - baseline),
-      ...runOperators,
-      ops.endText(),
-    );
+    const {size, color} = style;
+    const y = this.viewport.height - baseline;
+    let runX = x;
+    this.operators.push(setFillColor(color));
+    for (const run of this.fonts.layOutLine(line, style)) {
+      this.operators.push(...run.buildOperators(this.page, {x: runX, y, size}));
+      runX += run.width * size;
+    }
   }
 
   fillBox(box: Box, color: string) {

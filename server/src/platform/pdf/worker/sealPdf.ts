@@ -1,6 +1,7 @@
 import {X509Certificate, sign} from 'node:crypto';
 import {P12Signer, PDF} from '@libpdf/core';
 import type {Signer} from '@libpdf/core';
+import {move} from 'piscina';
 import type {SealKey, SealRequest} from '../types';
 import {FontSet} from './FontSet';
 import {openPdf} from './openPdf';
@@ -38,5 +39,6 @@ export async function sealPdf(request: SealRequest) {
     reason: 'Completed in Hallkeep',
     signingTime: request.sealedAt,
   });
-  return bytes;
+  // `bytes` views a buffer of twice its length, all of which a reply would copy.
+  return move(bytes) as Uint8Array;
 }
