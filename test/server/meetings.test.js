@@ -290,3 +290,20 @@ test('the overview counts started meetings whose minutes are not sent', async ()
   await club.owner.post(`${documentPath}/send`);
   expect((await club.owner.get('/overview')).meetingsAwaitingMinutes).toBe(1);
 });
+
+test.each([
+  ['patch', '', {version: 1, signers: []}],
+  ['post', '/send', {}],
+  ['post', '/cancel', {}],
+  ['post', '/reminders', {}],
+  ['delete', '', undefined],
+])(
+  'staff, who only read minutes, cannot %s their document%s',
+  async (method, suffix, body) => {
+    const staff = await office.hire('staff');
+    const path = await renderMinutes(office, await createMeeting(office));
+    expect(
+      await server.refusal(() => staff[method](path + suffix, body)),
+    ).toMatchObject({status: 403});
+  },
+);

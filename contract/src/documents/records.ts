@@ -58,6 +58,8 @@ export type DocumentSummary = InferType<typeof documentSummaryRecord>;
 
 export const documentRecord = documentSummaryRecord.shape({
   fileName: is.text,
+  /** True for the minutes of a meeting. */
+  isMinutes: is.flag,
   senderName: is.text.nullable(),
   /** Width divided by height, for each page as displayed. */
   pageAspectRatios: is.listOf(is.number),

@@ -1,4 +1,6 @@
+import type {Permission} from '../access';
 import type {
+  DocumentDetail,
   DocumentSigner,
   DocumentStatus,
   DocumentSummary,
@@ -10,6 +12,12 @@ const MAX_FILE_NAME_TITLE_LENGTH = 60;
 
 type SigningProgress = Pick<DocumentSummary, 'status' | 'signers'>;
 type SignerFields = Pick<DocumentSummary, 'signers' | 'fields'>;
+
+/** What a user needs to edit, send, follow up or cancel the document. */
+export const getDocumentPermission = ({
+  isMinutes,
+}: Pick<DocumentDetail, 'isMinutes'>): Permission =>
+  isMinutes ? 'polls:full' : 'documents:work';
 
 export const isOutForSigning = ({status}: {status: DocumentStatus}) =>
   status === 'pending' || status === 'signed';

@@ -1,17 +1,18 @@
 import type {BodyOf, routes} from '@hallkeep/contract';
 import {refused} from '../platform/AppError';
-import type {Write} from '../platform/scopes';
+import type {CallerWrite} from '../platform/scopes';
 import {documentCancelledEmail} from './emails';
+import {lockManagedDocument} from './lockManagedDocument';
 import {mailRecipients} from './notifications';
 import {documents} from './queries';
 import {appendToTrail} from './trail';
 
 export async function cancelDocument(
-  tx: Write,
+  tx: CallerWrite,
   id: string,
-  {reason, version}: BodyOf<typeof routes.cancelDocument> = {},
+  {reason, version}: BodyOf<typeof routes.cancelDocument>,
 ) {
-  const {status} = await documents.lock(tx, id, version);
+  const {status} = await lockManagedDocument(tx, id, version);
   if (status === 'completed' || status === 'cancelled') {
     throw refused(`This document is already ${status}.`);
   }

@@ -1,8 +1,9 @@
 import type {BodyOf, SignatureField, routes} from '@hallkeep/contract';
 import {invalidField, refused} from '../platform/AppError';
 import {files, readFileBytes, saveFile} from '../platform/files/fileStore';
-import type {Write} from '../platform/scopes';
+import type {CallerWrite, Write} from '../platform/scopes';
 import {inspectUpload} from './inspectUpload';
+import {lockManagedDocument} from './lockManagedDocument';
 import {documents} from './queries';
 
 // Allows for floating-point error in a field that ends at the edge of its page.
@@ -65,8 +66,8 @@ async function replaceSigners(
   }
 }
 
-export async function lockDraft(tx: Write, id: string, version?: number) {
-  const document = await documents.lock(tx, id, version);
+export async function lockDraft(tx: CallerWrite, id: string, version?: number) {
+  const document = await lockManagedDocument(tx, id, version);
   if (document.status !== 'drafted') {
     throw refused('This document is no longer a draft.');
   }
@@ -96,7 +97,7 @@ export async function createDocument(tx: Write, document: NewDocument) {
 }
 
 export async function updateDraft(
-  tx: Write,
+  tx: CallerWrite,
   id: string,
   changes: DraftChanges,
 ) {
@@ -115,7 +116,7 @@ export async function updateDraft(
   });
 }
 
-export async function deleteDraft(tx: Write, id: string) {
+export async function deleteDraft(tx: CallerWrite, id: string) {
   const {fileId} = await lockDraft(tx, id);
   await documents.remove(tx, id);
   await files.remove(tx, fileId);

@@ -86,6 +86,10 @@ export const documents = recordsIn('documents', 'document', scope =>
       where f.workspace_id = documents.workspace_id and f.id = documents.file_id)`.as(
       'fileName',
     ),
+    sql<boolean>`exists (select from minutes_documents m
+      where m.workspace_id = documents.workspace_id and m.document_id = documents.id)`.as(
+      'isMinutes',
+    ),
   ]),
 );
 export type DocumentRow = Awaited<ReturnType<typeof documents.get>>;

@@ -1,16 +1,17 @@
 import {addHours} from 'date-fns/addHours';
 import {findDueSigner} from '@hallkeep/contract';
 import {refused} from '../platform/AppError';
-import type {Write} from '../platform/scopes';
+import type {CallerWrite} from '../platform/scopes';
 import {signingReminderEmail} from './emails';
+import {lockManagedDocument} from './lockManagedDocument';
 import {alertDueSigner, mailSigners} from './notifications';
 import {documentSigners, documents} from './queries';
 import {appendToTrail} from './trail';
 
 const REMINDER_INTERVAL_HOURS = 24;
 
-export async function remindSigner(tx: Write, documentId: string) {
-  const document = await documents.lock(tx, documentId);
+export async function remindSigner(tx: CallerWrite, documentId: string) {
+  const document = await lockManagedDocument(tx, documentId);
   const signer = findDueSigner(document);
   if (!signer) {
     throw refused('No signature is due on this document.');

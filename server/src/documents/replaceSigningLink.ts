@@ -2,21 +2,21 @@ import {secondsInDay} from 'date-fns/constants';
 import {canReplaceLink} from '@hallkeep/contract';
 import {notFound, refused} from '../platform/AppError';
 import {enforceLimit} from '../platform/rateLimits';
-import type {Write} from '../platform/scopes';
+import type {CallerWrite} from '../platform/scopes';
 import {documentCompletedEmail, signatureRequestEmail} from './emails';
+import {lockManagedDocument} from './lockManagedDocument';
 import {mailRecipients, mailSigners} from './notifications';
-import {documents} from './queries';
 import {revokeSigningLinks} from './signingLinks';
 import {appendToTrail} from './trail';
 
 const MAX_REPLACEMENTS_PER_DAY = 5;
 
 export async function replaceSigningLink(
-  tx: Write,
+  tx: CallerWrite,
   documentId: string,
   signerId: string,
 ) {
-  const document = await documents.lock(tx, documentId);
+  const document = await lockManagedDocument(tx, documentId);
   const signer = document.signers.find(({id}) => id === signerId);
   if (!signer) {
     throw notFound('signer');

@@ -1,5 +1,6 @@
 import {
   findDueSigner,
+  getDocumentPermission,
   isOutForSigning,
   routes,
   sortSigners,
@@ -18,7 +19,7 @@ import {SignerCard} from './SignerCard';
 export function SentDocumentSections({document}: {document: DocumentDetail}) {
   const stack = useStack();
   const user = useUser();
-  const canManage = useWorkspace().can('documents:work');
+  const canManage = useWorkspace().can(getDocumentPermission(document));
   const cancel = useWrite(routes.cancelDocument);
   const copy = useWrite(routes.copyDocument);
   const {id, status} = document;

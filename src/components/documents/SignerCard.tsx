@@ -1,4 +1,9 @@
-import {canReplaceLink, getSignerStatus, routes} from '@hallkeep/contract';
+import {
+  canReplaceLink,
+  getDocumentPermission,
+  getSignerStatus,
+  routes,
+} from '@hallkeep/contract';
 import type {DocumentDetail, DocumentSigner} from '@hallkeep/contract';
 import {signerStatusPills} from '../../constants/documents';
 import {useWorkspace} from '../../providers/workspaceContext';
@@ -13,6 +18,7 @@ interface Props {
 /** A signer of a document that has been sent. */
 export function SignerCard({document, signer}: Props) {
   const {can, instant} = useWorkspace();
+  const canManage = can(getDocumentPermission(document));
   const remind = useWrite(routes.remindSigner);
   const replaceLink = useWrite(routes.replaceSigningLink);
   const {displayName, email, signedAt, viewedAt} = signer;
@@ -25,7 +31,7 @@ export function SignerCard({document, signer}: Props) {
       title={displayName}
       details={[email === displayName ? activity : `${email}\n${activity}`]}
       status={signerStatusPills[status]}>
-      {can('documents:work') && canReplaceLink(document, signer) && (
+      {canManage && canReplaceLink(document, signer) && (
         <ButtonRow>
           <ActionButton
             pill

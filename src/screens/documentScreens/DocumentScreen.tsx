@@ -1,5 +1,5 @@
-import {countOf, routes} from '@hallkeep/contract';
-import {RowCard} from '../../components/common';
+import {countOf, getDocumentPermission, routes} from '@hallkeep/contract';
+import {Notice, RowCard} from '../../components/common';
 import {DocumentProgressCard} from '../../components/documents/DocumentProgressCard';
 import {DraftActions} from '../../components/documents/DraftActions';
 import {DraftSignersSection} from '../../components/documents/DraftSignersSection';
@@ -8,12 +8,15 @@ import {TrailEntryCard} from '../../components/documents/TrailEntryCard';
 import {ListSection, RecordPage} from '../../components/pages';
 import {useStack} from '../../navigator/navigation';
 import type {ScreenProps} from '../../navigator/navigation';
+import {useWorkspace} from '../../providers/workspaceContext';
 import {useRead} from '../../store/queries';
 
 export function DocumentScreen({route}: ScreenProps<{id: string}>) {
   const stack = useStack();
+  const {can} = useWorkspace();
   const reading = useRead(routes.getDocument, route.params);
   const isDraft = reading.data?.status === 'drafted';
+  const canManage = !!reading.data && can(getDocumentPermission(reading.data));
   return (
     <RecordPage
       title="Document"
@@ -29,7 +32,9 @@ export function DocumentScreen({route}: ScreenProps<{id: string}>) {
         />
       }
       onEdit={
-        isDraft && (document => stack.navigate('DocumentTitle', {document}))
+        isDraft &&
+        canManage &&
+        (document => stack.navigate('DocumentTitle', {document}))
       }>
       {document => (
         <>
@@ -43,7 +48,7 @@ export function DocumentScreen({route}: ScreenProps<{id: string}>) {
             ]}
             onPress={() => stack.navigate('DocumentPreview', {document})}
           />
-          {isDraft ? (
+          {isDraft && canManage && (
             <>
               <DraftSignersSection
                 document={document}
@@ -51,9 +56,11 @@ export function DocumentScreen({route}: ScreenProps<{id: string}>) {
               />
               <DraftActions document={document} />
             </>
-          ) : (
-            <SentDocumentSections document={document} />
           )}
+          {isDraft && !canManage && (
+            <Notice message="These minutes are a draft. The committee or a manager sends them for signing." />
+          )}
+          {!isDraft && <SentDocumentSections document={document} />}
         </>
       )}
     </RecordPage>
