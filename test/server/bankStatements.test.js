@@ -311,3 +311,22 @@ describe('keyed-in payments', () => {
     expect(await owner.list('/payments')).toHaveLength(2);
   });
 });
+
+describe('a line that the bank reworded', () => {
+  test('is not recorded twice when both statements were uploaded first', async () => {
+    const {owner} = await createFixture();
+    const first = await uploadStatement(owner, '2025-05-16,TRF A-1,40');
+    const second = await uploadStatement(owner, '2025-05-16,TRANSFER A-1,40');
+    await commitImport(owner, first);
+    await commitImport(owner, second);
+    expect(await owner.list('/payments')).toHaveLength(1);
+  });
+
+  test('is not proposed for another debtor who owes the same amount', async () => {
+    const {owner} = await createFixture();
+    await recordStatement(owner, UNIT_CREDIT);
+    expect(await proposeMatches(owner, '2025-05-16,GIRO,100')).toMatchObject([
+      {status: 'unmatched', reason: 'possibleDuplicate'},
+    ]);
+  });
+});

@@ -381,3 +381,96 @@ describe('amounts', () => {
       100,
     ));
 });
+
+describe('values that look like something else', () => {
+  const getAmounts = records => records.map(({amountMinor}) => amountMinor);
+  const planStatement = (...lines) => planFile('bank-statement', lines);
+
+  test.each([
+    ['50.00 DR', [5000]],
+    ['50.00 CR', []],
+  ])('arrears of %s create invoices of %j', async (amount, expected) => {
+    const {changes} = await planFile('invoices', [
+      'Unit,Balance,Due date',
+      `A-1,${amount},2025-03-31`,
+    ]);
+    expect(getAmounts(changes.invoices)).toEqual(expected);
+  });
+
+  test('a surname that occurs inside the given name is kept', async () => {
+    const plan = await planFile('people', ['Name,Surname', 'Tanya,Tan']);
+    expect(getPeople(plan)).toMatchObject([{name: 'Tanya Tan'}]);
+  });
+
+  test.each([[{dateSerial: 45659}], ['02-Jan'], ['Mar-12']])(
+    'a unit label that Excel converted to %j is a problem',
+    async label => {
+      const file = createXlsxFile({Units: [['Unit'], [label]]});
+      expect((await planFile('units', file)).problems).toMatchObject([
+        {row: 2, outcome: 'error', message: expect.stringContaining('date')},
+      ]);
+    },
+  );
+
+  test.each([
+    'Total area,80',
+    'Total (1 unit),80',
+    'Summe,80',
+    'Page 1 of 1,',
+    'Printed on 12/05/2025 by Admin,',
+  ])('the footer "%s" is not a unit', async footer => {
+    const {changes} = await planFile('units', ['Unit,Area', 'B-1,80', footer]);
+    expect([...changes.units]).toMatchObject([{label: 'B-1'}]);
+  });
+
+  test('a column headed with another currency blocks the import', async () => {
+    const {preview} = await planFile('catalog-items', [
+      'Name,Price (EUR)',
+      'Tea,4.50',
+    ]);
+    expect(preview.blocker).toContain('Price (EUR)');
+  });
+
+  test('an unsigned amount of an unknown direction is a problem', async () => {
+    const {problems} = await planStatement(
+      'Date,Type,Amount',
+      '2025-05-16,Deposit,5',
+      '2025-05-16,Service fee,9',
+    );
+    expect(problems).toMatchObject([{row: 3, outcome: 'error'}]);
+  });
+
+  test('among signed amounts, a collected direct debit is a credit', async () => {
+    const {changes} = await planStatement(
+      'Date,Type,Amount',
+      '2025-05-16,Direct debit collection,5',
+      '2025-05-16,Service fee,-9',
+    );
+    expect(getAmounts(changes.credits)).toEqual([500]);
+  });
+
+  test('a transfer that the bank did not complete is not a credit', async () => {
+    const {changes} = await planStatement(
+      'Date,Amount,State',
+      '2025-05-16,5,COMPLETED',
+      '2025-05-16,9,REVERTED',
+    );
+    expect(getAmounts(changes.credits)).toEqual([500]);
+  });
+
+  test.each(['Opening Balance', 'BALANCE B/F'])(
+    '"%s" is not a credit',
+    async description => {
+      const {changes} = await planStatement(
+        'Date,Description,Amount',
+        `2025-05-01,${description},900`,
+      );
+      expect(changes.credits).toEqual([]);
+    },
+  );
+});
+
+test('a unit below a merged block cell is a problem', async () => {
+  const {problems} = await planFile('units', ['Block,Unit', 'A,101', ',102']);
+  expect(problems).toMatchObject([{row: 3, outcome: 'error'}]);
+});

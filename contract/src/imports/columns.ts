@@ -65,7 +65,7 @@ const UNIT_SYNONYMS =
   'unit no, unit number, unit label, units, label, flat, flat no, apartment, apartment no, apt, lot, lot no, house no, parcel, wohnung, einheit';
 const EMAIL_SYNONYMS = 'email address, mail, email 1, primary email';
 const PHONE_SYNONYMS =
-  'phone number, phone no, mobile, mobile number, mobile no, mobile phone, cell, cell phone, telephone, tel, contact number, contact no, handy, telefon';
+  'phone number, phone no, mobile, mobile number, mobile no, mobile phone, cell, cell phone, telephone, tel, contact number, contact no, hp, hp no, handy, telefon';
 
 const blockColumn = defineColumn(
   'block',
@@ -119,7 +119,7 @@ export const importColumns = {
     defineColumn('email', 'E-mail', EMAIL_SYNONYMS),
     defineColumn('phone', 'Phone', PHONE_SYNONYMS),
     defineColumn('status', 'Status', 'membership status, member status, active'),
-    defineColumn('joinedAt', 'Joined', 'joined at, joined on, join date, date joined, member since, customer since, start of membership, start date, first visit, mitgliedschaftsbeginn'),
+    defineColumn('joinedAt', 'Joined', 'joined at, joined on, join date, date joined, member since, customer since, resident since, moved in, move in date, start of membership, start date, first visit, mitgliedschaftsbeginn'),
     defineColumn('leftAt', 'Left', 'left at, left on, date left'),
     archivedColumn,
     defineColumn('unit', 'Unit', UNIT_SYNONYMS, 'property'),
@@ -168,6 +168,7 @@ export const importColumns = {
     defineColumn('amount', 'Amount', 'transaction amount, betrag, umsatz'),
     defineColumn('direction', 'In or out', 'credit debit, debit credit, credit debit indicator, cr dr, dr cr, dc, cd, soll haben, direction, type, transaction type'),
     defineColumn('currency', 'Currency', 'ccy, währung'),
+    defineColumn('status', 'Status', 'transaction status, state'),
   ],
 } satisfies Record<ImportKind, ImportColumn[]>;
 

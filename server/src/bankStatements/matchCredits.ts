@@ -1,27 +1,17 @@
 import type {Credit} from '../imports/types';
-import {MultiMap} from '../imports/worker/MultiMap';
 import {createDebtorIdentifier, sumBalances} from './createDebtorIdentifier';
 import type {Identification, Ledger} from './createDebtorIdentifier';
 import {KeyedPaymentIndex} from './KeyedPaymentIndex';
+import {RecordedLineIndex} from './RecordedLineIndex';
+import type {RecordedLine} from './RecordedLineIndex';
 import {NO_MATCH} from './types';
-import type {LineValues, Match} from './types';
-
-type RecordedLine = Pick<
-  LineValues,
-  'fingerprint' | 'paidOn' | 'amountMinor' | 'debtorId'
->;
+import type {Match} from './types';
 
 interface MatchRequest extends Ledger {
   credits: Credit[];
   /** What other statements recorded on the days of `credits`. */
   recordedLines: RecordedLine[];
 }
-
-const getTransferKey = ({paidOn, amountMinor, debtorId}: RecordedLine) =>
-  `${paidOn} ${amountMinor} ${debtorId}`;
-
-const collectFingerprints = (lines: {fingerprint: string}[]) =>
-  new Set(lines.map(({fingerprint}) => fingerprint));
 
 /** Proposes a match for each credit. Together, the matches overpay no debtor. */
 export function matchCredits({
@@ -32,24 +22,23 @@ export function matchCredits({
   const identifyDebtor = createDebtorIdentifier(ledger);
   const keyedPayments = new KeyedPaymentIndex(ledger.keyedPayments);
   const balances = sumBalances(ledger.openInvoices);
-  const recordedFingerprints = collectFingerprints(recordedLines);
-  const creditFingerprints = collectFingerprints(credits);
-  // A bank can reword a line between downloads, which changes its fingerprint.
-  const absentLines = MultiMap.groupBy(
-    recordedLines.filter(line => !creditFingerprints.has(line.fingerprint)),
-    getTransferKey,
-  );
+  const recorded = new RecordedLineIndex(recordedLines, credits);
 
   function matchCredit(credit: Credit, identification?: Identification): Match {
-    if (recordedFingerprints.has(credit.fingerprint)) {
+    if (recorded.isRecorded(credit)) {
       return {...NO_MATCH, status: 'duplicate'};
     }
     if (!identification) {
       return NO_MATCH;
     }
     const {debtorId} = identification;
-    if (absentLines.takeFirst(getTransferKey({...credit, debtorId}))) {
-      return {...NO_MATCH, debtorId, reason: 'possibleDuplicate'};
+    const original = recorded.claimRewordedLine(credit, identification);
+    if (original) {
+      return {
+        ...NO_MATCH,
+        debtorId: original.debtorId,
+        reason: 'possibleDuplicate',
+      };
     }
     const match: Match = {...NO_MATCH, ...identification, status: 'matched'};
     const payment = keyedPayments.claimPayment(debtorId, credit);

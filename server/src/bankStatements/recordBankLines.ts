@@ -15,6 +15,7 @@ import {
   saveBankLines,
   selectOpenInvoices,
 } from './queries';
+import {RecordedLineIndex} from './RecordedLineIndex';
 import {NO_MATCH} from './types';
 import type {LineValues, OpenInvoice} from './types';
 
@@ -36,6 +37,9 @@ const updateLine = (
 
 const unmatchLine = (line: LineValues, reason: MatchReason) =>
   updateLine(line, {...NO_MATCH, debtorId: line.debtorId, reason});
+
+const isMatchedByUser = ({reason}: LineValues) =>
+  reason === 'manual' || reason === 'separatePayment';
 
 /** Pays the line's named invoice and then the oldest, and deducts that from `openInvoices`. */
 function allocateLine(
@@ -65,7 +69,7 @@ function allocateLine(
 }
 
 /** Rechecks each match, since payments and other statements may have been recorded after it was made. */
-async function settleLines(tx: Write, lines: LineValues[]) {
+async function settleLines(tx: Write, importId: string, lines: LineValues[]) {
   const debtorIds = lines.map(({debtorId}) => debtorId!);
   const openInvoices = MultiMap.groupBy(
     await selectOpenInvoices(tx, debtorIds).forNoKeyUpdate().execute(),
@@ -74,15 +78,21 @@ async function settleLines(tx: Write, lines: LineValues[]) {
   const keyedPayments = new KeyedPaymentIndex(
     await loadKeyedPayments(tx, lines),
   );
-  const recordedLines = await loadRecordedLines(tx, lines);
-  const recordedFingerprints = new Set(
-    recordedLines.map(({fingerprint}) => fingerprint),
+  const recorded = new RecordedLineIndex(
+    await loadRecordedLines(tx, lines),
+    await queryBankLines(tx)
+      .select('fingerprint')
+      .where('importId', '=', importId)
+      .execute(),
   );
 
   return lines.map(line => {
     const debtorId = line.debtorId!;
-    if (recordedFingerprints.has(line.fingerprint)) {
+    if (recorded.isRecorded(line)) {
       return updateLine(line, {...NO_MATCH, status: 'duplicate'});
+    }
+    if (!isMatchedByUser(line) && recorded.claimRewordedLine(line, line)) {
+      return unmatchLine(line, 'possibleDuplicate');
     }
     const payment = keyedPayments.claimPayment(
       debtorId,
@@ -133,7 +143,7 @@ export async function recordBankLines(tx: Write, importId: string) {
   if (lines.length === 0) {
     return;
   }
-  const batches = splitIntoBatches(await settleLines(tx, lines));
+  const batches = splitIntoBatches(await settleLines(tx, importId, lines));
   const steps = batches.map(batch => () => saveSettlements(tx, batch));
   await runWithProgress(tx, importId, steps);
 }

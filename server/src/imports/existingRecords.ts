@@ -30,7 +30,7 @@ const belongsToPerson = sql`workspace_id = people.workspace_id and person_id = p
 export async function loadUnitsAndPeople({db, workspace}: WorkspaceScope) {
   const units = await db
     .selectFrom('units')
-    .select(['id', 'label', 'areaSqm', 'archived'])
+    .select(['id', 'label', 'areaSqm', 'archived', 'createdAt'])
     .where('workspaceId', '=', workspace.id)
     .execute();
   const people = await db

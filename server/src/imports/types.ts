@@ -25,7 +25,8 @@ export interface ReadOptions {
   decimalMark: DecimalMark | null;
 }
 
-export type UnitValues = Pick<Unit, 'id' | 'label' | 'areaSqm' | 'archived'>;
+export type UnitValues = Pick<Unit, 'id' | 'label' | 'areaSqm' | 'archived'> &
+  Partial<Pick<Unit, 'createdAt'>>;
 
 export interface PersonValues extends Pick<
   Person,

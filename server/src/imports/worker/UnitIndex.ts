@@ -1,13 +1,24 @@
 import {unitFields} from '@hallkeep/contract';
+import {isDay} from '@hallkeep/contract';
 import type {UnitValues} from '../types';
 import {RowError} from './errors';
 import type {ImportRow} from './ImportRow';
 import {toComparisonKey, truncateText} from './text';
 
+// Excel converts a label such as 1-02 to a date, which a CSV file shows as 02-Jan.
+const CONVERTED_TO_DATE =
+  /^(\d{1,2}-)?(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(-\d\d)?$/i;
+
 /** Block "A" with unit "101" is "A-101". */
 export function readUnitText(row: ImportRow) {
   const label = row.getText('unit');
   const block = row.getText('block');
+  if (label?.includes('-') && (isDay(label) || CONVERTED_TO_DATE.test(label))) {
+    row.rejectCell(
+      'unit',
+      'has become a date. Format the column as text and type it again.',
+    );
+  }
   if (!label || !block) {
     return label;
   }

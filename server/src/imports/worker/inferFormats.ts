@@ -1,4 +1,4 @@
-import {currencyDigits} from '@hallkeep/contract';
+import {currencyDigits, isCurrency} from '@hallkeep/contract';
 import type {DateOrder, DecimalMark, ImportColumnKey} from '@hallkeep/contract';
 import type {ImportRequest} from '../types';
 import {parseDate} from './parseDate';
@@ -114,5 +114,18 @@ export function inferDecimalMark(
     observedMarks,
     usesBothMarks ? ambiguousCell : threeDecimalCell,
     options.decimalMark,
+  );
+}
+
+/** Names the first money column whose header, such as "Price (EUR)", has another currency. */
+export function describeForeignCurrency({columns}: Table, currency: string) {
+  const column = columns.find(({key, header}) => {
+    const code = /[([]([A-Z]{3})[)\]]/.exec(header)?.[1] ?? currency;
+    const isMoney = KEYS_BY_TYPE.money.some(moneyKey => moneyKey === key);
+    return isMoney && code !== currency && isCurrency(code);
+  });
+  return (
+    column &&
+    `The column “${column.header}” is not in ${currency}. Choose another column, or convert its amounts and rename it.`
   );
 }

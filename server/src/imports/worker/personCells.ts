@@ -3,7 +3,7 @@ import {personFields} from '@hallkeep/contract';
 import type {ImportColumnKey} from '@hallkeep/contract';
 import type {ImportChanges, PersonValues} from '../types';
 import type {ImportRow} from './ImportRow';
-import {foldText, joinParts} from './text';
+import {joinParts, splitTokens} from './text';
 
 const SCIENTIFIC_NOTATION = /^\d[.,]?\d*e\+\d+$/i;
 
@@ -12,6 +12,13 @@ const RELATION_WORDS = {
   tenant: ['tenant', 'renter', 'lessee', 't'],
 };
 
+// Chinese and Korean names have no spaces, so each character counts as a word.
+const splitName = (name: string) =>
+  splitTokens(name.replace(/[\p{Script=Han}\p{Script=Hangul}]/gu, ' $& '));
+
+const containsWords = (name: string, part: string) =>
+  splitName(part).every(word => splitName(name).includes(word));
+
 export function readFullName(row: ImportRow) {
   const name = row.getText('name');
   const firstName = row.getText('firstName');
@@ -19,7 +26,7 @@ export function readFullName(row: ImportRow) {
   // With the columns "Name, Surname" or "Vorname, Name", `name` is the other half.
   const isNameComplete =
     (firstName && lastName) ||
-    foldText(name ?? '').includes(foldText(firstName ?? lastName ?? ''));
+    containsWords(name ?? '', firstName ?? lastName ?? '');
   return name && isNameComplete
     ? name
     : joinParts([firstName ?? name, lastName ?? name], ' ');

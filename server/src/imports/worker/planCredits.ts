@@ -1,36 +1,22 @@
 import {v7 as generateId} from 'uuid';
 import {field, formatDay} from '@hallkeep/contract';
 import {sha256} from '../../platform/secrets';
-import type {ImportRow} from './ImportRow';
 import {getCurrencyUnits} from './parseNumber';
 import {planRows, skipRow} from './rowResults';
 import type {Planner} from './rowResults';
+import {selectAmountReader} from './selectAmountReader';
 import {foldText, joinParts, splitTokens, truncateText} from './text';
 
 const MAX_DESCRIPTION_LENGTH = 500;
 const DESCRIPTION_KEYS = ['payer', 'description', 'reference'] as const;
-const OUTGOING_DIRECTION =
-  /^(d|dr|db|dbit|out|s|soll|af)\.?$|debit|withdrawal|outgoing/;
-
-/** Returns a negative amount for money out, and undefined for a row with no amount. */
-function readSignedMinor(row: ImportRow) {
-  if (row.hasColumn('credit')) {
-    const creditMinor = row.getMoney('credit');
-    const debitMinor = row.getMoney('debit');
-    if (creditMinor && debitMinor) {
-      row.rejectCell('credit', 'is in a row that also has money out.');
-    }
-    return debitMinor ? -Math.abs(debitMinor) : creditMinor;
-  }
-  const amountMinor = row.getMoney('amount');
-  const isOutgoing = OUTGOING_DIRECTION.test(
-    foldText(row.getText('direction') ?? ''),
-  );
-  return amountMinor && isOutgoing ? -Math.abs(amountMinor) : amountMinor;
-}
+const INCOMPLETE_STATUS =
+  /^(pending|failed|declined|denied|rejected|reverted|reversed|cancell?ed)$/i;
+const BALANCE_LABEL =
+  /^((opening|closing|beginning|ending|previous) balance|balance ([bc]\/?f|(brought|carried) forward))$/i;
 
 export const planCredits: Planner = (rows, {changes, workspace, today}) => {
   const currencyUnits = getCurrencyUnits(workspace.currency);
+  const readSignedMinor = selectAmountReader(rows);
   const occurrenceCounts = new Map<string, number>();
 
   /** Identical lines are numbered, so each has the same fingerprint in an overlapping statement. */
@@ -46,6 +32,13 @@ export const planCredits: Planner = (rows, {changes, workspace, today}) => {
   }
 
   return planRows(rows, row => {
+    const status = row.getText('status') ?? '';
+    if (INCOMPLETE_STATUS.test(status)) {
+      return skipRow(`Its status is “${status}”.`);
+    }
+    if (BALANCE_LABEL.test(row.getText('description') ?? '')) {
+      return skipRow('A balance, not a transfer.');
+    }
     const amountMinor = readSignedMinor(row);
     if (!amountMinor) {
       return skipRow('There is no amount in this row.');

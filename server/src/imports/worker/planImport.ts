@@ -1,9 +1,14 @@
 import {getImportColumns, requiredImportColumns} from '@hallkeep/contract';
 import type {ImportKind} from '@hallkeep/contract';
 import type {ImportChanges, ImportPlan, ImportRequest} from '../types';
+import {createMoveInDefault} from './createMoveInDefault';
 import {ImportRow} from './ImportRow';
 import type {RowFormat} from './ImportRow';
-import {inferDateOrder, inferDecimalMark} from './inferFormats';
+import {
+  describeForeignCurrency,
+  inferDateOrder,
+  inferDecimalMark,
+} from './inferFormats';
 import type {InferredFormat} from './inferFormats';
 import {getCurrencyUnits} from './parseNumber';
 import {planCatalogItems} from './planCatalogItems';
@@ -109,6 +114,7 @@ export async function planImport(request: ImportRequest): Promise<ImportPlan> {
   };
   const blocker =
     describeMissingColumn(kind, format) ??
+    describeForeignCurrency(table, workspace.currency) ??
     describeAmbiguity(
       dates,
       'Choose whether the day or the month comes first.',
@@ -128,7 +134,11 @@ export async function planImport(request: ImportRequest): Promise<ImportPlan> {
   const {counts, samples, problems} = summarizeResults(
     blocker
       ? [{row: table.header.number, outcome: 'error', message: blocker}]
-      : planTable(table, format, {...request, changes}),
+      : planTable(table, format, {
+          ...request,
+          changes,
+          getDefaultMoveInDay: createMoveInDefault(request),
+        }),
   );
   const preview = {
     sheetNames: table.sheetNames,

@@ -18,6 +18,7 @@ import {joinParts, toComparisonKey, truncateText} from './text';
 import {UnitIndex, readUnitText} from './UnitIndex';
 
 const DEFAULT_FEE_TYPE = 'Arrears';
+const LEDGER_MARK = /(?<![a-z])[cd]r(?![a-z])/i;
 const CLOSED_STATUS =
   /^(paid|void(ed)?|cancell?ed|deleted|draft|written off)$/i;
 
@@ -69,17 +70,20 @@ function createDebtorFinder(existing: ExistingRecords) {
   };
 }
 
+/** In a debtors' ledger, DR marks a debt and CR a credit: the reverse of a bank's signs. */
+function readDebtMinor(row: ImportRow, key: 'amount' | 'outstanding') {
+  const minor = row.getMoney(key);
+  const hasLedgerMark = LEDGER_MARK.test(row.getText(key) ?? '');
+  return row.validate(
+    key,
+    field.price,
+    minor && hasLedgerMark ? -minor : minor,
+  );
+}
+
 function readOutstandingMinor(row: ImportRow) {
-  const amountMinor = row.validate(
-    'amount',
-    field.price,
-    row.getMoney('amount'),
-  );
-  const outstandingMinor = row.validate(
-    'outstanding',
-    field.price,
-    row.getMoney('outstanding'),
-  );
+  const amountMinor = readDebtMinor(row, 'amount');
+  const outstandingMinor = readDebtMinor(row, 'outstanding');
   if (amountMinor === undefined) {
     return outstandingMinor ?? row.rejectMissing('amount');
   }

@@ -83,11 +83,16 @@ type RowValues = ReturnType<typeof readPerson>;
 function planResidencies(
   person: PersonValues,
   {unitIds, relation, joinedAt}: RowValues,
-  {changes, today}: PlanContext,
+  {changes, getDefaultMoveInDay}: PlanContext,
 ) {
-  const startsOn = joinedAt ?? today;
   return unitIds
-    .map(unitId => linkToUnit(changes, person, {unitId, relation, startsOn}))
+    .map(unitId =>
+      linkToUnit(changes, person, {
+        unitId,
+        relation,
+        startsOn: joinedAt ?? getDefaultMoveInDay(unitId),
+      }),
+    )
     .includes(true);
 }
 

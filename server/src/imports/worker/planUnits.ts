@@ -24,6 +24,13 @@ import {UnitIndex, readUnitLabel} from './UnitIndex';
 const SQUARE_METRES_PER_SQUARE_FOOT = 0.09290304;
 const VACANCY_LABEL = /^\(?(vacant|unsold|empty|none)\)?$/i;
 
+/** A merged cell fills only its first row, which would join the equal unit numbers of several blocks. */
+function assertHasBlock(row: ImportRow, label: string) {
+  if (!row.getText('block') && !/^\p{L}/u.test(label)) {
+    row.rejectCell('block', 'is missing. Fill it in on every row.');
+  }
+}
+
 function readArea(row: ImportRow) {
   const squareMetres = row.getNumber('areaSqm', ['m2', 'sqm']);
   if (squareMetres) {
@@ -81,11 +88,13 @@ function readResidents(row: ImportRow) {
 
 type Resident = ReturnType<typeof readResidents>[number];
 
-export const planUnits: Planner = (rows, {existing, changes, today}) => {
+export const planUnits: Planner = (rows, context) => {
+  const {existing, changes, getDefaultMoveInDay} = context;
   const units = new UnitIndex(existing.units);
   const people = new PersonIndex(
     existing.people.filter(({archived}) => !archived),
   );
+  const hasBlocks = rows.some(row => row.getCell('block'));
   const countedUnitIds = new Set<string>();
   const unitIdsWithArea = new Set<string>();
 
@@ -105,10 +114,13 @@ export const planUnits: Planner = (rows, {existing, changes, today}) => {
 
   return planRows(rows, row => {
     const label = readUnitLabel(row);
+    if (hasBlocks) {
+      assertHasBlock(row, label);
+    }
     const areaSqm = readArea(row);
     const archived = row.getFlag('archived') ?? false;
     const residents = readResidents(row);
-    const startsOn = row.getDay('startsOn') ?? today;
+    const startsOn = row.getDay('startsOn');
 
     const knownUnit = units.find(label);
     const unit = knownUnit ?? {
@@ -133,7 +145,7 @@ export const planUnits: Planner = (rows, {existing, changes, today}) => {
       changes.units.add(unit);
     }
     const residentChanges = residents.map(resident =>
-      planResident(resident, unit.id, startsOn),
+      planResident(resident, unit.id, startsOn ?? getDefaultMoveInDay(unit.id)),
     );
     if (!isUnitChanged && !residentChanges.includes(true)) {
       return skipRow(`${unit.label} is already here.`);

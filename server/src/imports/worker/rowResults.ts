@@ -12,7 +12,10 @@ export type RowOutcome =
 
 export type RowResult = RowOutcome & {row: number};
 
-export type PlanContext = ImportRequest & {changes: ImportChanges};
+export type PlanContext = ImportRequest & {
+  changes: ImportChanges;
+  getDefaultMoveInDay(unitId: string): string;
+};
 
 /** Adds what `rows` would write to `context.changes`. */
 export type Planner = (

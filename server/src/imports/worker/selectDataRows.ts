@@ -4,7 +4,10 @@ import type {Table} from './readTable';
 import {skipRow} from './rowResults';
 import type {RowOutcome, RowResult} from './rowResults';
 
-const TOTAL_LABEL = /^(grand |sub[ -]?)?totals?\s*(:.*)?$/i;
+const TOTAL_LABEL =
+  /^((grand |sub[ -]?)?totals?|summe|gesamt|jumlah)( (area|units|members|customers|amount|due|outstanding))?\s*([:(].*)?$/i;
+const PRINT_FOOTER =
+  /^(page \d+( of \d+)?$|(printed|generated|exported|prepared) (on|by|at)\b)/i;
 
 const serializeRow = ({cells}: SheetRow) => cells.join('\t').trimEnd();
 
@@ -23,6 +26,9 @@ export function selectDataRows({header, rows}: Table, kind: ImportKind) {
   function findExclusion(row: SheetRow): RowOutcome | undefined {
     if (isTotalsRow(row)) {
       return skipRow('A row of totals.');
+    }
+    if (PRINT_FOOTER.test(serializeRow(row).trimStart())) {
+      return skipRow('A page footer.');
     }
     if (row.cells.slice(header.cells.length).some(cell => cell !== '')) {
       return {
