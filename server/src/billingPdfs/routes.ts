@@ -1,8 +1,7 @@
 import {routes} from '@hallkeep/contract';
 import {readSnapshot} from '../platform/database/readSnapshot';
 import type {Domain} from '../platform/Domain';
-import {handle} from '../platform/http/handle';
-import type {Handler} from '../platform/http/handle';
+import {handle, withPreparation} from '../platform/http/handle';
 import {attachment} from '../platform/http/rawReply';
 import type {WorkspaceScope} from '../platform/scopes';
 import {sealAuditLog} from '../seals/sealAuditLog';
@@ -27,10 +26,7 @@ async function downloadPdf(
 }
 
 /** Seals the log before the handler runs, so that a receipt's seal covers its own payment. */
-const withFreshSeal = (handler: Handler): Handler => ({
-  ...handler,
-  beforeAnswer: ({services}) => sealAuditLog(services),
-});
+const withFreshSeal = withPreparation(({services}) => sealAuditLog(services));
 
 export const billingPdfsDomain: Domain = {
   jobs: [invoiceLetter, receiptLetter, statementLetter],

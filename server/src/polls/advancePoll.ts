@@ -3,7 +3,7 @@ import {describeOutcome, formatInstant, rolesThatCan} from '@hallkeep/contract';
 import type {Poll} from '@hallkeep/contract';
 import {raiseAlert} from '../alerts/raiseAlert';
 import {write} from '../platform/database/write';
-import type {Handler} from '../platform/http/handle';
+import {withPreparation} from '../platform/http/handle';
 import {theServer} from '../platform/scopes';
 import type {Scope, WorkspaceScope, Write} from '../platform/scopes';
 import {sha256} from '../platform/secrets';
@@ -89,10 +89,4 @@ export async function advanceDuePolls(scope: WorkspaceScope) {
 }
 
 /** Makes a route see polls as of the clock, whether or not the job has run. */
-export const withDuePollsAdvanced = (handler: Handler): Handler => ({
-  ...handler,
-  async beforeAnswer(scope, file) {
-    await advanceDuePolls(scope);
-    return handler.beforeAnswer?.(scope, file);
-  },
-});
+export const withDuePollsAdvanced = withPreparation(advanceDuePolls);

@@ -76,3 +76,14 @@ export const handleUpload = <R extends Route & {upload: object}, Parsed>(
   beforeAnswer: (scope, file, body: BodyOf<R>) => parseFile(file!, scope, body),
   answer,
 });
+
+/** Returns a decorator that runs `prepare` before a handler's transaction opens. */
+export const withPreparation =
+  (prepare: (scope: WorkspaceScope) => Promise<void>) =>
+  (handler: Handler): Handler => ({
+    ...handler,
+    async beforeAnswer(scope, file, body) {
+      await prepare(scope);
+      return handler.beforeAnswer?.(scope, file, body);
+    },
+  });
