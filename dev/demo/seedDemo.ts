@@ -6,6 +6,7 @@ import type {DevServer} from '../server/startDevServer';
 import {openDemoOffice} from './DemoOffice';
 import type {Cast} from './DemoOffice';
 import {testLogins} from './logins';
+import {sealDemoHistory} from './sealDemoHistory';
 import {demoWorkspaces} from './workspaces';
 
 const HISTORY_DAYS = 120;
@@ -35,6 +36,7 @@ export async function seedDemo(server: DevServer) {
 
   clock.release();
   await server.drainJobs();
+  await sealDemoHistory(services);
   mailbox.mails.length = 0;
   // The test logins have only just asked for codes, and must not have to wait.
   await services.db.deleteFrom('rateLimits').execute();

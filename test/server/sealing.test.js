@@ -165,3 +165,12 @@ test('an entry that waited out a stopped server is sealed, and noted as late', a
     lateSealAt: server.clock.now().toISOString(),
   });
 });
+
+test('correcting a clock that ran ahead leaves the history intact', async () => {
+  const office = await createSealedOffice(server);
+  await office.createUnit('C-1');
+  const fastClock = {now: () => new Date('2025-06-01T00:00:00Z')};
+  await sealAuditLog({...server.services, clock: fastClock});
+  await office.createUnit('C-2');
+  expect(await office.verify()).toMatchObject(buildIntactReport(2));
+});

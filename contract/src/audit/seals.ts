@@ -7,7 +7,8 @@ export const historyProblemMessages = {
   entry_changed: 'An entry was changed after it was sealed.',
   entry_deleted: 'An entry was removed after it was sealed.',
   entry_inserted: 'An entry was inserted into history that was already sealed.',
-  entry_backdated: 'An entry is dated long before it was written.',
+  entry_backdated:
+    'An entry is dated long before it was written. It was inserted, or one server’s clock was wrong.',
   entry_unsealed:
     'An entry has no seal. It was inserted, or its seal was removed.',
   seal_missing: 'A seal was removed.',

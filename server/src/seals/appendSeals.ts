@@ -61,7 +61,7 @@ async function insertSeals(db: Db, seals: Seal[]) {
 }
 
 /** Appends at most one seal to each workspace's chain. Returns false if no entry was left to seal. */
-export async function appendSeals({db, secrets}: Services, pass: SealingPass) {
+async function appendNextSeals({db, secrets}: Services, pass: SealingPass) {
   const {allocatedId, sealedAt} = pass;
   const seals = (await listNextSeals(db, pass)).map(next => {
     const seal = {...next, allocatedId, sealedAt};
@@ -73,4 +73,12 @@ export async function appendSeals({db, secrets}: Services, pass: SealingPass) {
   }
   await insertSeals(db, seals);
   return true;
+}
+
+/** Seals the entries of each workspace up to its horizon. */
+export async function appendSeals(services: Services, pass: SealingPass) {
+  let hasMore = pass.workspaces.length > 0;
+  while (hasMore) {
+    hasMore = await appendNextSeals(services, pass);
+  }
 }

@@ -15,6 +15,8 @@ const isInSealRange = sql`entry.workspace_id = seal.workspace_id
   and ${isAfterPreviousSeal} and entry.id <= seal.last_entry_id`;
 const isBackdated = sql`entry.id > previous.allocated_id
   and entry.at < previous.sealed_at - ${TIME_TOLERANCE}`;
+// False after a clock is set back: the entry then agrees with its own seal's keyed time.
+const isSealedLate = sql`entry.at < seal.sealed_at - ${TIME_TOLERANCE}`;
 // The limit forces one index lookup per seal, whatever the table's statistics.
 const joinPreviousSeal = sql`left join lateral (
   select * from audit_seals
@@ -42,7 +44,7 @@ export async function inspectSeals(
       sha256(seal.entry_hashes) as digest,
       actual.entry_hashes is not distinct from seal.entry_hashes as has_same_entries,
       actual.backdated_entry_id::text,
-      actual.earliest_at < seal.sealed_at - ${TIME_TOLERANCE} as is_late
+      actual.is_late
     from (
       select *, sum(length(entry_hashes)) over (order by number) - length(entry_hashes)
         as preceding_bytes
@@ -52,8 +54,8 @@ export async function inspectSeals(
     ${joinPreviousSeal}
     cross join lateral (
       select string_agg(${entryHash}, '' order by entry.id) as entry_hashes,
-        min(entry.id) filter (where ${isBackdated}) as backdated_entry_id,
-        min(entry.at) as earliest_at
+        min(entry.id) filter (where ${isBackdated} and ${isSealedLate}) as backdated_entry_id,
+        bool_or(${isSealedLate}) as is_late
       from audit_entries entry where ${isInSealRange}
     ) actual
     where seal.preceding_bytes < ${MAX_ENTRIES_PER_STATEMENT * HASH_BYTES}

@@ -57,11 +57,7 @@ export async function sealAuditLog(services: Services) {
     ),
   }));
 
-  const pass = {workspaces, sealedId, allocatedId, sealedAt};
-  let hasMore = workspaces.length > 0;
-  while (hasMore) {
-    hasMore = await appendSeals(services, pass);
-  }
+  await appendSeals(services, {workspaces, sealedId, allocatedId, sealedAt});
 
   const floors = writers.map(writer => [writer.transactionId, writer.floorId]);
   await db
