@@ -1,4 +1,5 @@
 import {expect, test} from 'vitest';
+import {currencies, currencySymbol} from '@hallkeep/contract';
 import {renderPdf} from '../../server/src/platform/pdf/renderPdf';
 import {runPdfTask} from '../../server/src/platform/pdf/runPdfTask';
 import {TaskLimitError} from '../../server/src/platform/workers/createTaskRunner';
@@ -42,6 +43,11 @@ test.each([
   ['Tamil', 'கோபால்'],
   ['Thai', 'สมศักดิ์ น้ำใจ'],
 ])('a name in %s can be printed', async (_, name) => {
+  expect(await runPdfTask('canStampSignature', {name})).toBe(true);
+});
+
+test('the sign of every currency can be printed', async () => {
+  const name = currencies.map(({code}) => currencySymbol(code)).join(' ');
   expect(await runPdfTask('canStampSignature', {name})).toBe(true);
 });
 

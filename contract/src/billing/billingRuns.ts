@@ -28,7 +28,6 @@ export const billingRunKinds = [
   'fee_schedule',
   'late_charges',
 ] as const;
-export type BillingRunKind = (typeof billingRunKinds)[number];
 
 const billingRunRecord = record({
   kind: is.oneOf(billingRunKinds),

@@ -69,16 +69,16 @@ export async function sendCode(scope: PublicScope, key: CodeKey) {
   await enforceLimit(scope, resend, 'A code was sent a moment ago.');
 
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-  const fresh = {
+  const codeValues = {
     codeHash: hashCode(scope, key, code),
     wrongTries: 0,
     expiresAt: addMinutes(now, CODE_MINUTES),
   };
   await db
     .insertInto('oneTimeCodes')
-    .values({...key, ...fresh})
+    .values({...key, ...codeValues})
     .onConflict(conflict =>
-      conflict.columns(['email', 'purpose']).doUpdateSet(fresh),
+      conflict.columns(['email', 'purpose']).doUpdateSet(codeValues),
     )
     .execute();
 

@@ -6,10 +6,11 @@ import {
   getOutstandingMinor,
   inWords,
 } from '@hallkeep/contract';
+import {formatFee} from '../billing/formatFee';
 import {invoices} from '../billing/invoiceQueries';
 import {payments} from '../billing/paymentQueries';
 import type {WorkspaceScope} from '../platform/scopes';
-import {buildDebtorFact, formatFee, ledgerColumns} from './documentParts';
+import {buildDebtorFact, ledgerColumns} from './documentParts';
 import type {BillingDocument} from './renderBillingPdf';
 
 export async function buildInvoiceDocument(

@@ -8,13 +8,14 @@ import {
   inWords,
 } from '@hallkeep/contract';
 import type {Payment} from '@hallkeep/contract';
+import {formatFee} from '../billing/formatFee';
 import {invoices} from '../billing/invoiceQueries';
 import {payments} from '../billing/paymentQueries';
 import {buildSection} from '../platform/pdf/buildSection';
 import type {PdfBlock} from '../platform/pdf/types';
 import type {WorkspaceScope} from '../platform/scopes';
 import {getPrintableSeal} from '../seals/sealCodes';
-import {buildDebtorFact, formatFee} from './documentParts';
+import {buildDebtorFact} from './documentParts';
 import type {BillingDocument} from './renderBillingPdf';
 
 function getReceiptKind({reversed, reversedPaymentId}: Payment) {

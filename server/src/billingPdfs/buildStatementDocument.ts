@@ -7,10 +7,11 @@ import {
 } from '@hallkeep/contract';
 import type {StatementLine} from '@hallkeep/contract';
 import {getDebtor, selectStatementLines} from '../billing/debtorQueries';
+import {formatFee} from '../billing/formatFee';
 import {invalidField, refused} from '../platform/AppError';
 import type {Condition, DayRange} from '../platform/database/filters';
 import type {WorkspaceScope} from '../platform/scopes';
-import {formatFee, ledgerColumns} from './documentParts';
+import {ledgerColumns} from './documentParts';
 import type {BillingDocument} from './renderBillingPdf';
 
 const MAX_STATEMENT_LINES = 5000;

@@ -1,4 +1,3 @@
-import {formatPeriod} from '@hallkeep/contract';
 import type {Invoice} from '@hallkeep/contract';
 import type {PdfFact, PdfTable} from '../platform/pdf/types';
 
@@ -8,12 +7,6 @@ export const ledgerColumns: PdfTable['columns'] = [
   {heading: 'Description'},
   {heading: 'Amount', align: 'right'},
 ];
-
-export const formatFee = ({
-  feeType,
-  period,
-}: Pick<Invoice, 'feeType' | 'period'>) =>
-  `${feeType}, ${formatPeriod(period)}`;
 
 export const buildDebtorFact = ({unitId, debtorName}: Invoice): PdfFact => [
   unitId ? 'Unit' : 'Name',

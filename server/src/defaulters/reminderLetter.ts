@@ -3,17 +3,17 @@ import {
   formatDay,
   formatInvoiceNumber,
   formatMoney,
-  formatPeriod,
   getOutstandingMinor,
 } from '@hallkeep/contract';
 import type {Invoice} from '@hallkeep/contract';
+import {formatFee} from '../billing/formatFee';
 import {isOverdue} from '../billing/invoiceConditions';
 import {selectInvoices} from '../billing/invoiceQueries';
 import {defineLetter} from '../outbox/letters';
 
 function formatInvoiceLine(invoice: Invoice, currency: string) {
   const number = formatInvoiceNumber(invoice.number);
-  const fee = `${invoice.feeType}, ${formatPeriod(invoice.period)}`;
+  const fee = formatFee(invoice);
   const outstanding = formatMoney(getOutstandingMinor(invoice), currency);
   return `${number} (${fee}): ${outstanding}, due ${formatDay(invoice.dueDate)}`;
 }

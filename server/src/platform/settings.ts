@@ -77,14 +77,14 @@ function parseEnvironment<Schema extends AnyObjectSchema>(
   variables: Schema,
   env: Environment,
 ): InferType<Schema> {
-  const given = Object.keys(variables.fields).map(name => [
+  const entries = Object.keys(variables.fields).map(name => [
     name,
     env[name] || undefined,
   ]);
-  const {value, fields} = check(variables, Object.fromEntries(given));
+  const {value, fields} = check(variables, Object.fromEntries(entries));
   if (fields) {
-    const faults = Object.entries(fields).map(fault => `${fault.join(' ')}.`);
-    throw new Error(faults.join('\n'));
+    const messages = Object.entries(fields).map(entry => `${entry.join(' ')}.`);
+    throw new Error(messages.join('\n'));
   }
   return value;
 }

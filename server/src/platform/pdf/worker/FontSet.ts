@@ -6,6 +6,7 @@ import {
   FACE_PATHS,
   findShapedFontPath,
   getFallbackFontPath,
+  replaceMissingSigns,
 } from './fontCatalog';
 import type {Face} from './fontCatalog';
 import type {RunFont, TextRun} from './RunFont';
@@ -27,7 +28,7 @@ export interface TextStyle {
 }
 
 const normalizeText = (text: string) =>
-  text
+  replaceMissingSigns(text)
     .normalize('NFC')
     .replace(/\p{Cc}/gu, ' ')
     .replace(INVISIBLE_CHARACTER, '');

@@ -32,3 +32,12 @@ export function findShapedFontPath(character: string) {
 /** The font to try when Noto Sans lacks `character`. */
 export const getFallbackFontPath = (character: string) =>
   getFamilyPath(/\p{Script=Hangul}/u.test(character) ? 'KR' : 'SC');
+
+const CODES_BY_MISSING_SIGN = {'֏': 'AMD', '៛': 'KHR', '\u20c0': 'KGS'};
+
+/** Spells out the currency signs that none of the fonts has. */
+export const replaceMissingSigns = (text: string) =>
+  Object.entries(CODES_BY_MISSING_SIGN).reduce(
+    (result, [sign, code]) => result.replaceAll(sign, `${code}\u00a0`),
+    text,
+  );
