@@ -2,13 +2,21 @@ import {existsSync} from 'node:fs';
 import {delimiter, join} from 'node:path';
 import {chromium} from '@playwright/test';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell is first because it renders no browser UI for each context.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 export function launchChromium() {
   const executablePath =
     process.env.CHROMIUM ??
-    NAMES.flatMap(name =>
-      process.env.PATH!.split(delimiter).map(folder => join(folder, name)),
+    EXECUTABLE_NAMES.flatMap(name =>
+      process.env
+        .PATH!.split(delimiter)
+        .map(directory => join(directory, name)),
     ).find(existsSync);
   if (!executablePath) {
     throw new Error(
