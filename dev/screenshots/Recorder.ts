@@ -36,7 +36,7 @@ function scrollDown() {
 
 /** Saves pictures, and collects the problems found on the way. */
 export class Recorder {
-  pictureCount = 0;
+  private pictureCount = 0;
   /** The pictures that show each problem. */
   readonly problems = new Map<string, Set<string>>();
 
@@ -76,6 +76,16 @@ export class Recorder {
       }
       await this.savePicture(tracked, `${name}.${PHONE_WIDTH}.${number}`);
     }
+  }
+
+  printReport() {
+    for (const [problem, locations] of this.problems) {
+      const examples = [...locations].slice(0, 3).join(', ');
+      console.error(`${problem}\n    ${locations.size} × (${examples})`);
+    }
+    console.log(
+      `${this.pictureCount} pictures in ${OUTPUT_DIRECTORY}, ${this.problems.size} problems.`,
+    );
   }
 
   private async savePicture(tracked: TrackedPage, name: string) {

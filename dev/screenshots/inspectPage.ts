@@ -59,7 +59,8 @@ export const findLayoutProblems = (page: Page) =>
         }
       }
 
-      const isText = element.childElementCount === 0 && label !== '';
+      const isText =
+        element.childElementCount === 0 && element.textContent !== '';
       if (isText && element.scrollWidth > element.clientWidth + 1) {
         problems.push(`text cut off: ${label}`);
       }

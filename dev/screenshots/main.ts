@@ -10,7 +10,7 @@ import {
 import {openPage} from './openPage';
 import {parseOptions} from './parseOptions';
 import type {State} from './parseOptions';
-import {OUTPUT_DIRECTORY, Recorder} from './Recorder';
+import {Recorder} from './Recorder';
 import {openWorkspace} from './signIn';
 import {startEnvironment} from './startEnvironment';
 import {writeReadmeStrip} from './writeReadmeStrip';
@@ -67,25 +67,21 @@ try {
       ]);
     }
   }
+  if (options.checksCoverage) {
+    registeredScreens
+      .filter(
+        name => screenPattern.test(name) && !capturedScreens.includes(name),
+      )
+      .forEach(name =>
+        recorder.addProblems([`never captured: ${name}`], 'visits.ts'),
+      );
+  }
   if (options.writesStrip) {
     await writeReadmeStrip(environment.browser);
   }
 } finally {
+  recorder.printReport();
   await environment.close();
 }
 
-if (options.checksCoverage) {
-  registeredScreens
-    .filter(name => screenPattern.test(name) && !capturedScreens.includes(name))
-    .forEach(name =>
-      recorder.addProblems([`never captured: ${name}`], 'visits.ts'),
-    );
-}
-for (const [problem, locations] of recorder.problems) {
-  const examples = [...locations].slice(0, 3).join(', ');
-  console.error(`${problem}\n    ${locations.size} × (${examples})`);
-}
-console.log(
-  `${recorder.pictureCount} pictures in ${OUTPUT_DIRECTORY}, ${recorder.problems.size} problems.`,
-);
 process.exitCode = recorder.problems.size > 0 ? 1 : 0;

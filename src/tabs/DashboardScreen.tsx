@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import {routes} from '@hallkeep/contract';
 import type {DashboardPeriod} from '@hallkeep/contract';
-import {Chips} from '../components/common';
+import {Chips, Section} from '../components/common';
 import type {Option} from '../components/common';
 import {ChartSection} from '../components/dashboard/ChartSection';
 import {ChecklistSection} from '../components/dashboard/ChecklistSection';
@@ -50,13 +50,18 @@ export function DashboardScreen() {
         const kpis = getKpis(figures, workspace).filter(({permission}) =>
           workspace.can(permission),
         );
+        const activityKpis = kpis.filter(({compact}) => compact);
         return (
           <>
             <KpiSection kpis={kpis.filter(({compact}) => !compact)} />
             <ChecklistSection checklist={figures.checklist} />
             <ChartSection series={figures.series} />
-            <KpiSection kpis={kpis.filter(({compact}) => compact)} />
             {overview && <NeedsSection overview={overview} />}
+            {activityKpis.length > 0 && (
+              <Section title="Activity">
+                <KpiSection kpis={activityKpis} />
+              </Section>
+            )}
             <BestSellersSection items={bestSellers?.items} />
           </>
         );

@@ -233,12 +233,13 @@ describe('listing', async () => {
 
 test('the overview counts a document only when the caller signs next', async () => {
   const signingOffice = await server.openOffice('business');
-  const {owner} = signingOffice;
+  const {email} = signingOffice.owner;
   const [otherEmail] = createSignerEmails(1);
-  await createSentDocument(signingOffice, {emails: [owner.email, otherEmail]});
-  await createSentDocument(signingOffice, {emails: [otherEmail, owner.email]});
+  await createSentDocument(signingOffice, {emails: [email, otherEmail]});
+  await createSentDocument(signingOffice, {emails: [otherEmail, email]});
 
-  expect((await owner.get('/overview')).documentsAwaitingSignature).toBe(1);
+  const overview = await signingOffice.owner.get('/overview');
+  expect(overview.documentsAwaitingSignature).toBe(1);
 });
 
 describe('a member', async () => {

@@ -22,7 +22,10 @@ export function BalanceCard({debtorId: id}: {debtorId: string}) {
       status={
         isInArrears
           ? {label: 'In arrears', tone: 'red'}
-          : {label: 'Paid up', tone: 'green'}
+          : {
+              label: balanceMinor > 0 ? 'None overdue' : 'Paid up',
+              tone: 'green',
+            }
       }>
       <Facts
         of={{

@@ -5,12 +5,10 @@ import {KpiCard, TwoColumns} from '../common';
 export function KpiSection({kpis}: {kpis: DashboardKpi[]}) {
   const open = useOpen();
   return (
-    kpis.length > 0 && (
-      <TwoColumns>
-        {kpis.map(kpi => (
-          <KpiCard key={kpi.icon} {...kpi} onPress={() => open(kpi.to)} />
-        ))}
-      </TwoColumns>
-    )
+    <TwoColumns>
+      {kpis.map(kpi => (
+        <KpiCard key={kpi.icon} {...kpi} onPress={() => open(kpi.to)} />
+      ))}
+    </TwoColumns>
   );
 }

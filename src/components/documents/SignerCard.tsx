@@ -25,11 +25,13 @@ export function SignerCard({document, signer}: Props) {
   const status = getSignerStatus(document, signer);
   const viewDetail = viewedAt ? `Viewed ${instant(viewedAt)}` : 'Not viewed';
   const activity = signedAt ? instant(signedAt) : viewDetail;
+  // A member is not sent the other signers' addresses.
+  const showsEmail = email !== null && email !== displayName;
   return (
     <RowCard
       leading={<Avatar name={displayName} />}
       title={displayName}
-      details={[email === displayName ? activity : `${email}\n${activity}`]}
+      details={[showsEmail ? `${email}\n${activity}` : activity]}
       status={signerStatusPills[status]}>
       {canManage && canReplaceLink(document, signer) && (
         <ButtonRow>

@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {MAX_IMAGE_MEGABYTES} from '@hallkeep/contract';
+import {useIsOffline} from '../../store/hooks';
 import {useFormField} from '../../utils/forms/useFormField';
 import {Button, Icon, StoredImage, Touchable} from '../common';
 import {FieldFrame} from './FieldFrame';
@@ -17,6 +18,7 @@ export function ImageField({name, maxCount = 1, ...frame}: Props) {
   const {pickAndUpload, progress, errorMessage} = useImageUpload(batchUrls =>
     setUrls([...urls, ...batchUrls]),
   );
+  const isOffline = useIsOffline();
   const isUploading = progress !== undefined;
   const {value, error, setValue} = useFormField<string | string[]>(
     name,
@@ -67,7 +69,7 @@ export function ImageField({name, maxCount = 1, ...frame}: Props) {
               look="outline"
               icon="camera-outline"
               label="Take a photo"
-              disabled={isUploading}
+              disabled={isOffline || isUploading}
               onPress={() => pickAndUpload('camera', 1)}
             />
           </>

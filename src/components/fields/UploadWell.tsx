@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {useIsOffline} from '../../store/hooks';
 import {Icon, ProgressBar, Text, Touchable} from '../common';
 import type {IconName} from '../common';
 
@@ -20,11 +21,12 @@ export function UploadWell({
   progress,
   onPress,
 }: Props) {
+  const isOffline = useIsOffline();
   const note = error ?? hint;
   return (
     <View className="gap-2">
       <Touchable
-        disabled={progress !== undefined}
+        disabled={isOffline || progress !== undefined}
         onPress={() => onPress()}
         className={`items-center gap-1 rounded-card border-2 border-dashed bg-lavender-10 p-5 ${error ? 'border-red' : 'border-lavender'}`}>
         <Icon name={icon} size={32} tone="purple" />
