@@ -3,6 +3,8 @@ create table billing_runs (
   kind text not null check (kind in ('units', 'fee_schedule', 'late_charges')),
   period text not null,
   fee_type text not null,
+  -- Equals `issued_on` of each of the run's invoices.
+  issued_on date not null,
   due_date date not null,
   amount_minor bigint,
   -- A decimal string in major units, kept exactly as it was sent.
@@ -22,6 +24,7 @@ create table billing_runs (
 );
 create index on billing_runs (workspace_id, fee_schedule_id, id)
   where fee_schedule_id is not null;
+create index on billing_runs (workspace_id, issued_on);
 call keep_history('billing_runs');
 
 create table invoices (
@@ -64,6 +67,7 @@ create index on invoices (workspace_id, status, sort_key);
 create index on invoices (workspace_id, billing_run_id, sort_key)
   where billing_run_id is not null;
 create index on invoices (workspace_id, issued_on, sort_key) include (amount_minor, status);
+create index on invoices (workspace_id, issued_on) where billing_run_id is null;
 create index on invoices (workspace_id, debtor_id, period);
 create index open_invoices on invoices (workspace_id, due_date, number)
   include (amount_minor, paid_minor) where status in ('unpaid', 'partial');

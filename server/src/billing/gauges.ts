@@ -1,6 +1,9 @@
+import {sql} from 'kysely';
 import {countRows, rowsOf, sumOf} from '../dashboard/Gauges';
 import type {Gauges} from '../dashboard/Gauges';
 import {onDays} from '../platform/database/filters';
+import type {DayRange} from '../platform/database/filters';
+import type {WorkspaceScope} from '../platform/scopes';
 import {
   isNotVoid,
   isOpenInvoice,
@@ -10,15 +13,24 @@ import {
 import {queryInvoices} from './invoiceQueries';
 import {queryCollections} from './paymentQueries';
 
+/** Reads each run's stored total instead of its invoices. */
+function selectBilledTotal(scope: WorkspaceScope, days: DayRange) {
+  const isIssued = onDays('issuedOn', days);
+  const runTotal = sumOf('totalMinor')(scope, 'billingRuns', isIssued);
+  const singleInvoiceTotal = sumOf('amountMinor')(
+    scope,
+    'invoices',
+    sql`billing_run_id is null`,
+    isNotVoid,
+    isIssued,
+  );
+  return sql`select coalesce((${runTotal}), 0) + coalesce((${singleInvoiceTotal}), 0)`;
+}
+
 export const billingGauges: Gauges = {
   permission: 'invoices:read',
   figures: (scope, days) => ({
-    billedMinor: sumOf('amountMinor')(
-      scope,
-      'invoices',
-      isNotVoid,
-      onDays('issuedOn', days),
-    ),
+    billedMinor: selectBilledTotal(scope, days),
   }),
   daily: (scope, days) => ({
     collectedMinor: queryCollections(scope, days).select([

@@ -76,7 +76,7 @@ export async function executeBillingRun(
     return {...summary, firstCharges};
   }
 
-  const run = await billingRuns.insert(tx, summary);
+  const run = await billingRuns.insert(tx, {...summary, issuedOn: tx.today});
   const {id: billingRunId, period, feeType, dueDate, feeScheduleId} = run;
   await createInvoices(
     tx,

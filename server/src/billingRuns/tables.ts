@@ -3,6 +3,7 @@ import type {TenantRecord} from '../platform/database/tables';
 
 declare module '../platform/database/tables' {
   interface Tables {
-    billingRuns: TenantRecord & Omit<BillingRunDetail, keyof TenantRecord>;
+    billingRuns: TenantRecord &
+      Omit<BillingRunDetail, keyof TenantRecord> & {issuedOn: string};
   }
 }

@@ -17,6 +17,14 @@ function buildRows({fields, rows}: pg.QueryArrayResult) {
   });
 }
 
+// With the promise form of `query`, every result survives until a major garbage collection.
+const runQuery = (client: pg.PoolClient, config: pg.QueryArrayConfig) =>
+  new Promise<pg.QueryArrayResult>((resolve, reject) =>
+    client.query(config, (error, result) =>
+      error ? reject(error) : resolve(result),
+    ),
+  );
+
 function wrapClient(client: pg.PoolClient): PostgresPoolClient {
   const statementNames = new Map<string, string>();
 
@@ -29,7 +37,12 @@ function wrapClient(client: pg.PoolClient): PostgresPoolClient {
 
   async function query(text: string, values: unknown[]) {
     const name = getStatementName(text, values);
-    const result = await client.query({name, text, values, rowMode: 'array'});
+    const result = await runQuery(client, {
+      name,
+      text,
+      values,
+      rowMode: 'array',
+    });
     const {command, rowCount} = result;
     return {command, rowCount, rows: buildRows(result)};
   }
