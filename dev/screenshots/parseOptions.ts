@@ -32,10 +32,11 @@ export function parseOptions() {
       'reuse-data': {type: 'boolean', default: false},
     },
   });
+  const selectedModules = parseChoices(values.module, modules);
   const selectedRoles = parseChoices(values.role, [...roles, 'public']);
   const selectedStates = parseChoices(values.state, states);
   return {
-    modules: parseChoices(values.module, modules),
+    modules: selectedModules,
     roles: selectedRoles,
     states: selectedStates,
     widths: parseChoices<number>(values.width, widths),
@@ -45,7 +46,7 @@ export function parseOptions() {
     writesStrip: values.strip,
     // The owners of the demo workspaces can reach every screen.
     checksCoverage:
-      !values.module &&
+      selectedModules.length === modules.length &&
       selectedRoles.includes('owner') &&
       selectedStates.includes('full'),
   };
