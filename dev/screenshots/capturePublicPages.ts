@@ -36,30 +36,30 @@ export async function capturePublicPages(
 ) {
   const tracked = await openPage(environment.browser);
   const {page} = tracked;
-  async function capture(name: string) {
+  async function capturePage(name: string) {
     await tracked.waitUntilSettled();
     await recorder.capture(tracked, `public/${name}`);
   }
 
   await page.goto(environment.appUrl);
   await findButton(page, 'Send code').waitFor();
-  await capture('SignIn');
+  await capturePage('SignIn');
   await requestCode(environment, page, NEW_USER_EMAIL);
-  await capture('Code');
+  await capturePage('Code');
   await enterCode(environment, page, NEW_USER_EMAIL);
-  await capture('FirstWorkspace');
+  await capturePage('FirstWorkspace');
 
   await page.goto(`${environment.apiUrl}/check`);
-  await capture('CheckPdf');
+  await capturePage('CheckPdf');
   await page.goto(await createSigningUrl(cast, 'manager', 'completed'));
-  await capture('Signing-completed');
+  await capturePage('Signing-completed');
   await page.goto(await createSigningUrl(cast, 'owner', 'pending'));
   await page.locator('.page', {hasText: 'Terms'}).waitFor();
-  await capture('Signing-waiting');
+  await capturePage('Signing-waiting');
   await page.goto(await createSigningUrl(cast, 'owner', 'signed'));
   await page.locator('.page', {hasText: 'Terms'}).waitFor();
-  await capture('Signing');
+  await capturePage('Signing');
   await findButton(page, 'Sign here').click();
-  await capture('Signing-signature');
+  await capturePage('Signing-signature');
   await page.close();
 }

@@ -36,7 +36,7 @@ async function queueApproval() {
   return app;
 }
 
-async function reconnect(api) {
+async function restoreConnection(api) {
   api.isDown = false;
   await settle(3000);
   await settle();
@@ -90,7 +90,7 @@ describe('the decision queue', () => {
     const app = await queueApproval();
     await tap('Check out');
     await restartApp(app);
-    await reconnect(app.api);
+    await restoreConnection(app.api);
     expect(getSentDecisions(app.api)).toMatchObject([
       {from: 'expected', status: 'approved'},
       {from: 'approved', status: 'checked_out'},
@@ -121,7 +121,7 @@ describe('the decision queue', () => {
       status: 409,
       message: 'Mira Tan was already rejected by Rosa Diaz.',
     });
-    await reconnect(app.api);
+    await restoreConnection(app.api);
     await restartApp(app);
     expect(screen.getByText(/already rejected by Rosa Diaz/)).toBeOnTheScreen();
   });
@@ -129,7 +129,7 @@ describe('the decision queue', () => {
   test('survives an expired sign-in', async () => {
     const {api} = await queueApproval();
     api.failOnce(routes.setVisitorStatus, signedOut().failure);
-    await reconnect(api);
+    await restoreConnection(api);
     await signIn(api);
     expect(getSentDecisions(api)).toHaveLength(2);
   });
@@ -153,7 +153,7 @@ describe('the decision queue', () => {
   test('is sent only as the user who decided', async () => {
     const {api} = await queueApproval();
     await signOut();
-    await reconnect(api);
+    await restoreConnection(api);
     await signIn(api, {id: 'another-guard'});
     await signOut();
     expect(getSentDecisions(api)).toEqual([]);

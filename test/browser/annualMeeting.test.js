@@ -78,7 +78,7 @@ async function sendMinutes(phone) {
 
 async function signMinutes({email}, name) {
   const signingPage = await openMailedLink(browserTest, email);
-  await signingPage.press('Sign');
+  await signingPage.pressButton('Sign');
   await signingPage.page.getByLabel('Type').check();
   await submitSignature(signingPage, name);
   await signingPage.sees(/You have signed|Everyone has signed/);

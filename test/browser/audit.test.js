@@ -2,7 +2,7 @@ import {test} from 'vitest';
 import {createInvoiceFixture, payInvoice} from '../support/billing';
 import {expect, startBrowserTest} from '../support/browser';
 import {openPublicPage} from '../support/publicPage';
-import {tamper} from '../support/seals';
+import {tamperWithLog} from '../support/seals';
 
 const environment = await startBrowserTest();
 const {server, openPhone} = environment;
@@ -13,9 +13,9 @@ async function createPaidOffice() {
   const office = await createInvoiceFixture(server);
   await office.owner.account.patch('/me', {displayName: 'Ana Lim'});
   await payInvoice(office.owner, office.invoice, 4000);
-  const verify = () => office.owner.get('/audit/verify');
-  await expect.poll(verify).toMatchObject({unsealedEntries: 0});
-  return {...office, head: (await verify()).head};
+  const verifyHistory = () => office.owner.get('/audit/verify');
+  await expect.poll(verifyHistory).toMatchObject({unsealedEntries: 0});
+  return {...office, head: (await verifyHistory()).head};
 }
 
 async function openMenuRow(user, office, label, size) {
@@ -36,7 +36,7 @@ test('Verify history shows the entry that was changed', async () => {
   await phone.sees('History is intact');
   await phone.screenshot('history-intact');
 
-  await tamper(
+  await tamperWithLog(
     server,
     `update audit_entries set ip = null where workspace_id = '${office.id}' and entity = 'payments'`,
   );

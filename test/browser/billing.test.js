@@ -9,16 +9,9 @@ import {
 } from '../support/billing';
 import {expect, startBrowserTest} from '../support/browser';
 
-const {server, openPhone} = await startBrowserTest();
+const {server, openPhone, openTile} = await startBrowserTest();
 
 const FUTURE_DUE_DATE = {dueDate: '2099-01-01'};
-
-async function openTile(office, tileLabel, viewport) {
-  const phone = await openPhone(office.owner, office, viewport);
-  await phone.openTab(office.module === 'org' ? 'Organisation' : 'Property');
-  await phone.tap(tileLabel);
-  return phone;
-}
 
 async function submitPayment(phone, amount) {
   await phone.tap('Record payment');
@@ -150,7 +143,9 @@ test('a run by area names the unit without an area', async () => {
   const office = await server.openOffice('property');
   await createUnit(office.owner, {label: 'A-1', areaSqm: 82.5});
   await createUnit(office.owner, {label: 'Kiosk'});
-  const phone = await openTile(office, 'Billing runs', {width: 320});
+  const phone = await openTile(office, 'Billing runs', {
+    viewport: {width: 320},
+  });
   await phone.tap('Run billing');
   await phone.tap('Preview');
   await phone.sees('Enter an amount.');

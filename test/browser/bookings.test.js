@@ -3,7 +3,7 @@ import {formatDayAs, shiftDay} from '@hallkeep/contract';
 import {expect, startBrowserTest} from '../support/browser';
 import {addFacility, buildInterval} from '../support/facilities';
 
-const {server, openPhone} = await startBrowserTest();
+const {server, openPhone, openTile} = await startBrowserTest();
 
 /** A court of capacity 1 with tomorrow's 10:00–11:00 taken by `bookedBy`: owner or resident. */
 async function createFixture(bookedBy) {
@@ -21,13 +21,6 @@ async function createFixture(bookedBy) {
     ...buildInterval(office, '10:00-11:00'),
   });
   return office;
-}
-
-async function openTile(office, label, viewport) {
-  const phone = await openPhone(office.owner, office, viewport);
-  await phone.openTab('Property');
-  await phone.tap(label);
-  return phone;
 }
 
 const selectTomorrow = (phone, office) =>
@@ -55,7 +48,9 @@ test('Overlapping booking', async () => {
 
 test('a manager adds a facility and books a slot for a resident', async () => {
   const office = await createFixture('resident');
-  const phone = await openTile(office, 'Facilities', {width: 320, height: 640});
+  const phone = await openTile(office, 'Facilities', {
+    viewport: {width: 320, height: 640},
+  });
   await phone.tap('Add a facility');
   await phone.fill('Name', 'Barbecue pits');
   await phone.fill('Capacity', '3');
@@ -96,7 +91,9 @@ test("the office moves a booking found on the unit's page", async () => {
 
 test('a closure cancels bookings only once the manager agrees', async () => {
   const office = await createFixture('owner');
-  const phone = await openTile(office, 'Facilities', {width: 320, height: 640});
+  const phone = await openTile(office, 'Facilities', {
+    viewport: {width: 320, height: 640},
+  });
   await phone.tap('Tennis court');
   await selectTomorrow(phone, office);
   await phone.tap('Add closure');

@@ -3,16 +3,9 @@ import {expect, startBrowserTest} from '../support/browser';
 import {createShop} from '../support/business';
 import {PNG_BYTES} from '../support/images';
 
-const {server, openPhone} = await startBrowserTest();
+const {server, openPhone, openTile} = await startBrowserTest();
 
 const SMALL_PHONE = {width: 320, height: 640};
-
-async function openTile(shop, tile, {user = shop.owner, viewport} = {}) {
-  const phone = await openPhone(user, shop, viewport);
-  await phone.openTab('Business');
-  await phone.tap(tile);
-  return phone;
-}
 
 test('Points and tier', async () => {
   const shop = await createShop(server);

@@ -90,7 +90,7 @@ test('Ordered signing', async () => {
     'Tenancy agreement',
   );
   await first.screenshot('signing-page');
-  await first.press('Sign here');
+  await first.pressButton('Sign here');
   await dragAcross(first.page.getByLabel('Draw your signature'), [
     [0.1, 0.8],
     [0.25, 0.2],
@@ -108,7 +108,7 @@ test('Ordered signing', async () => {
   expect(await getStatus()).toBe('signed');
 
   await second.page.reload();
-  await second.press('Sign');
+  await second.pressButton('Sign');
   await second.page.getByLabel('Type').check();
   await second.screenshot('signing-desktop');
   await submitSignature(second, 'Łucja Nguyễn 陈');
@@ -196,10 +196,10 @@ test('a signer declines with a reason', async () => {
   const [email] = createSignerEmails(1);
   const path = await sendDocument(office, [email]);
   const signer = await openMailedLink(browserTest, email, SMALL_PHONE);
-  await signer.press('Decline');
+  await signer.pressButton('Decline');
   await signer.page.getByLabel('Reason').fill('The rent is wrong');
   await signer.screenshot('signing-decline-320');
-  await signer.press('Decline document');
+  await signer.pressButton('Decline document');
   await signer.sees('This document was cancelled');
   expect((await office.owner.list(`${path}/trail`)).at(-1).reason).toBe(
     'The rent is wrong',
@@ -210,7 +210,7 @@ test('an empty drawing is not accepted as a signature', async () => {
   const [email] = createSignerEmails(1);
   await sendDocument(await server.openOffice('property'), [email]);
   const signer = await openMailedLink(browserTest, email, SMALL_PHONE);
-  await signer.press('Sign');
+  await signer.pressButton('Sign');
   await submitSignature(signer, 'Mira Tan');
   await signer.sees('Draw your signature in the box');
   await signer.screenshot('signing-empty-320');
@@ -228,16 +228,16 @@ test('the check page tells a completed PDF from an altered one by hash alone', a
   const {rawPayload} = await office.owner.raw('GET', `${path}/completed.pdf`);
 
   const {page, sees, screenshot} = await openPublicPage(browserTest, '/check');
-  const choose = bytes =>
+  const selectPdf = bytes =>
     page.getByLabel('Choose a PDF').setInputFiles(toUpload('Lease.pdf', bytes));
   const [request] = await Promise.all([
     page.waitForRequest('**/check/document'),
-    choose(rawPayload),
+    selectPdf(rawPayload),
   ]);
   expect(request.postDataJSON()).toEqual({hash: completedHash});
   await sees('Lease.pdf is unaltered');
   await screenshot('check-page');
 
-  await choose(Buffer.concat([rawPayload, Buffer.from('\n')]));
+  await selectPdf(Buffer.concat([rawPayload, Buffer.from('\n')]));
   await sees('does not match any document');
 });

@@ -3,7 +3,7 @@ import {formatMoney, shiftDay, toMajor} from '@hallkeep/contract';
 import {createInvoiceFixture} from '../support/billing';
 import {expect, startBrowserTest} from '../support/browser';
 
-const {server, openPhone} = await startBrowserTest();
+const {server, openPhone, openTile} = await startBrowserTest();
 
 const NARROW_VIEWPORT = {width: 320, height: 640};
 
@@ -150,9 +150,7 @@ test('a column, a date order and a problem row are settled before importing', as
 
 test('an unmatched credit is matched by hand and confirmed', async () => {
   const office = await createInvoiceFixture(server);
-  const phone = await openPhone(office.owner, office, NARROW_VIEWPORT);
-  await phone.openTab('Property');
-  await phone.tap('Bank');
+  const phone = await openTile(office, 'Bank', {viewport: NARROW_VIEWPORT});
   await chooseFile(phone, 'Statement.csv', [
     'Date,Description,Amount',
     `${office.today()},CASH DEPOSIT AT HARBOUR ROAD BRANCH MACHINE 0042,75.00`,

@@ -2,7 +2,7 @@ import {test} from 'vitest';
 import {expect, startBrowserTest} from '../support/browser';
 import {PNG_BYTES} from '../support/images';
 
-const {server, openPhone} = await startBrowserTest();
+const {server, openPhone, openTile} = await startBrowserTest();
 
 const SMALL_PHONE = {width: 320, height: 640};
 
@@ -19,9 +19,7 @@ test('an announcement goes from a draft to the wall and to one block’s mail', 
   const residentPhone = await openPhone(resident, office, SMALL_PHONE);
   await residentPhone.sees('Nothing posted yet');
 
-  const phone = await openPhone(office.owner, office);
-  await phone.openTab('Property');
-  await phone.tap('Announcements');
+  const phone = await openTile(office, 'Announcements');
   await phone.tap('Write a post');
   await phone.fill('Title', 'Water shut-off on Friday');
   await phone.fill('Text', 'Block A has no water from 10:00 to 14:00.');
@@ -57,9 +55,7 @@ test('an announcement goes from a draft to the wall and to one block’s mail', 
 test('a resident and the office exchange messages live', async () => {
   const office = await server.openOffice('property');
   const resident = await office.hire('member', {name: 'Mira Tan'});
-  const phone = await openPhone(office.owner, office);
-  await phone.openTab('Property');
-  await phone.tap('Messages');
+  const phone = await openTile(office, 'Messages');
   await phone.sees('No messages yet');
 
   const residentPhone = await openPhone(resident, office, SMALL_PHONE);

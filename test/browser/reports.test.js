@@ -11,20 +11,13 @@ import {
 import {expect, startBrowserTest} from '../support/browser';
 import {readPdfText} from '../support/pdfs';
 
-const {server, openPhone} = await startBrowserTest();
-
-async function openPropertyTile(office, tileLabel, user = office.owner) {
-  const phone = await openPhone(user, office);
-  await phone.openTab('Property');
-  await phone.tap(tileLabel);
-  return phone;
-}
+const {server, openPhone, openTile} = await startBrowserTest();
 
 test('a report and its export follow the chosen dates', async () => {
   const office = await createInvoiceFixture(server);
   const paidAt = shiftDay(office.today(), -60);
   await payInvoice(office.owner, office.invoice, 4000, {paidAt});
-  const phone = await openPropertyTile(office, 'Reports');
+  const phone = await openTile(office, 'Reports');
   await phone.tap('Collections');
   await phone.sees('Nothing to show');
   await phone.pickDate('From', paidAt);
@@ -35,10 +28,7 @@ test('a report and its export follow the chosen dates', async () => {
 });
 
 test('aged debt leads to a debtor’s statement as a PDF', async () => {
-  const phone = await openPropertyTile(
-    await createInvoiceFixture(server),
-    'Reports',
-  );
+  const phone = await openTile(await createInvoiceFixture(server), 'Reports');
   await phone.tap('Aged debt');
   await phone.tap('A-1');
   await phone.tap('Statement as PDF');
@@ -51,7 +41,7 @@ test('a list exports the rows of its chosen filter', async () => {
   const office = await createInvoiceFixture(server);
   await createInvoice(office.owner, {unitId: office.unit.id});
   await payInvoice(office.owner, office.invoice, 4000);
-  const phone = await openPropertyTile(office, 'Invoices');
+  const phone = await openTile(office, 'Invoices');
   await phone.tap('Partial');
   const csv = String(await phone.download('Export as CSV'));
   expect(csv.match(/INV-\d+/g)).toEqual(['INV-000001']);
@@ -59,11 +49,9 @@ test('a list exports the rows of its chosen filter', async () => {
 
 test('staff are offered no export', async () => {
   const office = await createInvoiceFixture(server);
-  const phone = await openPropertyTile(
-    office,
-    'Invoices',
-    await office.hire('staff'),
-  );
+  const phone = await openTile(office, 'Invoices', {
+    user: await office.hire('staff'),
+  });
   await phone.sees('A-1');
   await expect(phone.control('Export as CSV')).toHaveCount(0);
 });
@@ -74,7 +62,7 @@ test('a billing run is mailed', async () => {
   const [{id: unitId}] = await createUnits(office.owner, ['A-1', 'A-2']);
   await office.owner.post('/people', {name: 'Mira Tan', email, unitId});
   await runBilling(office.owner);
-  const phone = await openPropertyTile(office, 'Billing runs');
+  const phone = await openTile(office, 'Billing runs');
   await phone.tap('Maintenance');
   await phone.confirm('Mail all invoices', 'Mail every invoice of this run?');
   await phone.sees('Sending 1 e-mail. There is no e-mail address for:');

@@ -2,7 +2,7 @@ import {describe, expect, test} from 'vitest';
 import {can, rolesIn} from '@hallkeep/contract';
 
 // This table restates the access policy on purpose: do not derive it from matrix.ts.
-// F everything, W daily work, R read, S own records, - nothing, x no such role.
+// Access levels: F full, W work, R read-only, S own records, - none, x no such role.
 const ROLES = ['owner', 'manager', 'staff', 'guard', 'committee', 'member'];
 
 const SHARED_ROWS = [

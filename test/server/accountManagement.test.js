@@ -65,8 +65,8 @@ describe('signed-in devices', () => {
 
   test('another user cannot end one', async () => {
     const {tokens, path} = await createTwoDeviceUser();
-    const stranger = await server.signIn();
-    await expect(stranger.delete(path)).rejects.toMatchObject({status: 404});
+    const otherUser = await server.signIn();
+    await expect(otherUser.delete(path)).rejects.toMatchObject({status: 404});
     expect(await getAccessStatus(tokens)).toBe(200);
   });
 

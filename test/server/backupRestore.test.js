@@ -8,7 +8,7 @@ import {createDatabase, databaseUrl} from '../../dev/server/databases';
 import {bundleForNode} from '../../server/buildAssets';
 import {createInvoice, payInvoice} from '../support/billing';
 import {PNG_BYTES, uploadImageAs} from '../support/images';
-import {createSealedOffice, tamper} from '../support/seals';
+import {createSealedOffice, tamperWithLog} from '../support/seals';
 import {startTestServer} from '../support/testServer';
 import {unique} from '../support/unique';
 
@@ -104,7 +104,7 @@ describe('the verify command', () => {
 
   test('exits with 1 and names a changed entry', async () => {
     const {id, entryId} = await createSealedOffice(original);
-    await tamper(
+    await tamperWithLog(
       original,
       `update audit_entries set ip = null where id = ${entryId}`,
     );

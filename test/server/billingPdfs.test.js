@@ -3,6 +3,7 @@ import {
   REASON,
   createInvoice,
   createInvoiceFixture,
+  createResident,
   createUnits,
   payInvoice,
   reversePayment,
@@ -12,7 +13,6 @@ import {
 import {downloadBytes} from '../support/exports';
 import {readPdfText} from '../support/pdfs';
 import {race, startTestServer} from '../support/testServer';
-import {unique} from '../support/unique';
 
 const server = await startTestServer();
 
@@ -26,14 +26,6 @@ async function readMailedPdfs(email) {
     .flatMap(mail => mail.attachments ?? []);
   return Promise.all(attachments.map(({content}) => readPdfText(content)));
 }
-
-const createResident = (owner, unit, fields) =>
-  owner.post('/people', {
-    name: 'Mira Tan',
-    email: `${unique('mira')}@example.com`,
-    unitId: unit.id,
-    ...fields,
-  });
 
 const backdateInvoice = (invoice, day) =>
   server.sql(

@@ -3,11 +3,11 @@ import {shiftDay} from '@hallkeep/contract';
 import {
   createInvoice,
   createInvoiceFixture,
+  createResident,
   createUnit,
   payInvoice,
 } from '../support/billing';
 import {NOW, race, startTestServer} from '../support/testServer';
-import {unique} from '../support/unique';
 
 const server = await startTestServer();
 beforeEach(() => server.clock.set(NOW));
@@ -16,14 +16,6 @@ const getDueDate = daysOverdue => shiftDay('2025-05-18', -daysOverdue);
 
 const remindInvoice = (user, invoice) =>
   user.post(`/invoices/${invoice.id}/reminders`);
-
-const createResident = (user, unit, fields) =>
-  user.post('/people', {
-    name: 'Mira Tan',
-    email: `${unique('resident')}@example.com`,
-    unitId: unit.id,
-    ...fields,
-  });
 
 /** An invoice that is 45 days overdue, and a resident of its unit. */
 async function createOverdueFixture(residentFields) {

@@ -103,7 +103,7 @@ describe('uploading', () => {
 });
 
 describe('editing a draft', () => {
-  test('placing fields leaves it drafted and editable, and mails nobody', async () => {
+  test('placing fields leaves it drafted and editable', async () => {
     const draft = await createDraft(owner);
     await server.runJobs();
     expect(await patchDraft(draft, {title: 'Renewal'})).toMatchObject({
@@ -111,6 +111,12 @@ describe('editing a draft', () => {
       title: 'Renewal',
       fields: draft.fields,
     });
+  });
+
+  test('placing fields mails nobody', async () => {
+    const draft = await createDraft(owner);
+    await patchDraft(draft, {title: 'Renewal'});
+    await server.runJobs();
     expect(server.mailbox.to(draft.signers[0].email)).toEqual([]);
   });
 

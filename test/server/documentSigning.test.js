@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
+import {listAlertKinds} from '../support/alerts';
 import {
   createCompletedDocument,
   createDraft,
@@ -22,11 +23,6 @@ const getStatus = async path => (await owner.get(path)).status;
 const listTrailActions = async path =>
   (await owner.list(`${path}/trail`)).map(({action}) => action);
 const listSubjects = email => mailbox.to(email).map(({subject}) => subject);
-const listAlertKinds = async (user, documentId) =>
-  (await user.account.list('/alerts'))
-    .filter(({entityId}) => entityId === documentId)
-    .map(({kind}) => kind);
-
 describe('signing', () => {
   test('signer 2 cannot sign first', async () => {
     const {links} = await sendToTwoSigners();
@@ -120,7 +116,7 @@ describe('signing', () => {
 });
 
 describe('opening a link', () => {
-  test('records one view for repeated loads, and neither signs nor spends it', async () => {
+  test('records one view and no signature for repeated loads', async () => {
     const {links, path} = await createSentDocument(office);
     await race(3, () => anonymous.get(links[0]));
     expect(await owner.get(path)).toMatchObject({
@@ -128,6 +124,11 @@ describe('opening a link', () => {
       signers: [{viewedAt: NOW, signedAt: null}],
     });
     expect(await listTrailActions(path)).toEqual(['create', 'sent', 'viewed']);
+  });
+
+  test('still accepts a signature after repeated loads', async () => {
+    const {links} = await createSentDocument(office);
+    await race(3, () => anonymous.get(links[0]));
     expect(await signByLink(server, links[0])).toEqual({status: 'signed'});
   });
 
@@ -239,10 +240,10 @@ describe('cancelling', () => {
 
   test.each(['signature', 'seal'])(
     'in a race with the last %s ends in one consistent state',
-    async rival => {
+    async concurrentStep => {
       const {path, links, emails} = await createSentDocument(office);
       const signing = race(1, () => signByLink(server, links[0]));
-      if (rival === 'seal') {
+      if (concurrentStep === 'seal') {
         await signing;
       }
       await Promise.all([

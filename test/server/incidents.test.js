@@ -1,5 +1,6 @@
 import {describe, expect, test} from 'vitest';
 import {incidentStatuses} from '@hallkeep/contract';
+import {listAlertKinds} from '../support/alerts';
 import {listenAs} from '../support/eventStream';
 import {hireCaller} from '../support/staffedOffice';
 import {race, startTestServer} from '../support/testServer';
@@ -29,11 +30,6 @@ const addComment = ({id}, overrides) =>
   });
 const listIds = async (user, query) =>
   (await user.list('/incidents', query)).map(({id}) => id);
-const listAlertKinds = async (user, {id}) =>
-  (await user.account.list('/alerts'))
-    .filter(({entityId}) => entityId === id)
-    .map(({kind}) => kind)
-    .sort();
 
 async function advanceIncident(incident, status, user = owner) {
   const path = incidentStatuses.slice(1, incidentStatuses.indexOf(status) + 1);
@@ -243,20 +239,20 @@ describe('privacy', () => {
 describe('alerts', () => {
   test('a report alerts only the office', async () => {
     const incident = await reportIncident();
-    expect(await listAlertKinds(staff, incident)).toEqual([
+    expect(await listAlertKinds(staff, incident.id)).toEqual([
       'incident_reported',
     ]);
-    expect(await listAlertKinds(guard, incident)).toEqual([]);
-    expect(await listAlertKinds(neighbour, incident)).toEqual([]);
+    expect(await listAlertKinds(guard, incident.id)).toEqual([]);
+    expect(await listAlertKinds(neighbour, incident.id)).toEqual([]);
   });
 
   test('an assignment alerts the assignee and the reporter once each', async () => {
     const incident = await assignIncident(await reportIncident(), staff);
-    expect(await listAlertKinds(staff, incident)).toEqual([
+    expect(await listAlertKinds(staff, incident.id)).toEqual([
       'incident_assigned',
       'incident_reported',
     ]);
-    expect(await listAlertKinds(resident, incident)).toEqual([
+    expect(await listAlertKinds(resident, incident.id)).toEqual([
       'incident_updated',
     ]);
   });
@@ -322,10 +318,10 @@ describe('dashboard', () => {
 });
 
 test('the assignee list does not name a user who never accepted', async () => {
-  const outsider = await server.signIn();
-  await outsider.patch('/me', {displayName: 'Private Name'});
+  const nonMember = await server.signIn();
+  await nonMember.patch('/me', {displayName: 'Private Name'});
   const {id} = await owner.post('/memberships', {
-    email: outsider.email,
+    email: nonMember.email,
     role: 'staff',
   });
   await owner.patch(`/memberships/${id}`, {version: 1, status: 'suspended'});
@@ -355,7 +351,7 @@ test('correcting the resident hides the alerts of the previous one', async () =>
     version: incident.version,
     personId: neighbour.personId,
   });
-  expect(await listAlertKinds(resident, incident)).toEqual([]);
+  expect(await listAlertKinds(resident, incident.id)).toEqual([]);
 });
 
 describe('an incident in a list', () => {

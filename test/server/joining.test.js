@@ -7,11 +7,11 @@ async function createFixture(module = 'business') {
   const office = await server.openOffice(module);
   const {code} = await office.owner.post('/join-code');
   const consumer = await server.signIn();
-  const join = (typedCode = code) =>
+  const joinWorkspace = (typedCode = code) =>
     consumer.post('/join', {code: typedCode, name: 'Lena Ortiz'});
   const setStatus = ({id, version}, status) =>
     office.owner.patch(`/memberships/${id}`, {version, status});
-  return {...office, code, consumer, join, setStatus};
+  return {...office, code, consumer, joinWorkspace, setStatus};
 }
 
 test('a new workspace has no join code', async () => {
@@ -24,8 +24,8 @@ test.each([
   ['property', 'applied'],
   ['org', 'applied'],
 ])('joining a %s creates an %s membership', async (module, status) => {
-  const {join} = await createFixture(module);
-  expect(await join()).toMatchObject({
+  const {joinWorkspace} = await createFixture(module);
+  expect(await joinWorkspace()).toMatchObject({
     role: 'member',
     status,
     personName: 'Lena Ortiz',
@@ -33,14 +33,14 @@ test.each([
 });
 
 test('the code ignores case, spaces and hyphens', async () => {
-  const {id, code, join} = await createFixture();
+  const {id, code, joinWorkspace} = await createFixture();
   const typedCode = `${code.slice(0, 5)} - ${code.slice(5)}`.toLowerCase();
-  expect((await join(typedCode)).workspaceId).toBe(id);
+  expect((await joinWorkspace(typedCode)).workspaceId).toBe(id);
 });
 
 test('an applicant has access only after approval', async () => {
-  const {path, consumer, join, setStatus} = await createFixture('org');
-  const membership = await join();
+  const {path, consumer, joinWorkspace, setStatus} = await createFixture('org');
+  const membership = await joinWorkspace();
   await expect(consumer.get(path)).rejects.toMatchObject({status: 403});
   await setStatus(membership, 'active');
   expect(await consumer.list(`${path}/people`)).toMatchObject([
@@ -49,23 +49,23 @@ test('an applicant has access only after approval', async () => {
 });
 
 test('an application alerts the owner', async () => {
-  const {owner, join} = await createFixture('property');
-  const {id} = await join();
+  const {owner, joinWorkspace} = await createFixture('property');
+  const {id} = await joinWorkspace();
   expect(await owner.account.list('/alerts')).toMatchObject([
     {kind: 'member_waiting', entityId: id},
   ]);
 });
 
 test('joining never links a Person with the same e-mail address', async () => {
-  const {owner, consumer, join} = await createFixture();
+  const {owner, consumer, joinWorkspace} = await createFixture();
   const {email} = consumer;
   const relative = await owner.post('/people', {name: 'Lena Ortiz', email});
-  expect((await join()).personId).not.toBe(relative.id);
+  expect((await joinWorkspace()).personId).not.toBe(relative.id);
 });
 
 test('concurrent requests create one Person', async () => {
-  const {owner, join} = await createFixture();
-  await race(4, () => join());
+  const {owner, joinWorkspace} = await createFixture();
+  await race(4, () => joinWorkspace());
   expect(await owner.list('/people')).toHaveLength(1);
 });
 
@@ -73,18 +73,18 @@ test.each([
   ['replaced', 'post'],
   ['turned off', 'delete'],
 ])('a code that was %s is invalid', async (_, method) => {
-  const {owner, join} = await createFixture();
+  const {owner, joinWorkspace} = await createFixture();
   await owner[method]('/join-code');
-  expect(await server.refusal(join)).toMatchObject({
+  expect(await server.refusal(joinWorkspace)).toMatchObject({
     status: 400,
     fields: {code: 'That code is wrong or no longer in use.'},
   });
 });
 
 test('joining again does not lift a suspension', async () => {
-  const {join, setStatus} = await createFixture();
-  await setStatus(await join(), 'suspended');
-  expect(await server.refusal(join)).toMatchObject({status: 409});
+  const {joinWorkspace, setStatus} = await createFixture();
+  await setStatus(await joinWorkspace(), 'suspended');
+  expect(await server.refusal(joinWorkspace)).toMatchObject({status: 409});
 });
 
 test('a former manager rejoins as a member', async () => {
@@ -97,24 +97,24 @@ test('a former manager rejoins as a member', async () => {
 });
 
 test('ten wrong codes block the user, even for the right code', async () => {
-  const {join} = await createFixture();
-  await race(10, () => join('WRONG'));
-  expect(await server.refusal(join)).toMatchObject({
+  const {joinWorkspace} = await createFixture();
+  await race(10, () => joinWorkspace('WRONG'));
+  expect(await server.refusal(joinWorkspace)).toMatchObject({
     status: 429,
     retryAfterSeconds: 3600,
   });
 });
 
 test('an applicant can withdraw', async () => {
-  const {id, owner, consumer, join} = await createFixture('org');
-  await join();
+  const {id, owner, consumer, joinWorkspace} = await createFixture('org');
+  await joinWorkspace();
   await consumer.post(`/invitations/${id}`, {accept: false});
   expect(await owner.list('/people', {needsApproval: true})).toEqual([]);
 });
 
 test('an applicant cannot accept their own application', async () => {
-  const {id, consumer, join} = await createFixture('org');
-  await join();
+  const {id, consumer, joinWorkspace} = await createFixture('org');
+  await joinWorkspace();
   expect(
     await server.refusal(() =>
       consumer.post(`/invitations/${id}`, {accept: true}),
@@ -123,9 +123,9 @@ test('an applicant cannot accept their own application', async () => {
 });
 
 test('an applicant is not told the payment instructions', async () => {
-  const {owner, consumer, join} = await createFixture('org');
+  const {owner, consumer, joinWorkspace} = await createFixture('org');
   await owner.patch('', {version: 1, paymentInstructions: 'Account 1234'});
-  await join();
+  await joinWorkspace();
   expect(await consumer.list('/workspaces')).toMatchObject([
     {paymentInstructions: null},
   ]);

@@ -119,13 +119,18 @@ test.each(modules)('a %s exports its own lists and no others', async module => {
 
 describe('a refusal', async () => {
   const {owner} = await server.openOffice('property');
-  const neighbour = await createInvoiceFixture(server);
+  const otherWorkspace = await createInvoiceFixture(server);
 
   test.each([
     ['an unknown list', 'constructor', {}, 404],
     ['an invalid filter', 'invoices', {status: 'lost'}, 400],
     ['a nested list without its id', 'statement', {}, 400],
-    ['another workspace’s record', 'statement', {id: neighbour.unit.id}, 404],
+    [
+      'another workspace’s record',
+      'statement',
+      {id: otherWorkspace.unit.id},
+      404,
+    ],
   ])('of %s is not logged as an export', async (_, list, query, status) => {
     await expect(downloadCsv(owner, list, query)).rejects.toMatchObject({
       status,

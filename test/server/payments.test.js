@@ -12,6 +12,7 @@ import {
   reversePayment,
   voidInvoice,
 } from '../support/billing';
+import {sumField} from '../support/histories';
 import {holds} from '../support/properties';
 import {NOW, race, startTestServer} from '../support/testServer';
 
@@ -23,9 +24,6 @@ const payLumpSum = (user, debtor, amountMinor) =>
     amountMinor,
     method: 'transfer',
   });
-
-const sumField = (records, fieldName) =>
-  records.reduce((sum, record) => sum + record[fieldName], 0);
 
 test('the status goes from partial to paid', async () => {
   const {owner, invoice} = await createInvoiceFixture(server);

@@ -124,7 +124,7 @@ function createShopActions(shop, items, customers, voucher) {
     });
     orders.push(await shop.setOrderStatus(order, 'completed'));
   });
-  const join = async () => customers.push(await shop.createCustomer());
+  const addCustomer = async () => customers.push(await shop.createCustomer());
   const leave = applyToElement(customers, ({id, version}) =>
     shop.owner.patch(`/people/${id}`, {version, status: 'left'}),
   );
@@ -134,8 +134,8 @@ function createShopActions(shop, items, customers, voucher) {
     sell,
     redeem,
     applyToElement(orders, shop.refundOrder),
-    join,
-    join,
+    addCustomer,
+    addCustomer,
     leave,
   ];
 }

@@ -3,7 +3,7 @@ import {createSecrets} from '../../server/src/platform/secrets';
 import {getPrintableSeal} from '../../server/src/seals/sealCodes';
 import {verifyHistory} from '../../server/src/seals/verifyHistory';
 import {readIn} from '../../server/src/workspaces/enterWorkspace';
-import {createSealedOffice, tamper} from '../support/seals';
+import {createSealedOffice, tamperWithLog} from '../support/seals';
 import {startTestServer} from '../support/testServer';
 
 const server = await startTestServer();
@@ -19,7 +19,7 @@ const insertEntry = (office, id, at = server.clock.now()) =>
   );
 
 const deleteSeals = (office, condition) =>
-  tamper(
+  tamperWithLog(
     server,
     `delete from audit_seals where workspace_id = '${office.id}' and ${condition}`,
   );
@@ -43,7 +43,7 @@ describe('entries', () => {
     "ip = '203.0.113.9'",
   ])('setting %s is reported with the entry', async assignment => {
     const office = await createSealedOffice(server);
-    await tamper(
+    await tamperWithLog(
       server,
       `update audit_entries set ${assignment} where id = ${office.entryId}`,
     );
@@ -60,7 +60,7 @@ describe('entries', () => {
     ['that is the newest', 3, 3],
   ])('deleting an entry %s is reported', async (_, offset, sealNumber) => {
     const office = await createSealedOffice(server);
-    await tamper(
+    await tamperWithLog(
       server,
       `delete from audit_entries where id = ${office.entryId + offset}`,
     );
@@ -94,7 +94,10 @@ describe('entries', () => {
   test('tampering in one workspace leaves another intact', async () => {
     const office = await createSealedOffice(server);
     const {entryId} = await createSealedOffice(server);
-    await tamper(server, `delete from audit_entries where id = ${entryId}`);
+    await tamperWithLog(
+      server,
+      `delete from audit_entries where id = ${entryId}`,
+    );
     expect(await office.verify()).toMatchObject({intact: true});
   });
 });
@@ -109,7 +112,7 @@ describe('seals', () => {
     'mac = sha256(mac)',
   ])('setting %s is reported', async assignment => {
     const office = await createSealedOffice(server);
-    await tamper(
+    await tamperWithLog(
       server,
       `update audit_seals set ${assignment}
       where workspace_id = '${office.id}' and number = 2`,
@@ -130,7 +133,7 @@ describe('seals', () => {
 
   test('renumbering the chain below 1 is reported', async () => {
     const office = await createSealedOffice(server);
-    await tamper(
+    await tamperWithLog(
       server,
       `update audit_seals set number = number - 10 where workspace_id = '${office.id}'`,
     );
@@ -140,7 +143,7 @@ describe('seals', () => {
   test('deleting the whole log with its seals is reported', async () => {
     const office = await createSealedOffice(server);
     await deleteSeals(office, 'true');
-    await tamper(
+    await tamperWithLog(
       server,
       `delete from audit_entries where workspace_id = '${office.id}'`,
     );
@@ -166,7 +169,7 @@ describe('a printed seal', () => {
   /** Deletes an entry and its seals, and makes the server seal the rest again. */
   async function rewriteHistory(office) {
     await deleteSeals(office, 'number >= 2');
-    await tamper(
+    await tamperWithLog(
       server,
       `delete from audit_entries where id = ${office.entryId};
       update audit_seal_cursor set sealed_id = 0`,
@@ -211,7 +214,7 @@ describe('a printed seal', () => {
   test('is not confirmed by a forged row that carries its code', async () => {
     const {office, code} = await createPrintedSeal();
     await rewriteHistory(office);
-    await tamper(
+    await tamperWithLog(
       server,
       `update audit_seals set mac = decode('${code.replaceAll('-', '')}', 'hex')
       where workspace_id = '${office.id}' and number = 2`,

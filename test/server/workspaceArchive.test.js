@@ -56,7 +56,7 @@ test('every tenant table is archived or has a stated exemption', async () => {
 });
 
 describe('an archive', async () => {
-  const neighbour = await createInvoiceFixture(server);
+  const otherWorkspace = await createInvoiceFixture(server);
   const office = await createInvoiceFixture(server);
   await insertUnits(office, EXPORT_PAGE_SIZE);
   const photoBytes = Buffer.concat([PNG_BYTES, Buffer.alloc(600_000, 'x')]);
@@ -91,7 +91,7 @@ describe('an archive', async () => {
   });
 
   test('holds nothing of another workspace', () => {
-    expect(archive.text.includes(neighbour.id)).toBe(false);
+    expect(archive.text.includes(otherWorkspace.id)).toBe(false);
   });
 
   test('omits the join code, also from the audit log', async () => {

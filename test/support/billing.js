@@ -15,6 +15,14 @@ export const createUnit = (user, fields) =>
 export const createUnits = (user, labels) =>
   Promise.all(labels.map(label => createUnit(user, {label})));
 
+export const createResident = (user, unit, fields) =>
+  user.post('/people', {
+    name: 'Mira Tan',
+    email: `${unique('resident')}@example.com`,
+    unitId: unit.id,
+    ...fields,
+  });
+
 export const createInvoice = (user, fields) =>
   user.post('/invoices', {...invoiceDefaults, ...fields});
 

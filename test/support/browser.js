@@ -2,6 +2,7 @@ import {createServer} from 'node:net';
 import {once} from 'node:events';
 import {expect as playwrightExpect} from '@playwright/test';
 import {afterAll, inject, onTestFinished} from 'vitest';
+import {moduleNames} from '@hallkeep/contract';
 import {launchChromium} from '../../dev/chromium';
 import {serveSite} from '../../dev/previewSite';
 import {phoneOn} from './phone';
@@ -56,5 +57,13 @@ export async function startBrowserTest() {
     return phone;
   }
 
-  return {server, browser, openPhone};
+  /** Signs in on a new phone, and taps a tile of the module tab. */
+  async function openTile(office, label, {user = office.owner, viewport} = {}) {
+    const phone = await openPhone(user, office, viewport);
+    await phone.openTab(moduleNames[office.module]);
+    await phone.tap(label);
+    return phone;
+  }
+
+  return {server, browser, openPhone, openTile};
 }

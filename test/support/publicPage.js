@@ -22,8 +22,9 @@ export async function openPublicPage(
   });
   await page.goto(server.services.settings.PUBLIC_URL + path);
   const {sees, screenshot} = phoneOn(page, server, expect);
-  const press = name => page.getByRole('button', {name, exact: true}).click();
-  return {page, sees, screenshot, press};
+  const pressButton = name =>
+    page.getByRole('button', {name, exact: true}).click();
+  return {page, sees, screenshot, pressButton};
 }
 
 export async function waitForSigningPath({mailbox}, email) {
@@ -36,10 +37,10 @@ export async function openMailedLink(browserTest, email, viewport) {
   return openPublicPage(browserTest, path, viewport);
 }
 
-export async function submitSignature({page, press}, name) {
+export async function submitSignature({page, pressButton}, name) {
   await page.getByLabel('Full name').fill(name);
   await page.getByLabel('I have read this document').check();
-  await press('Sign document');
+  await pressButton('Sign document');
 }
 
 /** Drags the mouse through `points`, given as fractions of the element's box. */

@@ -10,7 +10,7 @@ export async function beginTransaction(server) {
 }
 
 /** Runs `statements` with the append-only triggers disabled, as a superuser or the tables' owner can. */
-export const tamper = (server, statements) =>
+export const tamperWithLog = (server, statements) =>
   server.database.pool.query(`
     alter table audit_entries disable trigger append_only;
     alter table audit_seals disable trigger append_only;
