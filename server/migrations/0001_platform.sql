@@ -2,7 +2,7 @@ create extension if not exists btree_gin;
 create extension if not exists pg_trgm;
 create extension if not exists unaccent;
 
--- Sorts as people do: A-2 before A-10.
+-- Compares runs of digits numerically, so that 9 precedes 10.
 create collation natural_order (provider = icu, locale = 'und-u-kn');
 
 -- Lower case by Unicode's rules, whatever the locale of the database.

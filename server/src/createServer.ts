@@ -63,5 +63,3 @@ export async function createServer({database, ...parts}: ServerParts) {
     },
   };
 }
-
-export type Server = Awaited<ReturnType<typeof createServer>>;

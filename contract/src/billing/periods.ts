@@ -4,7 +4,7 @@ import {field, is} from '../wire';
 const PERIOD_PATTERN = /^(19|2\d)\d\d(-(0[1-9]|1[0-2]))?$/;
 const PERIOD_META = {examples: ['2025-05']};
 
-/** A billing period in a request: `YYYY-MM`, or `YYYY` for an annual fee. */
+/** A billing period in a request: a month (`YYYY-MM`) or a whole year (`YYYY`). */
 export const periodField = field
   .text(7)
   .matches(PERIOD_PATTERN, 'Enter a month such as 2025-05, or a year.')

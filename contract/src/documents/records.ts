@@ -111,4 +111,3 @@ export const signatureRequestRecord = is.shape({
   senderName: is.text.nullable(),
   sentAt: is.instant.nullable(),
 });
-export type SignatureRequest = InferType<typeof signatureRequestRecord>;

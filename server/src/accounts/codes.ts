@@ -13,7 +13,7 @@ const CODE_MINUTES = 10;
 const RESEND_SECONDS = 60;
 const TRIES_PER_CODE = 5;
 const WRONG_TRIES_PER_HOUR = 10;
-// A hall of 1,200 members on one Wi-Fi may each need several goes.
+// Allows five attempts each for 1,200 users who share an IP address.
 const CALLS_PER_IP_PER_HOUR = 6000;
 
 /** An address has at most one live code for each purpose. */
