@@ -7,6 +7,7 @@ module.exports = {
   transformIgnorePatterns: [
     'node_modules/(?!(react-native|@react-native|@react-navigation|nativewind|standard-navigation|@reduxjs|react-redux|immer))',
   ],
-  maxWorkers: 2,
+  // On a cold cache, a second worker only repeats the first one's transforms.
+  maxWorkers: 1,
   testTimeout: 120_000,
 };
