@@ -4,8 +4,10 @@ import {Client} from '../server/Client';
 import type {DevServer} from '../server/startDevServer';
 
 // Not a test login: its code requests would invalidate a developer's own.
+export const CONSUMER_EMAIL = 'consumer@hallkeep.test';
+
 export const createConsumerClient = (server: DevServer) =>
-  new Client(server, 'consumer@hallkeep.test');
+  new Client(server, CONSUMER_EMAIL);
 
 /** Joins the scripted consumer to each demo workspace with its join code. */
 export async function seedConsumer(server: DevServer, offices: DemoOffice[]) {

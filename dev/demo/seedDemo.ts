@@ -1,6 +1,6 @@
 import {subDays} from 'date-fns/subDays';
 import {roles, routes} from '@hallkeep/contract';
-import {seedConsumer} from '../consumer/seedConsumer';
+import {CONSUMER_EMAIL, seedConsumer} from '../consumer/seedConsumer';
 import {Client} from '../server/Client';
 import type {DevServer} from '../server/startDevServer';
 import {openDemoOffice} from './DemoOffice';
@@ -55,13 +55,21 @@ async function removeSeedingArtifacts({services: {db}}: DevServer) {
 }
 
 export async function seedDemoOnce(server: DevServer) {
-  const anyone = await server.services.db
+  const users = await server.services.db
     .selectFrom('users')
-    .select('id')
-    .executeTakeFirst();
-  if (!anyone) {
+    .select('email')
+    .execute();
+  const emails = users.map(({email}) => email);
+  // Seeding creates the owner first and the consumer last.
+  const wasInterrupted =
+    emails.includes(testLogins.owner.email) && !emails.includes(CONSUMER_EMAIL);
+  if (emails.length === 0) {
     console.log('Making the demo workspaces…');
     await seedDemo(server);
     await removeSeedingArtifacts(server);
+  } else if (wasInterrupted) {
+    console.warn(
+      'The demo data is incomplete because seeding was interrupted. Drop the database (DATABASE_URL, by default hallkeep_dev) to seed it again.',
+    );
   }
 }
