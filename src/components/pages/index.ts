@@ -1,3 +1,4 @@
+export * from './DiscardGuard';
 export * from './ExportButton';
 export * from './FormPage';
 export * from './FormSheet';
