@@ -3,6 +3,7 @@ const {
   createTypeScriptImportResolver,
 } = require('eslint-import-resolver-typescript');
 const {importX} = require('eslint-plugin-import-x');
+const globals = require('globals');
 
 const app = ['./index.js', './App.tsx', './src'];
 const tooling = ['./dev', './test', './bench'];
@@ -49,8 +50,9 @@ module.exports = [
   },
   {
     files: ['test/**'],
-    languageOptions: {globals: {...require('globals').node, jest: 'readonly'}},
+    languageOptions: {globals: globals.node},
     // Vitest's `expect` takes a message.
     rules: {'jest/valid-expect': ['error', {maxArgs: 2}]},
   },
+  {files: ['test/app/**'], languageOptions: {globals: globals.jest}},
 ];

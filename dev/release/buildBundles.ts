@@ -1,5 +1,6 @@
 import {execFileSync} from 'node:child_process';
 import {mkdirSync, rmSync, statSync} from 'node:fs';
+import {availableParallelism} from 'node:os';
 import {
   OUTPUT_DIRECTORY,
   androidBundle,
@@ -29,6 +30,8 @@ function buildBundle({platform, entryFile, path}: PhoneBundle) {
       `--platform=${platform}`,
       `--entry-file=${entryFile}`,
       '--dev=false',
+      // On two cores, Metro's default is one worker.
+      `--max-workers=${availableParallelism()}`,
       `--bundle-output=${path}`,
       `--sourcemap-output=${path}.map`,
       `--assets-dest=${OUTPUT_DIRECTORY}/${platform}-assets`,
