@@ -18,9 +18,10 @@ const invoiceNumber = sql<number>`(select invoices.number from invoices
   where invoices.workspace_id = payments.workspace_id
     and invoices.id = payments.invoice_id)`;
 
-export const isPaymentReversed: Condition = sql`exists (select from payments reversal
+// A scalar subquery: for `exists`, the planner may hash every workspace's payments.
+export const isPaymentReversed: Condition = sql`((select true from payments reversal
   where reversal.workspace_id = payments.workspace_id
-    and reversal.reversed_payment_id = payments.id)`;
+    and reversal.reversed_payment_id = payments.id) is not null)`;
 
 export const payments = recordsIn('payments', 'payment', scope =>
   scope.db

@@ -8,9 +8,9 @@ import type {WorkspaceScope, Write} from '../platform/scopes';
 import {meetings} from './queries';
 import {lockEditableMeeting} from './saveMeeting';
 
-const isPresent = (meetingId: string) =>
+const isPresent = ({workspace}: WorkspaceScope, meetingId: string) =>
   sql<boolean>`exists (select from meeting_attendees a
-    where a.workspace_id = people.workspace_id
+    where a.workspace_id = ${workspace.id}
       and a.meeting_id = ${meetingId} and a.person_id = people.id)`;
 
 const selectPeople = ({db, workspace}: WorkspaceScope) =>
@@ -20,7 +20,10 @@ const selectPeople = ({db, workspace}: WorkspaceScope) =>
     .where('workspaceId', '=', workspace.id);
 
 export const listAttendees = (scope: WorkspaceScope, meetingId: string) =>
-  selectPeople(scope).where(isPresent(meetingId)).orderBy('name').execute();
+  selectPeople(scope)
+    .where(isPresent(scope, meetingId))
+    .orderBy('name')
+    .execute();
 
 export async function listAttendance(
   scope: WorkspaceScope,
@@ -33,11 +36,11 @@ export async function listAttendance(
       .select(({fn}) => [
         sql<string>`${meeting.id}::uuid`.as('meetingId'),
         fn.coalesce('email', 'phone').as('contact'),
-        isPresent(meeting.id).as('present'),
+        isPresent(scope, meeting.id).as('present'),
       ])
       // An attendee stays listed after leaving the organisation.
       .where(query.present ? always : isActivePerson)
-      .where(equals(isPresent(meeting.id), query.present))
+      .where(equals(isPresent(scope, meeting.id), query.present))
       .where(personMatches(query.q)),
     query,
     {name: 'name', id: 'id'},
