@@ -7,7 +7,7 @@ import type {FormOptions} from '../../utils/forms/useForm';
 import {PeriodField} from '../billing/PeriodField';
 import {Card} from '../common';
 import {DateField} from '../fields';
-import {DiscardGuard, FormPage} from '../pages';
+import {FormPage} from '../pages';
 import {RunPreviewSheet} from './RunPreviewSheet';
 
 interface Props<Schema extends AnyObjectSchema>
@@ -32,12 +32,6 @@ export function RunFormPage<Schema extends AnyObjectSchema>({
     body: InferType<Schema>;
     preview: BillingRunResult;
   }>();
-  const [wasPreviewClosed, setPreviewClosed] = useState(false);
-
-  function closePreview() {
-    setPendingRun(undefined);
-    setPreviewClosed(true);
-  }
 
   async function previewRun(body: InferType<Schema>) {
     // A preview stores nothing, so it must not use up the run's idempotency key.
@@ -65,11 +59,9 @@ export function RunFormPage<Schema extends AnyObjectSchema>({
         <RunPreviewSheet
           preview={pendingRun.preview}
           onConfirm={() => createRun({body: pendingRun.body})}
-          onClose={closePreview}
+          onClose={() => setPendingRun(undefined)}
         />
       )}
-      {/* FormPage treats a preview as saved, and disables its own guard. */}
-      <DiscardGuard isDirty={wasPreviewClosed && !pendingRun} />
     </>
   );
 }

@@ -1,4 +1,3 @@
-export * from './DiscardGuard';
 export * from './ExportButton';
 export * from './FormPage';
 export * from './FormSheet';
