@@ -1,4 +1,4 @@
-import {identify} from './accounts/identify';
+import {createIdentifier} from './accounts/identify';
 import {logEvent} from './audit/logEvent';
 import * as allDomains from './domains';
 import {createExportsDomain} from './exports/routes';
@@ -36,8 +36,9 @@ export async function createServer({database, ...parts}: ServerParts) {
     streams: createEventStreams(changes),
     log: app.log,
   };
+  const gatekeeper = {identify: createIdentifier(services), logEvent};
   for (const handler of domains.flatMap(domain => domain.handlers ?? [])) {
-    registerHandler(app, services, {identify, logEvent}, handler);
+    registerHandler(app, services, gatekeeper, handler);
   }
   const jobs = createJobRunner(
     database.pool,

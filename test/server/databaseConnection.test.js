@@ -1,7 +1,11 @@
 import {sql} from 'kysely';
-import {afterAll, expect, test} from 'vitest';
+import {afterAll, describe, expect, test} from 'vitest';
 import {connectDatabase} from '../../server/src/platform/database/connect';
 import {MAX_STATEMENTS_PER_CONNECTION} from '../../server/src/platform/database/preparedStatements';
+import {
+  customPlanHint,
+  pipelinedHint,
+} from '../../server/src/platform/database/statementHints';
 import {startTestServer} from '../support/testServer';
 
 const server = await startTestServer();
@@ -41,4 +45,50 @@ test('prepares a new statement after a connection reaches its limit', async () =
   const isPrepared = await selectValue(sql`exists (
     select from pg_prepared_statements where statement like ${'%pg_prepared%'})`);
   expect(isPrepared).toBe(true);
+});
+
+test('does not prepare a statement that has the custom plan hint', async () => {
+  const isPrepared = await selectValue(sql`${customPlanHint} exists (
+    select from pg_prepared_statements where statement like ${'%custom plan%'})`);
+  expect(isPrepared).toBe(false);
+});
+
+describe('a pipelined statement', () => {
+  const DIVISION_BY_ZERO = '22012';
+  const failingStatement = sql`${pipelinedHint} select 1 / ${0}`;
+
+  test('runs before the next statement', async () => {
+    const {rows} = await db.transaction().execute(async tx => {
+      await sql`${pipelinedHint} select set_config('test.value', ${'set'}, true)`.execute(
+        tx,
+      );
+      return sql`select current_setting('test.value') as value`.execute(tx);
+    });
+    expect(rows).toEqual([{value: 'set'}]);
+  });
+
+  test('passes its own error to the next statement', async () => {
+    const transaction = db.transaction().execute(async tx => {
+      await failingStatement.execute(tx);
+      await sql`select 1`.execute(tx);
+    });
+    await expect(transaction).rejects.toMatchObject({code: DIVISION_BY_ZERO});
+  });
+
+  test('fails the commit that follows its error', async () => {
+    const transaction = db
+      .transaction()
+      .execute(tx => failingStatement.execute(tx));
+    await expect(transaction).rejects.toMatchObject({code: DIVISION_BY_ZERO});
+  });
+
+  test('leaves a statement that was first sent after its error usable', async () => {
+    const nextStatement = sql`select ${7}::integer as retried`;
+    const transaction = db.transaction().execute(async tx => {
+      await failingStatement.execute(tx);
+      await nextStatement.execute(tx);
+    });
+    await expect(transaction).rejects.toThrow();
+    expect((await nextStatement.execute(db)).rows).toEqual([{retried: 7}]);
+  });
 });

@@ -52,6 +52,7 @@ export function connectDatabase(
     idleTimeoutMillis: 300_000,
     options: SESSION_SETTINGS.map(setting => `-c ${setting}`).join(' '),
     types,
+    pipeline: true,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
     ...config,

@@ -1,4 +1,7 @@
+import {sql} from 'kysely';
 import type {Write} from '../scopes';
+
+const SERIES_LOCK_CLASS = 2;
 
 /** The statement behind `takeNumbers`, for use in a CTE. It returns `lastNumber`. */
 export const buildCounterIncrement = (
@@ -8,7 +11,12 @@ export const buildCounterIncrement = (
 ) =>
   tx.db
     .insertInto('counters')
-    .values({workspaceId: tx.workspace.id, name: series, lastNumber: count})
+    .columns(['workspaceId', 'name', 'lastNumber'])
+    // Releasing an advisory lock wakes one waiter, whereas a row lock wakes them all.
+    .expression(
+      sql`select ${tx.workspace.id}, ${series}, ${count} from pg_advisory_xact_lock(
+        ${sql.lit(SERIES_LOCK_CLASS)}, hashtext(${tx.workspace.id + series}))`,
+    )
     .onConflict(conflict =>
       conflict.columns(['workspaceId', 'name']).doUpdateSet(eb => ({
         lastNumber: eb('counters.lastNumber', '+', count),

@@ -1,10 +1,16 @@
 import type {PostgresPool, PostgresPoolClient} from 'kysely';
 import type pg from 'pg';
 import {toCamelCase} from './naming';
+import {CUSTOM_PLAN_COMMENT, PIPELINED_COMMENT} from './statementHints';
 
 // Each prepared statement costs memory in its connection's backend.
 export const MAX_STATEMENTS_PER_CONNECTION = 500;
 const MAX_PARAMETERS = 100;
+
+const isWorthPreparing = (text: string, parameterCount: number) =>
+  parameterCount > 0 &&
+  parameterCount <= MAX_PARAMETERS &&
+  !text.includes(CUSTOM_PLAN_COMMENT);
 
 function buildRows({fields, rows}: pg.QueryArrayResult) {
   const keys = fields.map(({name}) => toCamelCase(name));
@@ -27,9 +33,10 @@ const runQuery = (client: pg.PoolClient, config: pg.QueryArrayConfig) =>
 
 function wrapClient(client: pg.PoolClient): PostgresPoolClient {
   const statementNames = new Map<string, string>();
+  const pipelinedResults: Promise<unknown>[] = [];
 
   function getStatementName(text: string, {length}: unknown[]) {
-    if (length > 0 && length <= MAX_PARAMETERS && !statementNames.has(text)) {
+    if (!statementNames.has(text) && isWorthPreparing(text, length)) {
       statementNames.set(text, `s${statementNames.size}`);
     }
     return statementNames.get(text);
@@ -37,12 +44,22 @@ function wrapClient(client: pg.PoolClient): PostgresPoolClient {
 
   async function query(text: string, values: unknown[]) {
     const name = getStatementName(text, values);
-    const result = await runQuery(client, {
+    const pendingResult = runQuery(client, {
       name,
       text,
       values,
       rowMode: 'array',
     });
+    if (text.includes(PIPELINED_COMMENT)) {
+      pipelinedResults.push(pendingResult);
+      // The next statement reports the error.
+      pendingResult.catch(() => {});
+      return {rows: []};
+    }
+    const [result] = await Promise.all([
+      pendingResult,
+      ...pipelinedResults.splice(0),
+    ]);
     const {command, rowCount} = result;
     return {command, rowCount, rows: buildRows(result)};
   }

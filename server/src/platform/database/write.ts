@@ -9,6 +9,7 @@ import type {
   Write,
 } from '../scopes';
 import {isDeadlock} from './faults';
+import {pipelinedHint} from './statementHints';
 import type {Db} from './tables';
 import {WRITE_LOCK_CLASS, getWriteLockKey} from './writeLock';
 
@@ -36,7 +37,7 @@ async function runTransaction<T>(
   const changes: Change[] = [];
   try {
     const result = await services.db.transaction().execute(async db => {
-      await sql`select
+      await sql`${pipelinedHint} select
         set_config('hallkeep.now', ${now.toISOString()}, true),
         set_config('hallkeep.user_id', ${actor.userId ?? ''}, true),
         set_config('hallkeep.device_id', ${actor.deviceId ?? ''}, true),

@@ -1,5 +1,6 @@
 import type {Route} from '@hallkeep/contract';
 import {refused} from '../AppError';
+import {pipelinedHint} from '../database/statementHints';
 import type {Db} from '../database/tables';
 import {sha256} from '../secrets';
 import type {Input} from './readInput';
@@ -18,7 +19,7 @@ export function fingerprintOf(route: Route, {params, body, file}: Input) {
 
 /**
  * Stores the reply in the write's own transaction. A repeat of the request
- * fails here, if no rule refused it sooner, and so is rolled back whole.
+ * fails at its commit, if no rule refused it sooner, and is rolled back whole.
  */
 export async function storeReply(
   db: Db,
@@ -28,6 +29,7 @@ export async function storeReply(
   await db
     .insertInto('idempotentReplies')
     .values({...request, reply})
+    .modifyEnd(pipelinedHint)
     .execute();
 }
 

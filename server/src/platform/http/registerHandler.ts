@@ -24,7 +24,6 @@ export interface Identity {
 /** What the path of a request needs from the domains that own accounts and the log. */
 export interface Gatekeeper {
   identify(
-    services: Services,
     accessToken: string,
     workspaceId?: string,
   ): Promise<Identity | undefined>;
@@ -126,8 +125,7 @@ export function registerHandler(
     const token = /^Bearer (.+)/i.exec(request.headers.authorization ?? '');
     const {workspaceId, id} = paramsOf(request);
     const identity =
-      token?.[1] &&
-      (await gatekeeper.identify(services, token[1], workspaceId));
+      token?.[1] && (await gatekeeper.identify(token[1], workspaceId));
     if (!identity) {
       throw unauthenticated();
     }
