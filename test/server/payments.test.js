@@ -1,12 +1,14 @@
 import fc from 'fast-check';
 import {beforeEach, describe, expect, test} from 'vitest';
 import {createInvoices} from '../../server/src/billing/createInvoices';
+import {queryInvoices} from '../../server/src/billing/invoiceQueries';
 import {recordPayments} from '../../server/src/billing/recordPayments';
 import {theServer} from '../../server/src/platform/scopes';
 import {writeIn} from '../../server/src/workspaces/enterWorkspace';
 import {
   createInvoice,
   createInvoiceFixture,
+  createUnit,
   invoiceDefaults,
   payInvoice,
   reversePayment,
@@ -82,18 +84,20 @@ test.each([4000, 10_000])(
 );
 
 test('one batch records two payments for each of 2,000 invoices', async () => {
-  const {id: workspaceId, unit} = await createInvoiceFixture(server);
+  const {id: workspaceId, owner} = await server.openOffice('property');
+  const unit = await createUnit(owner);
   const {payments, invoices} = await writeIn(
     server.services,
     workspaceId,
     theServer,
     async tx => {
-      const invoiceIds = await createInvoices(
+      await createInvoices(
         tx,
         Array(2000).fill({...invoiceDefaults, unitId: unit.id}),
       );
-      const halfPayments = invoiceIds.map(invoiceId => ({
-        invoiceId,
+      const created = await queryInvoices(tx).select('id').execute();
+      const halfPayments = created.map(({id}) => ({
+        invoiceId: id,
         amountMinor: 5000,
         method: 'transfer',
       }));

@@ -77,7 +77,7 @@ export async function executeBillingRun(
   }
 
   const run = await billingRuns.insert(tx, {...summary, issuedOn: tx.today});
-  const {id: billingRunId, period, feeType, dueDate, feeScheduleId} = run;
+  const {period, feeType, dueDate} = run;
   await createInvoices(
     tx,
     billable.map(({unitId, personId, amountMinor, overdueInvoiceId}) => ({
@@ -85,12 +85,11 @@ export async function executeBillingRun(
       personId,
       amountMinor,
       overdueInvoiceId,
-      billingRunId,
       period,
       feeType,
       dueDate,
-      feeScheduleId,
     })),
+    run,
   );
   return {...run, firstCharges};
 }
