@@ -10,10 +10,23 @@ create function folded(value text) returns text
 language sql immutable parallel safe
 return lower(value collate natural_order) collate "default";
 
--- What a search compares: no case and no accents.
+-- What a search compares: no case and no accents. Each Thai, Japanese, Chinese or
+-- Korean character starts a word, because names in these scripts have no spaces.
 create function searchable(variadic parts text[]) returns text
 language sql immutable parallel safe
-return folded(unaccent('unaccent'::regdictionary, array_to_string(parts, ' ')));
+return regexp_replace(
+  folded(unaccent('unaccent'::regdictionary, array_to_string(parts, ' '))),
+  '[\u0e00-\u0e7f\u3040-\u9fff\uac00-\ud7af\uff66-\uff9f\U00020000-\U0003ffff]', ' \&', 'g');
+
+-- Both patterns are escaped after folding, which turns some characters into ASCII punctuation.
+create function build_substring_pattern(word text) returns text
+language sql immutable parallel safe
+return '%' || regexp_replace(searchable(word), '[%_\\]', '\\\&', 'g') || '%';
+
+-- The separators are listed, because a trigram index cannot use `\m` or `\W`.
+create function build_word_prefix_pattern(word text) returns text
+language sql immutable parallel safe
+return '(^|[\t\n -/:-@[-`{-~])' || regexp_replace(ltrim(searchable(word)), '[!-/:-@[-`{-~]', '\\\&', 'g');
 
 -- A version 7 UUID. It leads with the time, so new rows sit together in an index.
 create function new_id() returns uuid language plpgsql as $$

@@ -1,3 +1,13 @@
+-- The strings of a record at any depth, except ids, hashes and timestamps.
+create function extract_text(record json) returns text
+language plpgsql immutable strict parallel safe as $$
+begin
+  return (
+    select string_agg(value #>> '{}', ' ')
+    from jsonb_path_query(record::jsonb, 'strict $.** ? (@.type() == "string")') value
+    where value #>> '{}' !~ '^([0-9a-f-]{36,}|\d{4}-\d\d-\d\dT[0-9:.+Z]+)$');
+end $$;
+
 create table audit_entries (
   workspace_id uuid not null,
   id bigint generated always as identity,
@@ -10,6 +20,14 @@ create table audit_entries (
   at timestamptz not null default write_time(),
   device_id text default nullif(current_setting('hallkeep.device_id', true), ''),
   ip text default nullif(current_setting('hallkeep.ip', true), ''),
+  -- Invoices and payments are most of the log, so only their references and reasons are indexed.
+  search_text text generated always as (case
+    when (entity, action) = ('invoices', 'create') then null
+    when (entity, action) = ('invoices', 'update') then nullif(searchable(after ->> 'void_reason'), '')
+    when (entity, action) = ('payments', 'create')
+      then nullif(searchable(after ->> 'reference', after ->> 'reversal_reason'), '')
+    else coalesce(after ->> 'search_text', searchable(extract_text(coalesce(after, before))))
+    end) stored,
   primary key (workspace_id, id)
 );
 create index on audit_entries (workspace_id, at, id);
@@ -18,6 +36,8 @@ create index on audit_entries (workspace_id, actor_id, at, id);
 create index on audit_entries (workspace_id, entity_id);
 create index on audit_entries (workspace_id, action, at, id)
   where action not in ('create', 'update');
+create index audit_entries_search on audit_entries
+  using gin (workspace_id, search_text gin_trgm_ops) where search_text is not null;
 
 create function refuse_change() returns trigger language plpgsql as $$
 begin

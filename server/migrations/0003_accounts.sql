@@ -5,8 +5,10 @@ create table users (
   email text not null unique,
   display_name text,
   push_token text,
-  deleted_at timestamptz
+  deleted_at timestamptz,
+  search_text text generated always as (searchable(email, display_name)) stored
 );
+create index users_search on users using gin (search_text gin_trgm_ops);
 
 create table one_time_codes (
   email text not null,

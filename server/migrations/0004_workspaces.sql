@@ -34,6 +34,7 @@ create index on people (workspace_id, status, name, id) where not archived;
 create index on people (workspace_id, joined_at);
 create index on people (workspace_id, joined_at) where not archived and status = 'active';
 create index on people (workspace_id, left_at) where left_at is not null;
+create index on people (workspace_id, name, id) where left_at is not null;
 create index people_search on people using gin (workspace_id, search_text gin_trgm_ops);
 call keep_history('people');
 

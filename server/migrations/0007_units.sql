@@ -1,14 +1,21 @@
+-- Equivalent to `removeSeparators` in the contract, which the app uses offline.
+create function remove_separators(value text) returns text
+language sql immutable parallel safe
+return translate(value, ' .,''’/_-', '');
+
 create table units (
   like tenant_record including all,
   label text collate natural_order not null,
   area_sqm numeric(9, 2) check (area_sqm > 0),
   archived boolean not null default false,
   search_text text generated always as (searchable(label)) stored,
+  gate_search_text text generated always as (searchable(remove_separators(searchable(label)))) stored,
   foreign key (workspace_id) references workspaces
 );
 create unique index one_unit_per_label on units (workspace_id, folded(label));
 create index on units (workspace_id, archived, label, id);
 create index units_search on units using gin (workspace_id, search_text gin_trgm_ops);
+create index units_gate_search on units using gin (workspace_id, gate_search_text gin_trgm_ops);
 call keep_history('units');
 
 create table residencies (

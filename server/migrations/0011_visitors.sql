@@ -1,8 +1,3 @@
--- Equivalent to `removeSeparators` in the contract, which the app uses offline.
-create function remove_separators(value text) returns text
-language sql immutable parallel safe
-return translate(value, ' .,''’/_-', '');
-
 create table visitors (
   like tenant_record including all,
   unit_id uuid not null,
@@ -19,9 +14,8 @@ create table visitors (
   checked_out_at timestamptz,
   device_time timestamptz,
   received_at timestamptz,
-  -- The empty string puts a space before the first word, for word prefix searches.
   search_text text generated always as
-    (searchable('', name, remove_separators(name), remove_separators(plate), pass_code)) stored,
+    (searchable(name, remove_separators(name), remove_separators(plate), pass_code)) stored,
   check ((status = 'expected') = (decided_at is null)),
   check ((status = 'checked_out') = (checked_out_at is not null)),
   foreign key (workspace_id, unit_id) references units
@@ -32,5 +26,3 @@ create index on visitors (workspace_id, unit_id, expected_date, id);
 call keep_history('visitors');
 
 create index visitors_search on visitors using gin (workspace_id, search_text gin_trgm_ops);
-create index units_gate_search on units using gin (
-  workspace_id, remove_separators(search_text) gin_trgm_ops);

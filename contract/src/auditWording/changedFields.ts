@@ -14,6 +14,7 @@ const HIDDEN_FIELDS = new Set([
   'completedHash',
   'fileHash',
   'fingerprint',
+  'gateSearchText',
   'importId',
   'mailingId',
   'mediaType',

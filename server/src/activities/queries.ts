@@ -1,8 +1,9 @@
 import type {QueryOf, routes} from '@hallkeep/contract';
 import {people, personMatches} from '../people/queries';
-import {equals, matches, ownedByCaller} from '../platform/database/filters';
+import {equals, ownedByCaller} from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
 import {recordsIn} from '../platform/database/records';
+import {matches} from '../platform/database/search';
 import type {WorkspaceScope} from '../platform/scopes';
 import {isOnWall, posts} from '../posts/queries';
 

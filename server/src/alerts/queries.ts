@@ -9,8 +9,9 @@ import {
 } from '@hallkeep/contract';
 import type {Module, Permission, QueryOf, routes} from '@hallkeep/contract';
 import {notFound} from '../platform/AppError';
-import {equals, matches} from '../platform/database/filters';
+import {equals} from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
+import {matches} from '../platform/database/search';
 import type {Db} from '../platform/database/tables';
 import type {SignedInScope} from '../platform/http/handle';
 

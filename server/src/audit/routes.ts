@@ -1,9 +1,9 @@
-import {sql} from 'kysely';
 import {routes} from '@hallkeep/contract';
-import {duringDays, equals, matches} from '../platform/database/filters';
+import {duringDays, equals} from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
 import type {Domain} from '../platform/Domain';
 import {handle} from '../platform/http/handle';
+import {buildAuditSearch} from './buildAuditSearch';
 import {loggedEntities, selectAuditEntries} from './queries';
 import {withNames} from './withNames';
 
@@ -18,7 +18,7 @@ export const auditDomain: Domain = {
           .where(equals('entityId', query.entityId))
           .where(equals('action', query.action))
           .where(duringDays(scope, 'at', query))
-          .where(matches(query.q, sql`coalesce(after, before)::text`)),
+          .where(await buildAuditSearch(scope, query.q)),
         query,
         {at: 'at', id: 'auditEntries.id'},
         'desc',

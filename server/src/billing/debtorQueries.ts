@@ -1,14 +1,10 @@
 import {sql} from 'kysely';
 import type {Debtor, QueryOf, StatementLine, routes} from '@hallkeep/contract';
 import {notFound} from '../platform/AppError';
-import {
-  always,
-  matches,
-  onDays,
-  ownedByCaller,
-} from '../platform/database/filters';
+import {always, onDays, ownedByCaller} from '../platform/database/filters';
 import type {Condition} from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
+import {matches} from '../platform/database/search';
 import type {WorkspaceScope} from '../platform/scopes';
 import {inCallersUnit} from '../units/queries';
 import {isNotVoid, isOverdue, outstandingMinor} from './invoiceConditions';

@@ -9,19 +9,17 @@ import {matchesUnit} from '../units/queries';
 
 function selectMatchingDebtorIds(scope: WorkspaceScope, search: string) {
   const workspaceId = scope.workspace.id;
+  const isMatchingPerson = sql`people.workspace_id = ${workspaceId}
+    and ${personMatches(search)} and ${ownedByCaller(scope, 'people.id')}`;
   return sql`
-    with matching_people as (
-      select people.id from people
-      where people.workspace_id = ${workspaceId} and ${personMatches(search)}
-        and ${ownedByCaller(scope, 'people.id')})
     select units.id from units
     where units.workspace_id = ${workspaceId} and ${matchesUnit(search)}
     union all
-    select matching_people.id from matching_people
+    select people.id from people where ${isMatchingPerson}
     union all
-    select residencies.unit_id from residencies
-    where residencies.workspace_id = ${workspaceId}
-      and residencies.person_id = any(array(table matching_people))`;
+    select residencies.unit_id from people
+    join residencies on residencies.workspace_id = ${workspaceId} and residencies.person_id = people.id
+    where ${isMatchingPerson}`;
 }
 
 /** Matches rows of `table` by serial number, unit label, or a person's or resident's name. */

@@ -3,6 +3,7 @@ import type {QueryOf, routes} from '@hallkeep/contract';
 import {
   always,
   equals,
+  hasRowIn,
   hideFromMembers,
   isMember,
   onDays,
@@ -18,10 +19,9 @@ const invoiceNumber = sql<number>`(select invoices.number from invoices
   where invoices.workspace_id = payments.workspace_id
     and invoices.id = payments.invoice_id)`;
 
-// A scalar subquery: for `exists`, the planner may hash every workspace's payments.
-export const isPaymentReversed: Condition = sql`((select true from payments reversal
+export const isPaymentReversed = hasRowIn(sql`payments reversal
   where reversal.workspace_id = payments.workspace_id
-    and reversal.reversed_payment_id = payments.id) is not null)`;
+    and reversal.reversed_payment_id = payments.id`);
 
 export const payments = recordsIn('payments', 'payment', scope =>
   scope.db

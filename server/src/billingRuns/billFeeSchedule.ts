@@ -5,7 +5,7 @@ import {hasFeeType, isNotVoid} from '../billing/invoiceConditions';
 import {isFeeAssigned} from '../fees/queries';
 import {isActivePerson} from '../people/queries';
 import {invalidField, refused} from '../platform/AppError';
-import {always, equals} from '../platform/database/filters';
+import {always, equals, hasRowIn} from '../platform/database/filters';
 import type {Write} from '../platform/scopes';
 import {executeBillingRun} from './executeBillingRun';
 import type {Charge} from './executeBillingRun';
@@ -24,11 +24,11 @@ async function loadMemberCharges(
 ): Promise<Charge[]> {
   // A single or imported invoice under the schedule's name also counts as billed,
   // and so does a void one if the run is automatic.
-  const isBilled = sql<boolean>`exists (select from invoices
+  const isBilled = hasRowIn(sql`invoices
     where invoices.workspace_id = ${tx.workspace.id} and debtor_id = people.id
       and coalesce(fee_schedule_id = ${schedule.id}, ${hasFeeType(schedule.name)})
       and ${schedule.cycle === 'once' ? always : equals('period', period)}
-      and ${automatic ? always : isNotVoid})`;
+      and ${automatic ? always : isNotVoid}`);
   const members = await tx.db
     .selectFrom('people')
     .select([

@@ -3,7 +3,7 @@ import {calculateAreaChargeMinor} from '@hallkeep/contract';
 import type {BodyOf, routes} from '@hallkeep/contract';
 import {hasFeeType, isNotVoid} from '../billing/invoiceConditions';
 import {invalidField} from '../platform/AppError';
-import {equals} from '../platform/database/filters';
+import {equals, hasRowIn} from '../platform/database/filters';
 import type {Write} from '../platform/scopes';
 import {executeBillingRun} from './executeBillingRun';
 import type {Charge} from './executeBillingRun';
@@ -14,9 +14,9 @@ async function loadUnitCharges(
   {db, workspace}: Write,
   {period, feeType, amountMinor, ratePerSqm}: RunBody & {feeType: string},
 ): Promise<Charge[]> {
-  const isBilled = sql<boolean>`exists (select from invoices
+  const isBilled = hasRowIn(sql`invoices
     where invoices.workspace_id = ${workspace.id} and debtor_id = units.id
-      and period = ${period} and ${hasFeeType(feeType)} and ${isNotVoid})`;
+      and period = ${period} and ${hasFeeType(feeType)} and ${isNotVoid}`);
   const units = await db
     .selectFrom('units')
     .select(['id', 'label', 'areaSqm', isBilled.as('alreadyBilled')])

@@ -1,7 +1,8 @@
 import type {QueryOf, routes} from '@hallkeep/contract';
-import {equals, matches} from '../platform/database/filters';
+import {equals} from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
 import {recordsIn} from '../platform/database/records';
+import {matches} from '../platform/database/search';
 import type {WorkspaceScope} from '../platform/scopes';
 
 const selectBillingRuns = ({db, workspace}: WorkspaceScope) =>

@@ -8,11 +8,11 @@ import {
   equals,
   equalsEnum,
   isMember,
-  matches,
 } from '../platform/database/filters';
 import type {Condition} from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
 import {recordsIn} from '../platform/database/records';
+import {matches} from '../platform/database/search';
 import type {WorkspaceScope} from '../platform/scopes';
 
 export const catalogItems = recordsIn('catalogItems', 'item', scope =>

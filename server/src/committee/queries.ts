@@ -1,10 +1,11 @@
 import {sql} from 'kysely';
 import type {QueryOf, TermStatus, routes} from '@hallkeep/contract';
 import {personName} from '../people/queries';
-import {equals, matches} from '../platform/database/filters';
+import {equals} from '../platform/database/filters';
 import type {Condition} from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
 import {recordsIn} from '../platform/database/records';
+import {matches} from '../platform/database/search';
 import type {WorkspaceScope} from '../platform/scopes';
 
 export function hasTermStatus({today}: WorkspaceScope, status: TermStatus) {

@@ -2,8 +2,8 @@ import {can, routes} from '@hallkeep/contract';
 import {invoiceContacts} from '../billing/invoiceContacts';
 import {invoices, queryInvoices} from '../billing/invoiceQueries';
 import {notFound, notPermitted} from '../platform/AppError';
-import {matches} from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
+import {matches} from '../platform/database/search';
 import type {Domain} from '../platform/Domain';
 import {handle} from '../platform/http/handle';
 import {

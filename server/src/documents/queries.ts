@@ -1,9 +1,10 @@
 import {sql} from 'kysely';
 import type {DocumentSigner, QueryOf, routes} from '@hallkeep/contract';
 import {userName} from '../accounts/queries';
-import {always, equals, isMember, matches} from '../platform/database/filters';
+import {always, equals, hasRowIn, isMember} from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
 import {recordsIn} from '../platform/database/records';
+import {matches} from '../platform/database/search';
 import type {WorkspaceScope} from '../platform/scopes';
 
 export const outForSigning = sql<boolean>`status in ('pending', 'signed')`;
@@ -86,8 +87,8 @@ export const documents = recordsIn('documents', 'document', scope =>
       where f.workspace_id = documents.workspace_id and f.id = documents.file_id)`.as(
       'fileName',
     ),
-    sql<boolean>`exists (select from minutes_documents m
-      where m.workspace_id = documents.workspace_id and m.document_id = documents.id)`.as(
+    hasRowIn(sql`minutes_documents m
+      where m.workspace_id = documents.workspace_id and m.document_id = documents.id`).as(
       'isMinutes',
     ),
   ]),

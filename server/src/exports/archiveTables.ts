@@ -18,7 +18,7 @@ const isOfClosedNamedPoll: Condition = sql`poll_id in (
 /** The tables of a workspace archive. test/server/workspaceArchive.test.js lists the exempt ones. */
 export const archiveTables: Record<string, ArchiveTable> = {
   audit_entries: {
-    json: sql`to_jsonb(audit_entries) - case
+    json: sql`to_jsonb(audit_entries) - 'search_text' - case
       when entity = 'join_codes' then array['before', 'after'] else '{}' end`,
   },
   badge_awards: {},

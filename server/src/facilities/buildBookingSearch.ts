@@ -1,6 +1,7 @@
 import {personMatches} from '../people/queries';
 import {buildIdFilter} from '../platform/database/buildIdFilter';
-import {always, matches, selectIds} from '../platform/database/filters';
+import {always, selectIds} from '../platform/database/filters';
+import {matches} from '../platform/database/search';
 import type {WorkspaceScope} from '../platform/scopes';
 import {matchesUnit} from '../units/queries';
 

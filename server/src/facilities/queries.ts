@@ -1,8 +1,9 @@
 import {sql} from 'kysely';
 import type {QueryOf, routes} from '@hallkeep/contract';
-import {equals, matches} from '../platform/database/filters';
+import {equals} from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
 import {recordsIn} from '../platform/database/records';
+import {matches} from '../platform/database/search';
 import type {WorkspaceScope} from '../platform/scopes';
 import {selectRequestCount} from './bookingQueries';
 

@@ -2,10 +2,11 @@ import {sql} from 'kysely';
 import type {Expression} from 'kysely';
 import type {QueryOf, routes} from '@hallkeep/contract';
 import {personMatches} from '../people/queries';
-import {always, equals, matches} from '../platform/database/filters';
+import {always, equals} from '../platform/database/filters';
 import type {Condition} from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
 import {recordsIn} from '../platform/database/records';
+import {matches} from '../platform/database/search';
 import type {WorkspaceScope} from '../platform/scopes';
 
 type IdOrColumn = string | Expression<unknown>;

@@ -3,6 +3,7 @@ import type {ImportKind} from '@hallkeep/contract';
 import {lockInvoiceSeries} from '../billing/createInvoices';
 import {isNotVoid} from '../billing/invoiceConditions';
 import {queryInvoices} from '../billing/invoiceQueries';
+import {hasRowIn} from '../platform/database/filters';
 import type {Tables} from '../platform/database/tables';
 import type {WorkspaceScope, Write} from '../platform/scopes';
 import type {ExistingRecords, ImportChanges} from './types';
@@ -43,12 +44,8 @@ export async function loadUnitsAndPeople({db, workspace}: WorkspaceScope) {
       >`array(select unit_id from residencies where ${belongsToPerson})`.as(
         'unitIds',
       ),
-      sql<boolean>`exists (select from memberships where ${belongsToPerson})`.as(
-        'hasMembership',
-      ),
-      sql<boolean>`exists (select from points_entries where ${belongsToPerson})`.as(
-        'hasPoints',
-      ),
+      hasRowIn(sql`memberships where ${belongsToPerson}`).as('hasMembership'),
+      hasRowIn(sql`points_entries where ${belongsToPerson}`).as('hasPoints'),
     ])
     .where('workspaceId', '=', workspace.id)
     .orderBy('id')

@@ -2,9 +2,10 @@ import {sql} from 'kysely';
 import type {Selectable} from 'kysely';
 import type {Import, QueryOf, routes} from '@hallkeep/contract';
 import {getCreditTotals} from '../bankStatements/queries';
-import {equals, matches} from '../platform/database/filters';
+import {equals} from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
 import {recordsIn} from '../platform/database/records';
+import {matches} from '../platform/database/search';
 import type {Tables} from '../platform/database/tables';
 import type {WorkspaceScope} from '../platform/scopes';
 

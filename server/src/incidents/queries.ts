@@ -4,17 +4,18 @@ import type {IncidentComment, QueryOf, routes} from '@hallkeep/contract';
 import {userName} from '../accounts/queries';
 import {selectImageUrl} from '../images/queries';
 import {personName} from '../people/queries';
+import {buildIdFilter} from '../platform/database/buildIdFilter';
 import {
+  always,
   equals,
   hideFromMembers,
   isMember,
-  matches,
-  matchesSearchText,
   ownedByCaller,
-  referencesMatchingRow,
+  selectIds,
 } from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
 import {recordsIn} from '../platform/database/records';
+import {matches, matchesSearchText} from '../platform/database/search';
 import type {WorkspaceScope} from '../platform/scopes';
 import {matchesUnit, unitLabel} from '../units/queries';
 
@@ -90,7 +91,17 @@ export const incidents = recordsIn('incidents', 'incident', scope =>
   selectIncidents(scope, MAX_COMMENTS),
 );
 
-export const listIncidents = (
+async function buildIncidentSearch(scope: WorkspaceScope, search?: string) {
+  if (!search) {
+    return always;
+  }
+  const isInMatchingUnit = await buildIdFilter(scope, {
+    unitId: selectIds(scope, 'units', matchesUnit(search)),
+  });
+  return sql<boolean>`(${matchesSearchText(search, 'incidents.searchText')} or ${isInMatchingUnit})`;
+}
+
+export const listIncidents = async (
   scope: WorkspaceScope,
   query: QueryOf<typeof routes.listIncidents>,
 ) =>
@@ -101,19 +112,7 @@ export const listIncidents = (
       .where(equals('assigneeId', query.assigneeId))
       .where(equals('personId', query.personId))
       .where(equals('unitId', query.unitId))
-      .$if(query.q !== undefined, all =>
-        all.where(eb =>
-          eb.or([
-            matchesSearchText(query.q, 'incidents.searchText'),
-            referencesMatchingRow(
-              scope,
-              'unitId',
-              'units',
-              matchesUnit(query.q),
-            ),
-          ]),
-        ),
-      ),
+      .where(await buildIncidentSearch(scope, query.q)),
     query,
     {number: 'number'},
     'desc',

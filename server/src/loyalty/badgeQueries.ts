@@ -2,10 +2,11 @@ import type {QueryOf, routes} from '@hallkeep/contract';
 import type {ImageReference} from '../images/ImageReference';
 import {selectImageUrl} from '../images/queries';
 import {buildPersonSearch, personName} from '../people/queries';
-import {equals, matches, ownedByCaller} from '../platform/database/filters';
+import {equals, ownedByCaller} from '../platform/database/filters';
 import type {Condition} from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
 import {recordsIn} from '../platform/database/records';
+import {matches} from '../platform/database/search';
 import type {WorkspaceScope} from '../platform/scopes';
 import {getCustomer} from './getCustomer';
 

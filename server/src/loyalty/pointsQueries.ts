@@ -2,9 +2,10 @@ import {sql} from 'kysely';
 import type {QueryOf, routes} from '@hallkeep/contract';
 import {userName} from '../accounts/queries';
 import {selectOrderNumber} from '../orders/queries';
-import {hideFromMembers, matches} from '../platform/database/filters';
+import {hideFromMembers} from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
 import {recordsIn} from '../platform/database/records';
+import {matches} from '../platform/database/search';
 import type {WorkspaceScope} from '../platform/scopes';
 import {getCustomer} from './getCustomer';
 

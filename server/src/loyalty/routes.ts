@@ -1,6 +1,6 @@
 import {routes} from '@hallkeep/contract';
-import {matches} from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
+import {matches} from '../platform/database/search';
 import type {Domain} from '../platform/Domain';
 import {handle} from '../platform/http/handle';
 import {adjustPoints} from './adjustPoints';

@@ -11,12 +11,12 @@ import {
   always,
   equals,
   isMember,
-  matches,
   ownedByCaller,
 } from '../platform/database/filters';
 import type {Condition} from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
 import {recordsIn} from '../platform/database/records';
+import {matches} from '../platform/database/search';
 import type {WorkspaceScope} from '../platform/scopes';
 import {getCustomer} from './getCustomer';
 

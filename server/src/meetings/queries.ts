@@ -11,10 +11,10 @@ import {
   duringDays,
   equals,
   isMember,
-  matches,
 } from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
 import {recordsIn} from '../platform/database/records';
+import {matches} from '../platform/database/search';
 import type {WorkspaceScope} from '../platform/scopes';
 
 const MINUTES_REMINDER_DAYS = 90;

@@ -7,11 +7,11 @@ import {
   equals,
   hideFromMembers,
   isMember,
-  matches,
   ownedByCaller,
 } from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
 import {recordsIn} from '../platform/database/records';
+import {matches} from '../platform/database/search';
 import type {WorkspaceScope} from '../platform/scopes';
 
 export const getCallerSide = (scope: WorkspaceScope): MessageSender =>

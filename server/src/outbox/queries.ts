@@ -1,8 +1,9 @@
 import {sql} from 'kysely';
 import {unsentMailStatuses} from '@hallkeep/contract';
 import type {QueryOf, routes} from '@hallkeep/contract';
-import {equalsEnum, matches} from '../platform/database/filters';
+import {equalsEnum} from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
+import {matches} from '../platform/database/search';
 import type {WorkspaceScope} from '../platform/scopes';
 
 // Literals, so that a cached plan uses the partial index.

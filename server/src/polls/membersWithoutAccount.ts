@@ -14,8 +14,11 @@ const selectMembersWithoutAccount = (scope: WorkspaceScope, poll: Poll) =>
     .select(scope)
     .clearSelect()
     .where(isActivePerson)
-    .where('memberships.status', 'is distinct from', 'active')
-    .where(sql<boolean>`${prospectiveRole} = any(${poll.eligibleRoles})`);
+    // From a plain condition on `status`, the planner expects no rows and sorts everyone.
+    .where(
+      sql<boolean>`case when memberships.status = 'active' then false
+        else ${prospectiveRole} = any(${poll.eligibleRoles}) end`,
+    );
 
 export async function countMembersWithoutAccount(
   scope: WorkspaceScope,

@@ -1,9 +1,10 @@
 import {sql} from 'kysely';
 import type {PollDetail, QueryOf, routes} from '@hallkeep/contract';
 import {selectMeetingTitle} from '../meetings/queries';
-import {always, equals, isMember, matches} from '../platform/database/filters';
+import {always, equals, hasRowIn, isMember} from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
 import {recordsIn} from '../platform/database/records';
+import {matches} from '../platform/database/search';
 import type {CallerScope, WorkspaceScope} from '../platform/scopes';
 
 /** Matches the rows of one poll in a table keyed by `(workspace_id, poll_id)`. */
@@ -11,9 +12,9 @@ export const belongsToPoll = ({workspace}: WorkspaceScope, pollId: string) =>
   sql<boolean>`(workspace_id = ${workspace.id} and poll_id = ${pollId})`;
 
 const hasCallerRow = (scope: WorkspaceScope, table: 'pollVoters' | 'ballots') =>
-  sql<boolean>`exists (select from ${sql.table(table)} own
+  hasRowIn(sql`${sql.table(table)} own
     where own.workspace_id = polls.workspace_id and own.poll_id = polls.id
-      and own.voter_id = ${scope.caller?.userId ?? null})`;
+      and own.voter_id = ${scope.caller?.userId ?? null}`);
 
 export const isCallerOnRoll = (scope: WorkspaceScope) =>
   hasCallerRow(scope, 'pollVoters');

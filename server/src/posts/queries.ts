@@ -7,10 +7,10 @@ import {
   equals,
   equalsEnum,
   isMember,
-  matches,
 } from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
 import {recordsIn} from '../platform/database/records';
+import {matches} from '../platform/database/search';
 import type {WorkspaceScope} from '../platform/scopes';
 
 // Both expressions must match the indexes on `posts`.

@@ -2,15 +2,20 @@ import {sql} from 'kysely';
 import type {Expression} from 'kysely';
 import type {QueryOf, routes} from '@hallkeep/contract';
 import {personName} from '../people/queries';
+import {buildIdFilter} from '../platform/database/buildIdFilter';
 import {
   always,
   equals,
   isMember,
-  matchesSearchText,
   ownedByCaller,
+  selectIds,
 } from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
 import {recordsIn} from '../platform/database/records';
+import {
+  containsSubstring,
+  matchesSearchText,
+} from '../platform/database/search';
 import type {WorkspaceScope} from '../platform/scopes';
 
 /**
@@ -37,8 +42,9 @@ export const unitLabel = ({workspace}: WorkspaceScope, unitColumn: string) =>
   sql<string>`(select u.label from units u
     where u.workspace_id = ${workspace.id} and u.id = ${sql.ref(unitColumn)})`;
 
+/** A label is a code, so a short search also matches inside it: "12" finds "A12". */
 export const matchesUnit = (search?: string) =>
-  matchesSearchText(search, 'units.searchText');
+  matchesSearchText(search, 'units.searchText', containsSubstring);
 
 const itsResidencies = sql`residencies r
   where r.workspace_id = units.workspace_id and r.unit_id = units.id`;
@@ -59,7 +65,16 @@ export const units = recordsIn('units', 'unit', scope =>
     .where(inCallersUnit(scope, 'units.id')),
 );
 
-export const listUnits = (
+const isVacant = sql`not exists (select from ${itsResidencies})`;
+
+const buildVacancyFilter = async (scope: WorkspaceScope, vacant?: boolean) =>
+  vacant === undefined
+    ? always
+    : buildIdFilter(scope, {
+        'units.id': selectIds(scope, 'units', equals(isVacant, vacant)),
+      });
+
+export const listUnits = async (
   scope: WorkspaceScope,
   query: QueryOf<typeof routes.listUnits>,
 ) =>
@@ -67,9 +82,7 @@ export const listUnits = (
     units
       .select(scope)
       .where(equals('archived', query.archived ?? false))
-      .where(
-        equals(sql`not exists (select from ${itsResidencies})`, query.vacant),
-      )
+      .where(await buildVacancyFilter(scope, query.vacant))
       .where(matchesUnit(query.q)),
     query,
     {label: 'label', id: 'id'},

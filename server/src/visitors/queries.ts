@@ -7,7 +7,7 @@ import {readPage} from '../platform/database/paging';
 import {recordsIn} from '../platform/database/records';
 import type {WorkspaceScope} from '../platform/scopes';
 import {inCallersUnit, unitLabel} from '../units/queries';
-import {matchesUnitLabel, matchesVisitor} from './search';
+import {buildVisitorSearch, matchesUnitLabel} from './search';
 
 /** A resident sees a visitor only if they had moved in by this day. */
 export function getVisibilityDate({workspace, now}: WorkspaceScope) {
@@ -39,7 +39,7 @@ export const visitors = recordsIn('visitors', 'visitor', scope =>
   ]),
 );
 
-export const listVisitors = (
+export const listVisitors = async (
   scope: WorkspaceScope,
   query: QueryOf<typeof routes.listVisitors>,
 ) =>
@@ -50,7 +50,7 @@ export const listVisitors = (
       .where(equals('unitId', query.unitId))
       .where(equals('expectedDate', query.expectedDate))
       .where(onDays('expectedDate', query))
-      .where(matchesVisitor(scope, query.q)),
+      .where(await buildVisitorSearch(scope, query.q)),
     query,
     {expectedDate: 'expectedDate', id: 'id'},
     'desc',

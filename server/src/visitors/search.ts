@@ -1,30 +1,35 @@
 import {sql} from 'kysely';
 import {parseSearchTerms, removeSeparators} from '@hallkeep/contract';
+import {buildIdFilter} from '../platform/database/buildIdFilter';
+import {always, selectIds} from '../platform/database/filters';
+import type {Condition} from '../platform/database/filters';
 import {
-  TRIGRAM_LENGTH,
-  always,
+  chooseWordMatcher,
+  containsSubstring,
   matchesSearchText,
-  matchesWordPrefix,
-  referencesMatchingRow,
-} from '../platform/database/filters';
+} from '../platform/database/search';
 import type {WorkspaceScope} from '../platform/scopes';
 
 export const matchesUnitLabel = (search = '') =>
   matchesSearchText(
     removeSeparators(search),
-    sql`remove_separators(units.search_text)`,
+    'units.gateSearchText',
+    containsSubstring,
   );
 
-export function matchesVisitor(scope: WorkspaceScope, search?: string) {
+export async function buildVisitorSearch(
+  scope: WorkspaceScope,
+  search?: string,
+): Promise<Condition> {
   const terms = parseSearchTerms(search);
-  // A shorter substring has no trigram, so it would scan the whole history.
-  const matchesText =
-    terms.join('').length < TRIGRAM_LENGTH
-      ? matchesWordPrefix
-      : matchesSearchText;
-  const conditions = terms.map(
-    term => sql`(${matchesText(term, 'visitors.searchText')}
-      or ${referencesMatchingRow(scope, 'unitId', 'units', matchesUnitLabel(term))})`,
+  const matchTerm = chooseWordMatcher([terms.join('')]);
+  const conditions = await Promise.all(
+    terms.map(async term => {
+      const isInMatchingUnit = await buildIdFilter(scope, {
+        unitId: selectIds(scope, 'units', matchesUnitLabel(term)),
+      });
+      return sql`(${matchTerm('visitors.searchText', term)} or ${isInMatchingUnit})`;
+    }),
   );
-  return sql<boolean>`${sql.join([always, ...conditions], sql` and `)}`;
+  return sql`${sql.join([always, ...conditions], sql` and `)}`;
 }

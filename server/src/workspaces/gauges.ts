@@ -1,14 +1,12 @@
+import {sql} from 'kysely';
+import {valuesOf} from '../dashboard/Gauges';
 import type {Gauges} from '../dashboard/Gauges';
+import {isTeamMembership} from './queries';
 
 export const teamGauges: Gauges = {
   permission: 'team:work',
-  steps: ({db, workspace}) => ({
+  steps: scope => ({
     // Anyone on the team besides the first owner.
-    team: db
-      .selectFrom('memberships')
-      .select('id')
-      .where('workspaceId', '=', workspace.id)
-      .where('role', 'in', ['owner', 'manager', 'staff', 'guard', 'committee'])
-      .offset(1),
+    team: sql`${valuesOf('role')(scope, 'memberships', isTeamMembership)} offset 1`,
   }),
 };

@@ -46,6 +46,8 @@ export async function getWorkspace(scope: Scope, userId: string, id: string) {
 export const holderName = sql<string | null>`case
   when memberships.accepted then users.display_name end`;
 
+export const isTeamMembership = sql<boolean>`memberships.role <> 'member'`;
+
 export const memberships = recordsIn(
   'memberships',
   'team member',

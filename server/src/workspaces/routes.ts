@@ -1,7 +1,6 @@
-import {sql} from 'kysely';
 import {routes} from '@hallkeep/contract';
-import {equals, equalsEnum, matches} from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
+import {matches} from '../platform/database/search';
 import type {Domain} from '../platform/Domain';
 import {handle} from '../platform/http/handle';
 import {answerInvitation, takeUpInvitations} from './answerInvitation';
@@ -12,13 +11,8 @@ import {
 } from './changeMembership';
 import {createWorkspace} from './createWorkspace';
 import {invitationLetter, invite} from './invite';
-import {
-  getWorkspace,
-  holderName,
-  memberships,
-  withUtcOffset,
-  workspacesOf,
-} from './queries';
+import {listMemberships} from './listMemberships';
+import {getWorkspace, withUtcOffset, workspacesOf} from './queries';
 import {updateWorkspace} from './updateWorkspace';
 
 export const workspacesDomain: Domain = {
@@ -64,17 +58,7 @@ export const workspacesDomain: Domain = {
     handle(routes.leaveWorkspace, leaveWorkspace),
 
     handle(routes.listMemberships, (scope, {query}) =>
-      readPage(
-        memberships
-          .select(scope)
-          .where(equalsEnum('role', query.role))
-          .where(equalsEnum('memberships.status', query.status))
-          .where(equals('needsApproval', query.needsApproval))
-          .where(equals(sql`role <> 'member'`, query.team))
-          .where(matches(query.q, 'users.email', holderName, 'people.name')),
-        query,
-        {email: 'users.email'},
-      ),
+      listMemberships(scope, query),
     ),
 
     handle(routes.getMembership, (scope, {id}) =>

@@ -6,26 +6,25 @@ import type {Tables} from './tables';
 
 // Conditions for `.where()`. Each lets everything through when its filter is unset.
 export type Condition = RawBuilder<boolean>;
-type Column = string | Expression<unknown>;
-
-const MAX_SEARCH_WORDS = 6;
-export const TRIGRAM_LENGTH = 3;
+export type Column = string | Expression<unknown>;
 
 export const always: Condition = sql`true`;
 
-const refTo = (column: Column) =>
+export const refTo = (column: Column) =>
   typeof column === 'string' ? sql.ref(column) : column;
 
 const compares = (column: Column, operator: string, value: unknown) =>
   value === undefined
     ? always
-    : sql<boolean>`(${refTo(column)}) ${sql.raw(operator)} ${
-        // A literal flag lets a cached plan use a partial index.
-        typeof value === 'boolean' ? sql.lit(value) : value
-      }`;
+    : sql<boolean>`(${refTo(column)}) ${sql.raw(operator)} ${value}`;
 
-export const equals = (column: Column, value: unknown): Condition =>
-  compares(column, '=', value);
+export function equals(column: Column, value: unknown): Condition {
+  if (typeof value !== 'boolean') {
+    return compares(column, '=', value);
+  }
+  // Without a parameter, a cached plan can use a partial index, and `exists` can become a join.
+  return value ? sql`(${refTo(column)})` : sql`(not (${refTo(column)}))`;
+}
 
 /**
  * `equals` for a validated enum value. Each value gets its own cached plan: a
@@ -58,43 +57,12 @@ export function duringDays(
   return sql`(${compares(column, '>=', start)} and ${compares(column, '<=', end)})`;
 }
 
-// Escaped after folding, which turns some look-alike characters into wildcards.
-// As a subquery, it is evaluated once instead of for each row.
-const selectLikePattern = (word: string) =>
-  sql`(select '%' || regexp_replace(searchable(${word}::text), '[%_\\\\]', '\\\\\\&', 'g') || '%')`;
-
-// A trigram index returns every row for a shorter word, so `strpos` bypasses it.
-const containsWord = (searchText: Column, word: string) =>
-  word.length < TRIGRAM_LENGTH
-    ? sql`strpos(${refTo(searchText)}, (select searchable(${word}::text))) > 0`
-    : sql`${refTo(searchText)} like ${selectLikePattern(word)}`;
-
-/** `matches` for the result of `searchable()`, which large tables store in `search_text`. */
-export function matchesSearchText(
-  search: string | undefined,
-  searchText: Column,
-) {
-  if (!search) {
-    return always;
-  }
-  const words = search.split(/\s+/, MAX_SEARCH_WORDS);
-  const conditions = words.map(word => containsWord(searchText, word));
-  return sql<boolean>`(${sql.join(conditions, sql` and `)})`;
-}
-
 /**
- * Every word of the search occurs in the columns, whatever its case or accents.
- * A trigram index on `searchable()` of the same columns serves it.
+ * `exists (select from source)` with one index lookup for each outer row. Outside
+ * a join, the planner may answer `exists` by hashing every workspace's rows.
  */
-export const matches = (search: string | undefined, ...columns: Column[]) =>
-  matchesSearchText(search, sql`searchable(${sql.join(columns.map(refTo))})`);
-
-/** A word after a space starts with `prefix`. A trigram index serves this even for one character. */
-export const matchesWordPrefix = (
-  prefix: string,
-  searchText: Column,
-): Condition =>
-  sql`${refTo(searchText)} like ${selectLikePattern(` ${prefix}`)}`;
+export const hasRowIn = (source: Expression<unknown>): Condition =>
+  sql`((select true from ${source} limit 1) is not null)`;
 
 export const selectIds = (
   {workspace}: WorkspaceScope,
@@ -102,15 +70,6 @@ export const selectIds = (
   condition: Condition,
 ) => sql`select id from ${sql.table(table)}
   where workspace_id = ${workspace.id} and ${condition}`;
-
-/** `idColumn` references a row of `table` that meets `condition`. Indexable inside an OR, unlike `in`. */
-export const referencesMatchingRow = (
-  scope: WorkspaceScope,
-  idColumn: Column,
-  table: keyof Tables,
-  condition: Condition,
-): Condition =>
-  sql`${refTo(idColumn)} = any(array(${selectIds(scope, table, condition)}))`;
 
 export const isMember = ({caller}: WorkspaceScope) => caller?.role === 'member';
 
