@@ -3,14 +3,15 @@ import type {Credit, ExistingRecords} from '../imports/types';
 import {MultiMap} from '../imports/worker/MultiMap';
 import {splitTokens} from '../imports/worker/text';
 import {buildDebtorIndexes} from './debtorIndexes';
+import {findInvoiceNumbers} from './invoiceNumbers';
 import {KeyedPaymentIndex} from './KeyedPaymentIndex';
 import {PhraseIndex} from './PhraseIndex';
-import type {KeyedPayment, OpenInvoice} from './types';
-
-const INVOICE_NUMBER = /\binv(?:oice)?(?: no| nr| number)? (\d+)/g;
+import type {Debt, KeyedPayment, OpenInvoice} from './types';
 
 export interface Ledger extends Pick<ExistingRecords, 'units' | 'people'> {
-  openInvoices: OpenInvoice[];
+  debts: Debt[];
+  /** The open invoices whose numbers occur in the statement. */
+  citedInvoices: OpenInvoice[];
   keyedPayments: KeyedPayment[];
 }
 
@@ -20,13 +21,8 @@ export interface Identification {
   invoiceId?: string;
 }
 
-export function sumBalances(openInvoices: OpenInvoice[]) {
-  const balances = new Map<string, number>();
-  for (const {debtorId, outstandingMinor} of openInvoices) {
-    balances.set(debtorId, (balances.get(debtorId) ?? 0) + outstandingMinor);
-  }
-  return balances;
-}
+export const indexBalances = (debts: Debt[]) =>
+  new Map(debts.map(({debtorId, balanceMinor}) => [debtorId, balanceMinor]));
 
 /** Returns the id that satisfies `predicate`, if exactly one does. */
 function findOnly(ids: Iterable<string>, predicate: (id: string) => boolean) {
@@ -42,20 +38,21 @@ function findOnly(ids: Iterable<string>, predicate: (id: string) => boolean) {
   return onlyId;
 }
 
-/** Returns a function that finds a credit's debtor, unless none or several fit it. */
-export function createDebtorIdentifier(ledger: Ledger) {
-  const debtorIndexes = buildDebtorIndexes(ledger);
+/** Returns a function that finds the debtor of one of `credits`, unless none or several fit it. */
+export function createDebtorIdentifier(ledger: Ledger, credits: Credit[]) {
+  const debtorIndexes = buildDebtorIndexes(ledger, credits);
   const keyedPayments = new KeyedPaymentIndex(ledger.keyedPayments);
-  const balances = sumBalances(ledger.openInvoices);
+  const balances = indexBalances(ledger.debts);
 
   const invoicesByNumber = new Map<number, Omit<Identification, 'reason'>>();
-  const debtorIdsByOwedAmount = new MultiMap<number, string>();
-  balances.forEach((balance, debtorId) =>
-    debtorIdsByOwedAmount.add(balance, debtorId),
-  );
-  for (const {id, number, debtorId, outstandingMinor} of ledger.openInvoices) {
+  for (const {id, number, debtorId} of ledger.citedInvoices) {
     invoicesByNumber.set(number, {debtorId, invoiceId: id});
-    debtorIdsByOwedAmount.add(outstandingMinor, debtorId);
+  }
+  const debtorIdsByOwedAmount = new MultiMap<number, string>();
+  for (const {debtorId, balanceMinor, outstandingAmounts} of ledger.debts) {
+    for (const amountMinor of [balanceMinor, ...outstandingAmounts]) {
+      debtorIdsByOwedAmount.add(amountMinor, debtorId);
+    }
   }
 
   const references = new PhraseIndex();
@@ -77,8 +74,8 @@ export function createDebtorIdentifier(ledger: Ledger) {
     const fitsExactly = (id: string) =>
       exactDebtorIds.has(id) || hasKeyedPayment(id);
 
-    for (const [, number] of tokens.join(' ').matchAll(INVOICE_NUMBER)) {
-      const invoice = invoicesByNumber.get(Number(number));
+    for (const number of findInvoiceNumbers(tokens)) {
+      const invoice = invoicesByNumber.get(number);
       if (invoice) {
         return {...invoice, reason: 'invoiceNumber'};
       }

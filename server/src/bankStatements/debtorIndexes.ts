@@ -1,15 +1,15 @@
 import type {MatchReason} from '@hallkeep/contract';
-import type {ExistingRecords} from '../imports/types';
+import type {Credit, ExistingRecords} from '../imports/types';
 import {splitTokens} from '../imports/worker/text';
 import {PhraseIndex} from './PhraseIndex';
 
 const UNIT_WORDS = ['unit', 'flat', 'apt', 'apartment', 'lot', 'house'];
 
 /** Indexes the ways in which a transfer names a debtor, most reliable first. */
-export function buildDebtorIndexes({
-  units,
-  people,
-}: Pick<ExistingRecords, 'units' | 'people'>): [MatchReason, PhraseIndex][] {
+export function buildDebtorIndexes(
+  {units, people}: Pick<ExistingRecords, 'units' | 'people'>,
+  credits: Credit[],
+): [MatchReason, PhraseIndex][] {
   const labels = new PhraseIndex();
   const compactLabels = new PhraseIndex();
   for (const {id, label} of units) {
@@ -25,10 +25,17 @@ export function buildDebtorIndexes({
     }
   }
 
+  const statementTokens = new Set(
+    credits.flatMap(({description}) => splitTokens(description)),
+  );
   const fullNames = new PhraseIndex();
   const shortNames = new PhraseIndex();
   for (const {id, name, unitIds} of people) {
     const tokens = splitTokens(name);
+    // Each person costs a dozen index entries, so those who cannot match are left out.
+    if (!tokens.some(token => statementTokens.has(token))) {
+      continue;
+    }
     const firstName = tokens[0] ?? '';
     const lastName = tokens.at(-1) ?? '';
     for (const debtorId of [id, ...unitIds]) {

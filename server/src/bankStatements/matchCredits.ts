@@ -1,13 +1,18 @@
-import type {Credit} from '../imports/types';
-import {createDebtorIdentifier, sumBalances} from './createDebtorIdentifier';
-import type {Identification, Ledger} from './createDebtorIdentifier';
+import {parseBatch} from '../imports/batches';
+import type {JsonBatch} from '../imports/batches';
+import type {Credit, SerializedRecords} from '../imports/types';
+import {createDebtorIdentifier, indexBalances} from './createDebtorIdentifier';
+import type {Identification} from './createDebtorIdentifier';
 import {KeyedPaymentIndex} from './KeyedPaymentIndex';
 import {RecordedLineIndex} from './RecordedLineIndex';
 import type {RecordedLine} from './RecordedLineIndex';
 import {NO_MATCH} from './types';
-import type {Match} from './types';
+import type {Debt, KeyedPayment, Match, OpenInvoice} from './types';
 
-interface MatchRequest extends Ledger {
+interface MatchRequest extends Pick<SerializedRecords, 'units' | 'people'> {
+  debts: JsonBatch<Debt>;
+  citedInvoices: OpenInvoice[];
+  keyedPayments: KeyedPayment[];
   credits: Credit[];
   /** What other statements recorded on the days of `credits`. */
   recordedLines: RecordedLine[];
@@ -17,11 +22,17 @@ interface MatchRequest extends Ledger {
 export function matchCredits({
   credits,
   recordedLines,
-  ...ledger
+  ...request
 }: MatchRequest): (Credit & Match)[] {
-  const identifyDebtor = createDebtorIdentifier(ledger);
+  const ledger = {
+    ...request,
+    units: parseBatch(request.units),
+    people: parseBatch(request.people),
+    debts: parseBatch(request.debts),
+  };
+  const identifyDebtor = createDebtorIdentifier(ledger, credits);
   const keyedPayments = new KeyedPaymentIndex(ledger.keyedPayments);
-  const balances = sumBalances(ledger.openInvoices);
+  const balances = indexBalances(ledger.debts);
   const recorded = new RecordedLineIndex(recordedLines, credits);
 
   function matchCredit(credit: Credit, identification?: Identification): Match {

@@ -1,4 +1,6 @@
+import {sql} from 'kysely';
 import {loadUnitsAndPeople} from '../imports/existingRecords';
+import {loadAsBatch} from '../imports/loadAsBatch';
 import {runImportTask} from '../imports/runImportTask';
 import type {Credit} from '../imports/types';
 import type {Write} from '../platform/scopes';
@@ -6,6 +8,7 @@ import {
   loadKeyedPayments,
   loadRecordedLines,
   saveBankLines,
+  selectDebts,
   selectOpenInvoices,
 } from './queries';
 
@@ -22,10 +25,18 @@ export async function proposeMatches(
   if (credits.length === 0) {
     return;
   }
+  const citedNumbers = await runImportTask('listCitedInvoiceNumbers', credits);
   const lines = await runImportTask('matchCredits', {
     credits,
     ...(await loadUnitsAndPeople(tx)),
-    openInvoices: await selectOpenInvoices(tx).execute(),
+    debts: await loadAsBatch(tx, selectDebts(tx), [
+      'debtorId',
+      'balanceMinor',
+      'outstandingAmounts',
+    ]),
+    citedInvoices: await selectOpenInvoices(tx)
+      .where(sql<boolean>`number = any(${citedNumbers})`)
+      .execute(),
     keyedPayments: await loadKeyedPayments(tx, credits),
     recordedLines: await loadRecordedLines(tx, credits),
   });

@@ -157,3 +157,15 @@ export const selectOpenInvoices = (
     .where(amongIds('debtorId', debtorIds))
     .orderBy('dueDate')
     .orderBy('number');
+
+export const selectDebts = (scope: WorkspaceScope) =>
+  queryInvoices(scope)
+    .select([
+      'debtorId',
+      sql<number>`sum(${outstandingMinor})`.as('balanceMinor'),
+      sql<number[]>`array_agg(distinct ${outstandingMinor})`.as(
+        'outstandingAmounts',
+      ),
+    ])
+    .where(isOpenInvoice)
+    .groupBy('debtorId');

@@ -27,6 +27,13 @@ export interface OpenInvoice {
   outstandingMinor: number;
 }
 
+/** The sum of a debtor's open invoices, and the distinct amounts left on them. */
+export interface Debt {
+  debtorId: string;
+  balanceMinor: number;
+  outstandingAmounts: number[];
+}
+
 /** A payment that no bank line accounts for. A lump sum has one id for each invoice. */
 export interface KeyedPayment {
   paymentIds: string[];

@@ -3,7 +3,7 @@ import type {UnreachableDebtor} from '@hallkeep/contract';
 import {logEvent} from '../audit/logEvent';
 import {isNotVoid} from '../billing/invoiceConditions';
 import {getUniqueEmails, invoiceContacts} from '../billing/invoiceContacts';
-import {selectInvoices} from '../billing/invoiceQueries';
+import {queryInvoices, selectDebtorName} from '../billing/invoiceQueries';
 import {billingRuns} from '../billingRuns/queries';
 import {queueMail} from '../outbox/letters';
 import type {Write} from '../platform/scopes';
@@ -17,8 +17,14 @@ const mailedAddresses = sql<string[]>`array(
 /** Queues each invoice of the run for the contacts who have not been sent it. */
 export async function mailBillingRun(tx: Write, runId: string) {
   const {feeType, period} = await billingRuns.lock(tx, runId);
-  const runInvoices = await selectInvoices(tx)
-    .select([invoiceContacts.as('contacts'), mailedAddresses.as('mailedTo')])
+  const runInvoices = await queryInvoices(tx)
+    .select([
+      'id',
+      'debtorId',
+      selectDebtorName(tx, 'invoices.debtorId').as('debtorName'),
+      invoiceContacts.as('contacts'),
+      mailedAddresses.as('mailedTo'),
+    ])
     .where('billingRunId', '=', runId)
     .where(isNotVoid)
     .orderBy('number')

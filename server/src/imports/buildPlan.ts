@@ -5,7 +5,12 @@ import {parseBatch} from './batches';
 import {loadExistingRecords, loadRelatedInvoices} from './existingRecords';
 import type {StoredImport} from './queries';
 import {runImportTask} from './runImportTask';
-import type {BatchedPlan, ImportRequest, ReadOptions} from './types';
+import type {
+  BatchedPlan,
+  ImportRequest,
+  ReadOptions,
+  SerializedRequest,
+} from './types';
 
 export const DEFAULT_READ_OPTIONS: ReadOptions = {
   sheetName: null,
@@ -21,7 +26,7 @@ export async function buildPlan(
   file: ImportRequest['file'],
   options = DEFAULT_READ_OPTIONS,
 ): Promise<BatchedPlan> {
-  const request: ImportRequest = {
+  const request: SerializedRequest = {
     kind,
     file,
     options,
@@ -34,11 +39,12 @@ export async function buildPlan(
     return plan;
   }
   // The invoice history is unbounded, so the first plan selects the part to compare with.
-  request.existing.invoices = await loadRelatedInvoices(
+  const invoices = await loadRelatedInvoices(
     scope,
     plan.changes.invoices.flatMap(parseBatch),
   );
-  return request.existing.invoices.length > 0
+  request.existing.invoices = JSON.stringify(invoices);
+  return invoices.length > 0
     ? runImportTask('planImportInBatches', request)
     : plan;
 }

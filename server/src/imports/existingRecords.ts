@@ -6,7 +6,8 @@ import {queryInvoices} from '../billing/invoiceQueries';
 import {hasRowIn} from '../platform/database/filters';
 import type {Tables} from '../platform/database/tables';
 import type {WorkspaceScope, Write} from '../platform/scopes';
-import type {ExistingRecords, ImportChanges} from './types';
+import {loadAsBatch} from './loadAsBatch';
+import type {ImportChanges, SerializedRecords} from './types';
 
 const overwrittenTables: Partial<Record<ImportKind, (keyof Tables)[]>> = {
   units: ['people', 'units'],
@@ -28,50 +29,77 @@ export async function lockExistingRecords(tx: Write, kind: ImportKind) {
 
 const belongsToPerson = sql`workspace_id = people.workspace_id and person_id = people.id`;
 
-export async function loadUnitsAndPeople({db, workspace}: WorkspaceScope) {
-  const units = await db
+export async function loadUnitsAndPeople(scope: WorkspaceScope) {
+  const {db, workspace} = scope;
+  const units = db
     .selectFrom('units')
-    .select(['id', 'label', 'areaSqm', 'archived', 'createdAt'])
-    .where('workspaceId', '=', workspace.id)
-    .execute();
-  const people = await db
+    .selectAll()
+    .where('workspaceId', '=', workspace.id);
+  const unitIds = sql<string[]>`array(
+    select unit_id from residencies where ${belongsToPerson})`;
+  const people = db
     .selectFrom('people')
-    .select(['id', 'name', 'email', 'phone'])
-    .select(['status', 'archived', 'joinedAt', 'leftAt'])
+    .selectAll()
     .select([
-      sql<
-        string[]
-      >`array(select unit_id from residencies where ${belongsToPerson})`.as(
-        'unitIds',
-      ),
+      unitIds.as('unitIds'),
       hasRowIn(sql`memberships where ${belongsToPerson}`).as('hasMembership'),
       hasRowIn(sql`points_entries where ${belongsToPerson}`).as('hasPoints'),
     ])
     .where('workspaceId', '=', workspace.id)
-    .orderBy('id')
-    .execute();
-  return {units, people};
+    .orderBy('id');
+  return {
+    units: await loadAsBatch(scope, units, [
+      'id',
+      'label',
+      'areaSqm',
+      'archived',
+      'createdAt',
+    ]),
+    people: await loadAsBatch(scope, people, [
+      'id',
+      'name',
+      'email',
+      'phone',
+      'status',
+      'archived',
+      'joinedAt',
+      'leftAt',
+      'unitIds',
+      'hasMembership',
+      'hasPoints',
+    ]),
+  };
 }
 
 /** Leaves `invoices` empty: use `loadRelatedInvoices` once the file's rows are known. */
 export async function loadExistingRecords(
   scope: WorkspaceScope,
   kind: ImportKind,
-): Promise<ExistingRecords> {
-  const noRecords = {units: [], people: [], items: [], invoices: []};
+): Promise<SerializedRecords> {
+  const noRecords = {units: '[]', people: '[]', items: '[]', invoices: '[]'};
   if (kind === 'bank-statement') {
     return noRecords;
   }
   if (kind !== 'catalog-items') {
     return {...noRecords, ...(await loadUnitsAndPeople(scope))};
   }
-  const items = await scope.db
-    .selectFrom('catalogItems')
-    .select(['id', 'type', 'name', 'priceMinor', 'status'])
-    .select(['stock', 'lowStockThreshold'])
-    .where('workspaceId', '=', scope.workspace.id)
-    .orderBy('id')
-    .execute();
+  const items = await loadAsBatch(
+    scope,
+    scope.db
+      .selectFrom('catalogItems')
+      .selectAll()
+      .where('workspaceId', '=', scope.workspace.id)
+      .orderBy('id'),
+    [
+      'id',
+      'type',
+      'name',
+      'priceMinor',
+      'status',
+      'stock',
+      'lowStockThreshold',
+    ],
+  );
   return {...noRecords, items};
 }
 

@@ -116,3 +116,12 @@ export interface BatchedPlan {
   problems: JsonBatch<RowProblem>[];
   changes: {[Name in keyof ImportChanges]: Batched<ImportChanges[Name]>};
 }
+
+export type SerializedRecords = {
+  [Name in keyof ExistingRecords]: JsonBatch<ExistingRecords[Name][number]>;
+};
+
+/** An `ImportRequest` as the main thread sends it. */
+export interface SerializedRequest extends Omit<ImportRequest, 'existing'> {
+  existing: SerializedRecords;
+}

@@ -16,6 +16,12 @@ export class MultiMap<Key, Value> {
     this.valuesByKey.set(key, this.get(key).add(value));
   }
 
+  takeAll(key: Key) {
+    const values = this.get(key);
+    this.valuesByKey.delete(key);
+    return values;
+  }
+
   /** Removes and returns the first value of `key` that satisfies `predicate`. */
   takeFirst(key: Key, predicate: (value: Value) => boolean = () => true) {
     const values = this.get(key);

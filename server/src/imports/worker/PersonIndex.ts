@@ -34,27 +34,39 @@ const haveComparableDetail = (a: Identity, b: Identity) =>
  */
 export class PersonIndex {
   private readonly peopleByKey = new MultiMap<string, PersonValues>();
+  private readonly unindexedByName: MultiMap<string, PersonValues>;
 
   constructor(people: PersonValues[]) {
-    people.forEach(person => this.add(person));
+    this.unindexedByName = MultiMap.groupBy(people, ({name}) =>
+      toComparisonKey(name),
+    );
+  }
+
+  /** Indexes the identity's namesakes on first use, because most files name few of the people. */
+  private prepareKeys(identity: Identity) {
+    const keys = getIdentityKeys(identity);
+    this.unindexedByName
+      .takeAll(keys.nameKey)
+      .forEach(person => this.add(person));
+    return keys;
   }
 
   add(person: PersonValues, unitIds = person.unitIds) {
-    const {nameKey, detailKeys} = getIdentityKeys({...person, unitIds});
+    const {nameKey, detailKeys} = this.prepareKeys({...person, unitIds});
     for (const key of [nameKey, ...detailKeys]) {
       this.peopleByKey.add(key, person);
     }
   }
 
   delete(person: PersonValues) {
-    const {nameKey, detailKeys} = getIdentityKeys(person);
+    const {nameKey, detailKeys} = this.prepareKeys(person);
     for (const key of [nameKey, ...detailKeys]) {
       this.peopleByKey.get(key).delete(person);
     }
   }
 
   find(identity: Identity) {
-    const {nameKey, detailKeys} = getIdentityKeys(identity);
+    const {nameKey, detailKeys} = this.prepareKeys(identity);
     for (const key of detailKeys) {
       const [person] = this.peopleByKey.get(key);
       if (person) {
