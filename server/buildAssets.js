@@ -21,6 +21,7 @@ export const bundleForNode = entryPoints =>
     format: 'esm',
     target: 'node20',
     sourcemap: true,
+    sourcesContent: false,
     // The contract is TypeScript source, so it goes into the bundle.
     external: Object.keys(require('./package.json').dependencies).filter(
       name => name !== '@hallkeep/contract',
