@@ -3,7 +3,6 @@ create table billing_runs (
   kind text not null check (kind in ('units', 'fee_schedule', 'late_charges')),
   period text not null,
   fee_type text not null,
-  -- Equals `issued_on` of each of the run's invoices.
   issued_on date not null,
   due_date date not null,
   amount_minor bigint,
@@ -19,12 +18,12 @@ create table billing_runs (
   total_minor bigint not null check (total_minor >= 0),
   void_reason text,
   check (num_nonnulls(amount_minor, rate_per_sqm, percent) = 1),
+  unique (workspace_id, issued_on, id),
   foreign key (workspace_id) references workspaces,
   foreign key (workspace_id, fee_schedule_id) references fee_schedules
 );
 create index on billing_runs (workspace_id, fee_schedule_id, id)
   where fee_schedule_id is not null;
-create index on billing_runs (workspace_id, issued_on);
 call keep_history('billing_runs');
 
 create table invoices (
@@ -58,14 +57,13 @@ create table invoices (
   unique (workspace_id, number),
   foreign key (workspace_id, unit_id) references units,
   foreign key (workspace_id, person_id) references people,
-  foreign key (workspace_id, billing_run_id) references billing_runs,
+  foreign key (workspace_id, issued_on, billing_run_id)
+    references billing_runs (workspace_id, issued_on, id),
   foreign key (workspace_id, fee_schedule_id) references fee_schedules,
   foreign key (workspace_id, overdue_invoice_id) references invoices
 );
 create index on invoices (workspace_id, sort_key);
 create index on invoices (workspace_id, status, sort_key);
-create index on invoices (workspace_id, billing_run_id, sort_key)
-  where billing_run_id is not null;
 create index on invoices (workspace_id, issued_on, sort_key) include (amount_minor, status);
 create index on invoices (workspace_id, issued_on) where billing_run_id is null;
 create index on invoices (workspace_id, debtor_id, period);

@@ -13,6 +13,15 @@ export const isOverdue = ({today}: WorkspaceScope): Condition =>
 export const hasFeeType = (feeType: string): Condition =>
   sql`folded(invoices.fee_type) = folded(${feeType})`;
 
+/** A run's invoices share its date, whose index finds them. */
+export const isInBillingRun = (
+  {workspace}: WorkspaceScope,
+  runId: string,
+): Condition =>
+  sql`(invoices.billing_run_id = ${runId} and invoices.issued_on = (
+    select run.issued_on from billing_runs run
+    where run.workspace_id = ${workspace.id} and run.id = ${runId}))`;
+
 /** The unpaid part of an invoice that is not void. */
 export const outstandingMinor = sql<number>`(invoices.amount_minor - invoices.paid_minor)`;
 

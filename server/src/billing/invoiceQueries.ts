@@ -1,12 +1,18 @@
 import {sql} from 'kysely';
 import type {QueryOf, routes} from '@hallkeep/contract';
 import {personName} from '../people/queries';
-import {equals, hideFromMembers, onDays} from '../platform/database/filters';
+import {
+  always,
+  equals,
+  hideFromMembers,
+  onDays,
+} from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
 import {recordsIn} from '../platform/database/records';
 import type {WorkspaceScope} from '../platform/scopes';
 import {unitLabel} from '../units/queries';
 import {buildDebtorSearch} from './debtorSearch';
+import {isInBillingRun} from './invoiceConditions';
 import {isInvoiceVisible} from './memberAccess';
 
 export const selectDebtorName = (scope: WorkspaceScope, debtorColumn: string) =>
@@ -63,7 +69,9 @@ export async function listInvoices(
       .where(equals('status', query.status))
       .where(equals('debtorId', query.unitId))
       .where(equals('debtorId', query.personId))
-      .where(equals('billingRunId', query.billingRunId))
+      .where(
+        query.billingRunId ? isInBillingRun(scope, query.billingRunId) : always,
+      )
       .where(equals(sql`paid_minor > 0`, query.hasPayments))
       .where(onDays('issuedOn', query))
       .where(await buildDebtorSearch(scope, 'invoices', query.q)),

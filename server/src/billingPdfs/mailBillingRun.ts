@@ -1,7 +1,7 @@
 import {sql} from 'kysely';
 import type {UnreachableDebtor} from '@hallkeep/contract';
 import {logEvent} from '../audit/logEvent';
-import {isNotVoid} from '../billing/invoiceConditions';
+import {isInBillingRun, isNotVoid} from '../billing/invoiceConditions';
 import {getUniqueEmails, invoiceContacts} from '../billing/invoiceContacts';
 import {queryInvoices, selectDebtorName} from '../billing/invoiceQueries';
 import {billingRuns} from '../billingRuns/queries';
@@ -25,7 +25,7 @@ export async function mailBillingRun(tx: Write, runId: string) {
       invoiceContacts.as('contacts'),
       mailedAddresses.as('mailedTo'),
     ])
-    .where('billingRunId', '=', runId)
+    .where(isInBillingRun(tx, runId))
     .where(isNotVoid)
     .orderBy('number')
     .execute();

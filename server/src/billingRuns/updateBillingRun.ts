@@ -1,5 +1,5 @@
 import type {BodyOf, routes} from '@hallkeep/contract';
-import {isOpenInvoice} from '../billing/invoiceConditions';
+import {isInBillingRun, isOpenInvoice} from '../billing/invoiceConditions';
 import type {Write} from '../platform/scopes';
 import {billingRuns} from './queries';
 
@@ -14,9 +14,8 @@ export async function updateBillingRun(
     const updated = await tx.db
       .updateTable('invoices')
       .set({dueDate: body.dueDate})
-      .where(eb =>
-        eb.and({workspaceId: tx.workspace.id, billingRunId, dueDate}),
-      )
+      .where(eb => eb.and({workspaceId: tx.workspace.id, dueDate}))
+      .where(isInBillingRun(tx, billingRunId))
       .where(isOpenInvoice)
       .returning('debtorId')
       .execute();

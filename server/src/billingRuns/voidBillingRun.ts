@@ -1,12 +1,12 @@
+import {isInBillingRun} from '../billing/invoiceConditions';
 import {selectInvoices} from '../billing/invoiceQueries';
 import {voidUnpaidInvoices} from '../billing/voidInvoices';
 import {refused} from '../platform/AppError';
-import {equals} from '../platform/database/filters';
 import type {Write} from '../platform/scopes';
 import {billingRuns} from './queries';
 
 export async function voidBillingRun(tx: Write, id: string, reason: string) {
-  const isInRun = equals('billingRunId', id);
+  const isInRun = isInBillingRun(tx, id);
   // Voiding a single invoice also locks the invoice before its run.
   const voidedCount = await voidUnpaidInvoices(tx, isInRun, reason);
   const {voidReason} = await billingRuns.lock(tx, id);
