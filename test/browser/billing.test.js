@@ -72,6 +72,22 @@ test('Billing run with duplicates', async () => {
   );
 });
 
+test('leaving a run after closing its preview asks for confirmation', async () => {
+  const office = await server.openOffice('property');
+  await createUnits(office.owner, ['A-1']);
+  const phone = await openTile(office, 'Billing runs');
+  await phone.tap('Run billing');
+  await phone.fill('Amount per unit', '180');
+  await phone.tap('Preview');
+  await phone.sees('Generate 1 invoice');
+  await phone.tap('Close');
+
+  await phone.back();
+  await phone.tap('Discard');
+
+  await phone.sees('No billing runs yet');
+});
+
 test('Partial payment', async () => {
   const office = await createInvoiceFixture(server, FUTURE_DUE_DATE);
   const phone = await openTile(office, 'Invoices');

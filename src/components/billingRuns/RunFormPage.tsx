@@ -7,7 +7,7 @@ import type {FormOptions} from '../../utils/forms/useForm';
 import {PeriodField} from '../billing/PeriodField';
 import {Card} from '../common';
 import {DateField} from '../fields';
-import {FormPage} from '../pages';
+import {DiscardGuard, FormPage} from '../pages';
 import {RunPreviewSheet} from './RunPreviewSheet';
 
 interface Props<Schema extends AnyObjectSchema>
@@ -32,6 +32,8 @@ export function RunFormPage<Schema extends AnyObjectSchema>({
     body: InferType<Schema>;
     preview: BillingRunResult;
   }>();
+  // FormPage treats a preview as a save, and stops guarding the form.
+  const [hasUnconfirmedPreview, setUnconfirmedPreview] = useState(false);
 
   async function previewRun(body: InferType<Schema>) {
     // A preview stores nothing, so it must not use up the run's idempotency key.
@@ -39,7 +41,14 @@ export function RunFormPage<Schema extends AnyObjectSchema>({
       body: {...body, preview: true},
       idempotencyKey: undefined,
     });
+    setUnconfirmedPreview(preview.created > 0);
     return {body, preview};
+  }
+
+  async function confirmRun(body: InferType<Schema>) {
+    const run = await createRun({body});
+    setUnconfirmedPreview(false);
+    return run;
   }
 
   return (
@@ -55,10 +64,11 @@ export function RunFormPage<Schema extends AnyObjectSchema>({
           <DateField name="dueDate" label="Due date" />
         </Card>
       </FormPage>
+      <DiscardGuard isDirty={hasUnconfirmedPreview} />
       {pendingRun && (
         <RunPreviewSheet
           preview={pendingRun.preview}
-          onConfirm={() => createRun({body: pendingRun.body})}
+          onConfirm={() => confirmRun(pendingRun.body)}
           onClose={() => setPendingRun(undefined)}
         />
       )}
