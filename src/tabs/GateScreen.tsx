@@ -93,7 +93,7 @@ export function GateScreen() {
         key={q ?? group.label}
         listing={{...roster, data: visitors}}
         Card={VisitorCard}
-        hasTallRows
+        initialRowCount={5}
         summary={notices.length > 0 && notices}
         empty={{...emptyState, action}}
       />

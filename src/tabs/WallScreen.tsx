@@ -35,7 +35,7 @@ export function WallScreen() {
       ]}
       renderActions={() => messagesButton}
       Card={PostCard}
-      hasTallRows
+      initialRowCount={4}
       empty={{
         icon: postIcons.wall,
         title: 'Nothing posted yet',

@@ -64,34 +64,39 @@ export function RowCard(props: Props) {
     </View>
   );
   const Row = onPress ? Touchable : View;
+  const row = (
+    <Row
+      {...(onPress && {onPress: () => onPress()})}
+      className={`flex-row items-center gap-3 px-4 py-3.5 ${trailing ? 'flex-1' : ''}`}>
+      {icon
+        ? hasRoomForIcon && <IconDisc icon={icon} tone={props.tone} />
+        : props.leading}
+      <View className="flex-1">
+        <Text weight="bold" numberOfLines={3}>
+          {title}
+        </Text>
+        {!!details && (
+          <Text size={14} tone="muted" numberOfLines={3}>
+            {details}
+          </Text>
+        )}
+        {isFigureWide && figureAndStatus}
+      </View>
+      {figure || status
+        ? !isFigureWide && figureAndStatus
+        : onPress && !trailing && <Icon name="chevron-right" />}
+    </Row>
+  );
   return (
     <Card className="">
-      <View className="flex-row items-center">
-        <Row
-          {...(onPress && {onPress: () => onPress()})}
-          className="flex-1 flex-row items-center gap-3 px-4 py-3.5">
-          {icon
-            ? hasRoomForIcon && <IconDisc icon={icon} tone={props.tone} />
-            : props.leading}
-          <View className="flex-1">
-            <Text weight="bold" numberOfLines={3}>
-              {title}
-            </Text>
-            {!!details && (
-              <Text size={14} tone="muted" numberOfLines={3}>
-                {details}
-              </Text>
-            )}
-            {isFigureWide && figureAndStatus}
-          </View>
-          {figure || status
-            ? !isFigureWide && figureAndStatus
-            : onPress && !trailing && <Icon name="chevron-right" />}
-        </Row>
-        {!!trailing && (
-          <View className="flex-row items-center pr-2">{trailing}</View>
-        )}
-      </View>
+      {trailing ? (
+        <View className="flex-row items-center pr-2">
+          {row}
+          {trailing}
+        </View>
+      ) : (
+        row
+      )}
       {Children.toArray(children).length > 0 && (
         <View className="gap-3 px-4 pb-4">{children}</View>
       )}

@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {useDeferredValue, useRef, useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import {eachDay, formatDayAs, shiftDay} from '@hallkeep/contract';
 import {useDevice} from '../../providers/deviceContext';
@@ -6,6 +6,7 @@ import {useWorkspace} from '../../providers/workspaceContext';
 import {Button, IconButton, Section, Text, Touchable} from '../common';
 
 const DAY_COUNT = 28;
+const INITIAL_DAY_COUNT = 7;
 
 interface Props {
   selectedDay: string;
@@ -19,6 +20,7 @@ export function DayStrip({selectedDay, onSelect}: Props) {
   const scrollView = useRef<ScrollView>(null);
   const [firstDay, setFirstDay] = useState(selectedDay);
   const [isPickerOpen, setPickerOpen] = useState(false);
+  const dayCount = useDeferredValue(DAY_COUNT, INITIAL_DAY_COUNT);
 
   function jumpToDay(day: string) {
     setPickerOpen(false);
@@ -53,7 +55,7 @@ export function DayStrip({selectedDay, onSelect}: Props) {
           horizontal
           showsHorizontalScrollIndicator={false}
           contentContainerClassName="gap-2 px-4">
-          {eachDay(firstDay, shiftDay(firstDay, DAY_COUNT - 1)).map(day => {
+          {eachDay(firstDay, shiftDay(firstDay, dayCount - 1)).map(day => {
             const isSelected = day === selectedDay;
             return (
               <Touchable

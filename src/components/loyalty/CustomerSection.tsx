@@ -4,7 +4,7 @@ import {useStack} from '../../navigator/navigation';
 import {useWorkspace} from '../../providers/workspaceContext';
 import {SheetButton} from '../common';
 import {OrderRowCard} from '../orders/OrderRowCard';
-import {ListSection} from '../pages';
+import {Deferred, ListSection} from '../pages';
 import {AdjustPointsSheet} from './AdjustPointsSheet';
 import {AwardBadgeSheet} from './AwardBadgeSheet';
 import {CustomerBadgeCard} from './BadgeAwardCard';
@@ -58,30 +58,32 @@ export function CustomerSection({
           )
         }
       />
-      <ListSection
-        title="Orders"
-        route={routes.listOrders}
-        input={{query: {...preview, personId: id}}}
-        Card={OrderRowCard}
-        empty="No orders yet."
-        onSeeAll={() => stack.navigate('OrderList', {personId: id})}
-      />
-      <ListSection
-        title="Points history"
-        route={routes.listPointsEntries}
-        input={{id, query: preview}}
-        Card={PointsEntryCard}
-        empty="No points yet."
-        onSeeAll={() => stack.navigate('PointsHistory', {id})}
-        action={
-          person &&
-          can('orders:full') && (
-            <SheetButton look="link" label="Adjust">
-              {close => <AdjustPointsSheet person={person} onClose={close} />}
-            </SheetButton>
-          )
-        }
-      />
+      <Deferred>
+        <ListSection
+          title="Orders"
+          route={routes.listOrders}
+          input={{query: {...preview, personId: id}}}
+          Card={OrderRowCard}
+          empty="No orders yet."
+          onSeeAll={() => stack.navigate('OrderList', {personId: id})}
+        />
+        <ListSection
+          title="Points history"
+          route={routes.listPointsEntries}
+          input={{id, query: preview}}
+          Card={PointsEntryCard}
+          empty="No points yet."
+          onSeeAll={() => stack.navigate('PointsHistory', {id})}
+          action={
+            person &&
+            can('orders:full') && (
+              <SheetButton look="link" label="Adjust">
+                {close => <AdjustPointsSheet person={person} onClose={close} />}
+              </SheetButton>
+            )
+          }
+        />
+      </Deferred>
     </>
   );
 }

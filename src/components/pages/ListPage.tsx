@@ -33,7 +33,7 @@ interface Props<R extends ListRoute> {
   add?: {label: string; onPress(): void} | false;
   /** Header buttons, given the filters in force. */
   renderActions?(query: QueryOf<R>): ReactNode;
-  hasTallRows?: boolean;
+  initialRowCount?: number;
   summary?: ReactNode;
   footer?: ReactNode;
 }
@@ -84,7 +84,7 @@ export function ListPage<R extends ListRoute>(props: Props<R>) {
         key={JSON.stringify(query)}
         listing={listing}
         Card={Card}
-        hasTallRows={props.hasTallRows}
+        initialRowCount={props.initialRowCount}
         summary={props.summary}
         empty={q || chip > 0 ? noMatches : {action, ...empty}}
       />

@@ -19,14 +19,14 @@ interface Props<Item> {
   summary?: ReactNode;
   /** Puts the first row at the bottom, and disables pull to refresh. */
   inverted?: boolean;
-  /** For cards with buttons or pictures: fewer of them fill the first frame. */
-  hasTallRows?: boolean;
+  /** The number of cards that fill a phone's screen. The others mount after the first frame. */
+  initialRowCount?: number;
 }
 
 const idOf = ({id}: {id: string}) => id;
 
 export function PagedList<Item extends {id: string}>(props: Props<Item>) {
-  const {listing, Card, empty, summary, inverted} = props;
+  const {listing, Card, empty, summary, inverted, initialRowCount = 8} = props;
   const renderItem = useCallback(
     ({item}: {item: Item}) => (
       <View testID="list row" className="pb-2">
@@ -57,7 +57,7 @@ export function PagedList<Item extends {id: string}>(props: Props<Item>) {
       data={listing.data}
       keyExtractor={idOf}
       renderItem={renderItem}
-      initialNumToRender={props.hasTallRows ? 5 : 10}
+      initialNumToRender={initialRowCount}
       windowSize={7}
       // Android dismisses the sheet of a clipped row, and the keyboard can clip one.
       removeClippedSubviews={false}
@@ -74,7 +74,7 @@ export function PagedList<Item extends {id: string}>(props: Props<Item>) {
         listing.data ? <EmptyState {...empty} /> : <Pending reading={listing} />
       }
       ListFooterComponent={
-        listing.hasMore && !listing.failure ? <Skeleton rows={1} /> : null
+        listing.isLoadingMore && !listing.failure ? <Skeleton rows={1} /> : null
       }
     />
   );

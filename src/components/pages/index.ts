@@ -1,3 +1,5 @@
+export * from './Deferred';
+export * from './DiscardGuard';
 export * from './ExportButton';
 export * from './FormPage';
 export * from './FormSheet';

@@ -5,6 +5,7 @@ import {PersonActivitiesSection} from '../activities/PersonActivitiesSection';
 import {AccountSection} from '../billing/AccountSection';
 import {PersonFeesSection} from '../fees/PersonFeesSection';
 import {CustomerSection} from '../loyalty/CustomerSection';
+import {Deferred} from '../pages';
 import {ResidenciesSection} from '../units/ResidenciesSection';
 
 interface Props {
@@ -28,10 +29,12 @@ export function PersonSections({personId, person}: Props) {
           name={person?.name ?? `this ${personNouns[module]}`}
         />
       )}
-      {module === 'org' && <PersonFeesSection personId={personId} />}
-      {can('activities:read') && (
-        <PersonActivitiesSection personId={personId} />
-      )}
+      <Deferred>
+        {module === 'org' && <PersonFeesSection personId={personId} />}
+        {can('activities:read') && (
+          <PersonActivitiesSection personId={personId} />
+        )}
+      </Deferred>
     </>
   );
 }

@@ -1,6 +1,7 @@
 import {AccountSection} from '../billing/AccountSection';
 import {UnitBookingsSection} from '../facilities/UnitBookingsSection';
 import {UnitIncidentsSection} from '../incidents/UnitIncidentsSection';
+import {Deferred} from '../pages';
 import {UnitVisitorsSection} from '../visitors/UnitVisitorsSection';
 import {ResidenciesSection} from './ResidenciesSection';
 import type {UnitReference} from './UnitReference';
@@ -10,9 +11,11 @@ export function UnitSections({unit}: {unit: UnitReference}) {
     <>
       <ResidenciesSection unit={unit} />
       <AccountSection kind="unit" id={unit.id} name={unit.label} />
-      <UnitVisitorsSection unit={unit} />
-      <UnitIncidentsSection unit={unit} />
-      <UnitBookingsSection unit={unit} />
+      <Deferred>
+        <UnitVisitorsSection unit={unit} />
+        <UnitIncidentsSection unit={unit} />
+        <UnitBookingsSection unit={unit} />
+      </Deferred>
     </>
   );
 }

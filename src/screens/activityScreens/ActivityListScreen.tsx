@@ -30,7 +30,7 @@ export function ActivityListScreen() {
       searchHint="Title or venue"
       filters={canCreate ? officeFilters : memberFilters}
       Card={ActivityCard}
-      hasTallRows
+      initialRowCount={5}
       add={
         canCreate && {
           label: `Add an ${labels.event.toLowerCase()}`,

@@ -21,7 +21,7 @@ export function DefaulterListScreen() {
       searchHint={getDebtorSearchHint(module)}
       filters={filters}
       Card={DefaulterCard}
-      hasTallRows
+      initialRowCount={3}
       summary={totals && <BandTotalsCard bands={totals.bands} />}
       empty={{
         icon: 'check-circle-outline',

@@ -34,6 +34,7 @@ export function InvoiceListScreen({
       searchHint={getDebtorSearchHint(module)}
       filters={filters}
       Card={InvoiceCard}
+      initialRowCount={7}
       summary={
         params && <Notice icon="filter-variant" message={params.queryLabel} />
       }

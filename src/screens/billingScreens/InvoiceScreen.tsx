@@ -5,7 +5,7 @@ import {InvoiceSummaryCard} from '../../components/billing/InvoiceSummaryCard';
 import {PaymentCard} from '../../components/billing/PaymentCard';
 import {InvoicePdfButtons} from '../../components/billingPdfs/InvoicePdfButtons';
 import {FollowUpSections} from '../../components/defaulters/FollowUpSections';
-import {ListSection, RecordPage} from '../../components/pages';
+import {Deferred, ListSection, RecordPage} from '../../components/pages';
 import type {ScreenProps} from '../../navigator/navigation';
 import {useWorkspace} from '../../providers/workspaceContext';
 import {useRead} from '../../store/queries';
@@ -33,12 +33,12 @@ export function InvoiceScreen({route}: ScreenProps<{id: string}>) {
         </>
       }
       renderEnd={invoice => (
-        <>
+        <Deferred>
           <InvoiceLinks invoice={invoice} />
           {can('invoices:full') && (
             <InvoiceCorrectionButtons invoice={invoice} />
           )}
-        </>
+        </Deferred>
       )}>
       {invoice => (
         <>

@@ -40,7 +40,7 @@ export function BankLineListScreen({route}: ScreenProps<{id: string}>) {
         searchHint="Description or who paid"
         filters={[{label: 'All'}, ...statusFilters]}
         Card={BankLineCard}
-        hasTallRows
+        initialRowCount={5}
         empty={{
           icon: 'bank',
           title: 'No credits',

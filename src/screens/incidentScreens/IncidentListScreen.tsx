@@ -42,7 +42,7 @@ export function IncidentListScreen({route}: ScreenProps<Params | undefined>) {
       )}
       startOn={filters[filter].query}
       Card={IncidentCard}
-      hasTallRows
+      initialRowCount={3}
       add={
         canWork && {
           label: 'Report an incident',

@@ -23,6 +23,7 @@ export function VoucherListScreen() {
         {label: 'Archived', query: {archived: true}},
       ]}
       Card={VoucherCard}
+      initialRowCount={7}
       add={
         can('catalogue:full') && {
           label: 'Add a voucher',

@@ -16,7 +16,7 @@ export function UnsentMailListScreen() {
         {label: 'Queued', query: {status: 'queued'}},
       ]}
       Card={UnsentMailCard}
-      hasTallRows
+      initialRowCount={4}
       summary={<RetryAllButton />}
       empty={{
         icon: 'email-check',

@@ -28,7 +28,7 @@ export function OrderListScreen({
           : [openFilter, ...statusFilters, allFilter]
       }
       Card={OrderCard}
-      hasTallRows
+      initialRowCount={3}
       add={{label: 'New sale', onPress: () => stack.navigate('CounterSale')}}
       empty={{
         icon: 'cart',

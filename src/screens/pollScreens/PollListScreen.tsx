@@ -36,6 +36,7 @@ export function PollListScreen({
       startOn={route.params}
       summary={!can('polls:read') && <GovernanceLinks />}
       Card={PollCard}
+      initialRowCount={6}
       add={
         canCreate && {
           label: 'New poll',

@@ -23,7 +23,7 @@ export function PostListScreen() {
         {label: 'Archived', query: {archived: true}},
       ]}
       Card={PostCard}
-      hasTallRows
+      initialRowCount={4}
       add={{
         label: 'Write a post',
         onPress: () => stack.navigate('PostForm', {kind}),

@@ -20,6 +20,7 @@ export function UnitListScreen() {
         {label: 'Archived', query: {archived: true}},
       ]}
       Card={UnitCard}
+      initialRowCount={7}
       add={
         can('units:full') && {
           label: 'Add a unit',

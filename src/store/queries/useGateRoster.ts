@@ -13,6 +13,7 @@ export function useGateRoster(
   const {id: workspaceId, today} = useWorkspace();
   const {error, refetch} = gateQueries.useGetRosterQuery(
     isSubscribed ? {workspaceId, today} : skipToken,
+    {selectFromResult: result => ({error: result.error})},
   );
   const stored = useAppSelector(({roster}) =>
     roster.workspaceId === workspaceId ? roster : undefined,

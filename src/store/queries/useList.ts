@@ -19,7 +19,8 @@ export type ItemOf<R extends ListRoute> =
   ReplyOf<R> extends Page<infer Item extends {id: string}> ? Item : never;
 
 export interface Listing<Item> extends Reading<Item[]> {
-  hasMore?: boolean;
+  /** The end of the loaded rows is near, and the next page is requested. */
+  isLoadingMore?: boolean;
   /** Says which rows are in view, so that their pages are loaded and kept fresh. */
   showRows?(first: number, last: number): void;
 }
@@ -90,7 +91,7 @@ export function useList<R extends ListRoute>(
     ...first,
     data: first.data && items,
     failure: first.failure ?? (index ? scroll.failure : undefined),
-    hasMore,
+    isLoadingMore: index === pages.length,
     showRows(firstRow, lastRow) {
       const from = pageIndexes[firstRow] ?? 0;
       const to = pageIndexes[lastRow + ROWS_AHEAD] ?? lastPageIndex;
