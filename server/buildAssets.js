@@ -10,6 +10,15 @@ const pdfjsDirectory = dirname(require.resolve('pdfjs-dist/package.json'));
 // pdf.js fetches these by file name, for CJK text, unembedded fonts and scans.
 const PDFJS_DATA_DIRECTORIES = ['cmaps', 'iccs', 'standard_fonts', 'wasm'];
 
+// The contract is TypeScript source. The others are many small files, which load slowly.
+const BUNDLED_PACKAGES = [
+  '@hallkeep/contract',
+  'date-fns',
+  'kysely',
+  'read-excel-file',
+  'uuid',
+];
+
 /** Bundles Node entry points, given by output name, into dist/. */
 export const bundleForNode = entryPoints =>
   build({
@@ -22,9 +31,8 @@ export const bundleForNode = entryPoints =>
     target: 'node20',
     sourcemap: true,
     sourcesContent: false,
-    // The contract is TypeScript source, so it goes into the bundle.
     external: Object.keys(require('./package.json').dependencies).filter(
-      name => name !== '@hallkeep/contract',
+      name => !BUNDLED_PACKAGES.includes(name),
     ),
   });
 
