@@ -1,8 +1,9 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import type {PropsWithChildren} from 'react';
 import type {AnyObjectSchema, InferType} from 'yup';
 import type {BillingRunResult} from '@hallkeep/contract';
 import type {CallOptions} from '../../api/Api';
+import {useStack} from '../../navigator/navigation';
 import type {FormOptions} from '../../utils/forms/useForm';
 import {PeriodField} from '../billing/PeriodField';
 import {Card} from '../common';
@@ -28,12 +29,21 @@ export function RunFormPage<Schema extends AnyObjectSchema>({
   children,
   ...form
 }: Props<Schema>) {
+  const stack = useStack();
   const [pendingRun, setPendingRun] = useState<{
     body: InferType<Schema>;
     preview: BillingRunResult;
   }>();
   // FormPage treats a preview as a save, and stops guarding the form.
-  const [hasUnconfirmedPreview, setUnconfirmedPreview] = useState(false);
+  const [hasBillablePreview, setBillablePreview] = useState(false);
+  const [createdRunId, setCreatedRunId] = useState<string>();
+
+  // Leaves only after the render that disables DiscardGuard.
+  useEffect(() => {
+    if (createdRunId) {
+      stack.replace('BillingRun', {id: createdRunId});
+    }
+  }, [stack, createdRunId]);
 
   async function previewRun(body: InferType<Schema>) {
     // A preview stores nothing, so it must not use up the run's idempotency key.
@@ -41,14 +51,8 @@ export function RunFormPage<Schema extends AnyObjectSchema>({
       body: {...body, preview: true},
       idempotencyKey: undefined,
     });
-    setUnconfirmedPreview(preview.created > 0);
+    setBillablePreview(preview.created > 0);
     return {body, preview};
-  }
-
-  async function confirmRun(body: InferType<Schema>) {
-    const run = await createRun({body});
-    setUnconfirmedPreview(false);
-    return run;
   }
 
   return (
@@ -64,11 +68,12 @@ export function RunFormPage<Schema extends AnyObjectSchema>({
           <DateField name="dueDate" label="Due date" />
         </Card>
       </FormPage>
-      <DiscardGuard isDirty={hasUnconfirmedPreview} />
+      <DiscardGuard isDirty={hasBillablePreview && !createdRunId} />
       {pendingRun && (
         <RunPreviewSheet
           preview={pendingRun.preview}
-          onConfirm={() => confirmRun(pendingRun.body)}
+          onConfirm={() => createRun({body: pendingRun.body})}
+          onCreated={run => setCreatedRunId(run.id)}
           onClose={() => setPendingRun(undefined)}
         />
       )}

@@ -1,6 +1,5 @@
 import {countOf, field, formatNumber, formatPeriod} from '@hallkeep/contract';
 import type {BillingRunResult} from '@hallkeep/contract';
-import {useStack} from '../../navigator/navigation';
 import {useWorkspace} from '../../providers/workspaceContext';
 import {Facts, Sheet, SheetContent, Text} from '../common';
 import {FormSheet} from '../pages';
@@ -17,11 +16,16 @@ const noCandidateMessages: Record<BillingRunResult['kind'], string> = {
 interface Props {
   preview: BillingRunResult;
   onConfirm(): Promise<BillingRunResult>;
+  onCreated(run: BillingRunResult): void;
   onClose(): void;
 }
 
-export function RunPreviewSheet({preview, onConfirm, onClose}: Props) {
-  const stack = useStack();
+export function RunPreviewSheet({
+  preview,
+  onConfirm,
+  onCreated,
+  onClose,
+}: Props) {
   const {money, day} = useWorkspace();
   const {created, firstCharges} = preview;
   const subtitle = `${preview.feeType} · ${formatPeriod(preview.period)} · due ${day(preview.dueDate)}`;
@@ -47,7 +51,7 @@ export function RunPreviewSheet({preview, onConfirm, onClose}: Props) {
       submitLabel={`Generate ${countOf(created, 'invoice')}`}
       schema={emptySchema}
       onSubmit={onConfirm}
-      onSaved={run => stack.replace('BillingRun', {id: run.id!})}
+      onSaved={onCreated}
       done="Invoices generated"
       onClose={onClose}>
       {firstCharges.map(({debtorName, amountMinor}, index) => (
