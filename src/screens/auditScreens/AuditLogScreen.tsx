@@ -29,7 +29,7 @@ export function AuditLogScreen() {
             Object.entries(query).filter(([, value]) => value),
           ),
         }}
-        searchHint="A name or other value"
+        searchHint="Name, words or number"
         filters={[
           {label: 'All'},
           {label: 'Not permitted', query: {action: 'denied'}},
