@@ -8,7 +8,7 @@ import type {FormOptions} from '../../utils/forms/useForm';
 import {PeriodField} from '../billing/PeriodField';
 import {Card} from '../common';
 import {DateField} from '../fields';
-import {DiscardGuard, FormPage} from '../pages';
+import {FormPage} from '../pages';
 import {RunPreviewSheet} from './RunPreviewSheet';
 
 interface Props<Schema extends AnyObjectSchema>
@@ -34,8 +34,6 @@ export function RunFormPage<Schema extends AnyObjectSchema>({
     body: InferType<Schema>;
     preview: BillingRunResult;
   }>();
-  // FormPage treats a preview as a save, and stops guarding the form.
-  const [hasBillablePreview, setBillablePreview] = useState(false);
   const [createdRunId, setCreatedRunId] = useState<string>();
 
   // Leaves only after the render that disables DiscardGuard.
@@ -51,7 +49,6 @@ export function RunFormPage<Schema extends AnyObjectSchema>({
       body: {...body, preview: true},
       idempotencyKey: undefined,
     });
-    setBillablePreview(preview.created > 0);
     return {body, preview};
   }
 
@@ -60,6 +57,7 @@ export function RunFormPage<Schema extends AnyObjectSchema>({
       <FormPage
         {...form}
         submitLabel="Preview"
+        isSaved={Boolean(createdRunId)}
         onSubmit={previewRun}
         onSaved={setPendingRun}>
         <Card>{children}</Card>
@@ -68,7 +66,6 @@ export function RunFormPage<Schema extends AnyObjectSchema>({
           <DateField name="dueDate" label="Due date" />
         </Card>
       </FormPage>
-      <DiscardGuard isDirty={hasBillablePreview && !createdRunId} />
       {pendingRun && (
         <RunPreviewSheet
           preview={pendingRun.preview}

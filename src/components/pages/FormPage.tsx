@@ -13,6 +13,8 @@ import {ScrollPage} from './ScrollPage';
 interface Props<Schema extends AnyObjectSchema, Result>
   extends FormOptions<Schema, Result>, PageHeaderProps, PropsWithChildren {
   scrollEnabled?: boolean;
+  /** For a form whose submit only previews. By default, a successful submit saves it. */
+  isSaved?: boolean;
   submitLabel?: string | ((values: Record<string, unknown>) => string);
 }
 
@@ -22,6 +24,7 @@ export function FormPage<Schema extends AnyObjectSchema, Result>({
   actions,
   submitLabel = 'Save',
   scrollEnabled,
+  isSaved,
   children,
   ...options
 }: Props<Schema, Result>) {
@@ -52,7 +55,7 @@ export function FormPage<Schema extends AnyObjectSchema, Result>({
         footer={<SubmitButton label={label} />}>
         {children}
       </ScrollPage>
-      <DiscardGuard isDirty={form.formik.dirty && !saved} />
+      <DiscardGuard isDirty={form.formik.dirty && !(isSaved ?? saved)} />
     </FormProvider>
   );
 }

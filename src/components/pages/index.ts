@@ -1,5 +1,4 @@
 export * from './Deferred';
-export * from './DiscardGuard';
 export * from './ExportButton';
 export * from './FormPage';
 export * from './FormSheet';
