@@ -11,12 +11,13 @@ language sql immutable parallel safe
 return lower(value collate natural_order) collate "default";
 
 -- What a search compares: no case and no accents. Each Thai, Japanese, Chinese or
--- Korean character starts a word, because names in these scripts have no spaces.
+-- Korean character becomes a word, because names in these scripts have no spaces.
+-- So does each symbol or space outside ASCII, which thus separates its neighbours.
 create function searchable(variadic parts text[]) returns text
 language sql immutable parallel safe
 return regexp_replace(
   folded(unaccent('unaccent'::regdictionary, array_to_string(parts, ' '))),
-  '[\u0e00-\u0e7f\u3040-\u9fff\uac00-\ud7af\uff66-\uff9f\U00020000-\U0003ffff]', ' \&', 'g');
+  '[\u00a0-\u00bf\u0e00-\u0e7f\u2000-\u9fff\uac00-\ud7af\uff00-\uffef\U0001f000-\U0003ffff]', ' \& ', 'g');
 
 -- Both patterns are escaped after folding, which turns some characters into ASCII punctuation.
 create function build_substring_pattern(word text) returns text
@@ -26,7 +27,7 @@ return '%' || regexp_replace(searchable(word), '[%_\\]', '\\\&', 'g') || '%';
 -- The separators are listed, because a trigram index cannot use `\m` or `\W`.
 create function build_word_prefix_pattern(word text) returns text
 language sql immutable parallel safe
-return '(^|[\t\n -/:-@[-`{-~])' || regexp_replace(ltrim(searchable(word)), '[!-/:-@[-`{-~]', '\\\&', 'g');
+return '(^|[\t\n -/:-@[-`{-~])' || regexp_replace(trim(searchable(word)), '[!-/:-@[-`{-~]', '\\\&', 'g');
 
 -- A version 7 UUID. It leads with the time, so new rows sit together in an index.
 create function new_id() returns uuid language plpgsql as $$

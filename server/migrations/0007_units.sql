@@ -28,5 +28,5 @@ create table residencies (
   foreign key (workspace_id, unit_id) references units,
   foreign key (workspace_id, person_id) references people
 );
-create index on residencies (workspace_id, person_id);
+create index on residencies (workspace_id, person_id) include (unit_id);
 call keep_history('residencies');

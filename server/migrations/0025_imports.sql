@@ -34,6 +34,7 @@ create table import_problems (
   outcome text not null check (outcome in ('error', 'skip')),
   "row" integer not null,
   message text not null,
+  search_text text generated always as (searchable("row"::text, message)) stored,
   primary key (workspace_id, import_id, outcome, "row"),
   foreign key (workspace_id, import_id) references import_previews on delete cascade
 );

@@ -16,6 +16,7 @@ create table bank_lines (
   keyed_in boolean not null,
   -- The keyed-in payments that the credit matches, or those that recording it created.
   payment_ids uuid[] not null,
+  search_text text generated always as (searchable(description)) stored,
   check (debtor_id is not null or status in ('unmatched', 'duplicate')),
   unique (workspace_id, import_id, "row"),
   foreign key (workspace_id, import_id) references imports on delete cascade,
@@ -23,6 +24,8 @@ create table bank_lines (
 );
 create index on bank_lines (workspace_id, import_id, status, "row")
   include (amount_minor, keyed_in);
+create index on bank_lines (workspace_id, import_id, debtor_id);
+create index bank_lines_search on bank_lines using gin (import_id, search_text gin_trgm_ops);
 create unique index bank_line_is_recorded_once on bank_lines (workspace_id, paid_on, fingerprint)
   where status = 'recorded';
 call keep_history('bank_lines');

@@ -81,6 +81,9 @@ describe('searching people', async () => {
     'J. (Jo) Lim',
     '王小明',
     '김민수',
+    '第5分会',
+    'Yamada\u3000Ko',
+    'Sara\u00a0Wu',
   ]) {
     await owner.post('/people', {name});
   }
@@ -103,6 +106,9 @@ describe('searching people', async () => {
     ['a term can start with punctuation', '(j', ['J. (Jo) Lim']],
     ['a Chinese given name is found', '小明', ['王小明']],
     ['Chinese characters match in order only', '明小', []],
+    ['a word starts after a Chinese character', '5分', ['第5分会']],
+    ['a word starts after an ideographic space', 'ko', ['Yamada\u3000Ko']],
+    ['a word starts after a no-break space', 'wu', ['Sara\u00a0Wu']],
     ['one Korean syllable is found', '민', ['김민수']],
   ])('%s', async (_, q, expectedNames) => {
     const people = await owner.list('/people', {q});
@@ -141,7 +147,7 @@ describe('searching memberships', () => {
     expect(await owner.list('/memberships', {q: 'voss'})).toMatchObject([{id}]);
   });
 
-  test('a membership is found by the name of its person', async () => {
+  test('the words can be split between the person and the address', async () => {
     const {owner} = await server.openOffice('org');
     const person = await owner.post('/people', {name: 'Wanda Kroll'});
     const {id} = await owner.post('/memberships', {
@@ -149,7 +155,7 @@ describe('searching memberships', () => {
       role: 'member',
       personId: person.id,
     });
-    expect(await owner.list('/memberships', {q: 'kroll'})).toMatchObject([
+    expect(await owner.list('/memberships', {q: 'kroll wk@'})).toMatchObject([
       {id},
     ]);
   });
@@ -182,10 +188,12 @@ describe('searching the audit log', () => {
     expect(await owner.list('/audit', {q: 'version'})).toEqual([]);
   });
 
-  test('finds an invoice by its number', async () => {
+  test('finds an invoice by its number, without the receipt of that number', async () => {
     const {owner, invoice} = await createInvoiceFixture(server);
+    await payInvoice(owner, invoice, 100);
     expect(await owner.list('/audit', {q: 'INV-000001'})).toMatchObject([
-      {entityId: invoice.id},
+      {entityId: invoice.id, action: 'update'},
+      {entityId: invoice.id, action: 'create'},
     ]);
   });
 

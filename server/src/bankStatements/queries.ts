@@ -1,13 +1,15 @@
 import {sql} from 'kysely';
 import {shiftDay} from '@hallkeep/contract';
 import type {BankLineStatus, QueryOf, routes} from '@hallkeep/contract';
+import {selectMatchingDebtorIds} from '../billing/debtorSearch';
 import {isOpenInvoice, outstandingMinor} from '../billing/invoiceConditions';
 import {queryInvoices, selectDebtorName} from '../billing/invoiceQueries';
 import {isPaymentReversed} from '../billing/paymentQueries';
-import {amongIds, equals, onDays} from '../platform/database/filters';
+import {buildIdFilter} from '../platform/database/buildIdFilter';
+import {always, amongIds, equals, onDays} from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
 import {recordsIn} from '../platform/database/records';
-import {matches} from '../platform/database/search';
+import {matchesSearchText} from '../platform/database/search';
 import {upsertRecords} from '../platform/database/upsertRecords';
 import type {WorkspaceScope, Write} from '../platform/scopes';
 import {MAX_CLEARING_DAYS} from './KeyedPaymentIndex';
@@ -42,7 +44,17 @@ export const bankLines = recordsIn('bankLines', 'credit', scope =>
     .select(selectDebtorName(scope, 'bankLines.debtorId').as('debtorName')),
 );
 
-export const listBankLines = (
+async function buildLineSearch(scope: WorkspaceScope, search?: string) {
+  if (!search) {
+    return always;
+  }
+  const matchesDebtor = await buildIdFilter(scope, {
+    'bankLines.debtorId': selectMatchingDebtorIds(scope, search),
+  });
+  return sql<boolean>`(${matchesSearchText(search, 'bankLines.searchText')} or ${matchesDebtor})`;
+}
+
+export const listBankLines = async (
   scope: WorkspaceScope,
   importId: string,
   query: QueryOf<typeof routes.listBankLines>,
@@ -52,13 +64,7 @@ export const listBankLines = (
       .select(scope)
       .where('importId', '=', importId)
       .where(equals('status', query.status))
-      .where(
-        matches(
-          query.q,
-          'description',
-          selectDebtorName(scope, 'bankLines.debtorId'),
-        ),
-      ),
+      .where(await buildLineSearch(scope, query.q)),
     query,
     {row: 'row'},
   );

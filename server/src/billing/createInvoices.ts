@@ -21,7 +21,7 @@ export interface NewInvoice extends InvoiceBody {
 export const lockInvoiceSeries = (tx: Write) =>
   takeNumbers(tx, INVOICE_SERIES, 0);
 
-/** Inserts any number of invoices in two statements, numbered in order. Returns the first one's id. */
+/** Inserts any number of invoices in two statements, numbered in order. Returns the id of one of them. */
 export async function createInvoices(
   tx: Write,
   newInvoices: NewInvoice[],

@@ -7,7 +7,7 @@ import type {Condition} from '../platform/database/filters';
 import type {WorkspaceScope} from '../platform/scopes';
 import {matchesUnit} from '../units/queries';
 
-function selectMatchingDebtorIds(scope: WorkspaceScope, search: string) {
+export function selectMatchingDebtorIds(scope: WorkspaceScope, search: string) {
   const workspaceId = scope.workspace.id;
   const isMatchingPerson = sql`people.workspace_id = ${workspaceId}
     and ${personMatches(search)} and ${ownedByCaller(scope, 'people.id')}`;

@@ -1,12 +1,12 @@
+import {sql} from 'kysely';
 import type {QueryOf, routes} from '@hallkeep/contract';
 import {people, personMatches} from '../people/queries';
-import {buildIdFilter} from '../platform/database/buildIdFilter';
 import {readPage} from '../platform/database/paging';
 import type {CallerScope} from '../platform/scopes';
 import type {Gauges} from './Gauges';
 import {selectEngagedIds} from './readGauges';
 
-export async function listEngagedPeople(
+export function listEngagedPeople(
   scope: CallerScope,
   gauges: Gauges[],
   query: QueryOf<typeof routes.listEngagedPeople>,
@@ -16,7 +16,10 @@ export async function listEngagedPeople(
   return readPage(
     people
       .select(scope)
-      .where(await buildIdFilter(scope, {'people.id': engagedIds}))
+      // `is true` prevents a join, and `distinct` keeps the subquery small enough to hash.
+      .where(
+        sql<boolean>`(people.id in (select distinct * from (${engagedIds}) ids)) is true`,
+      )
       .where(personMatches(query.q)),
     query,
     {name: 'people.name', id: 'people.id'},

@@ -7,6 +7,7 @@ import type {Condition} from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
 import {recordsIn} from '../platform/database/records';
 import {matches} from '../platform/database/search';
+import {customPlanHint} from '../platform/database/statementHints';
 import type {WorkspaceScope} from '../platform/scopes';
 
 type IdOrColumn = string | Expression<unknown>;
@@ -70,7 +71,9 @@ export async function listFeeMembers(
       .where('workspaceId', '=', scope.workspace.id)
       .where(equals('archived', false))
       .where(equals(isAssigned, query.assigned))
-      .where(personMatches(query.q)),
+      .where(personMatches(query.q))
+      // A fee can be assigned to a few people or to most of them.
+      .modifyEnd(customPlanHint),
     query,
     {name: 'name', id: 'id'},
   );

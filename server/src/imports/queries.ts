@@ -5,7 +5,7 @@ import {getCreditTotals} from '../bankStatements/queries';
 import {equals} from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
 import {recordsIn} from '../platform/database/records';
-import {matches} from '../platform/database/search';
+import {matches, matchesSearchText} from '../platform/database/search';
 import type {Tables} from '../platform/database/tables';
 import type {WorkspaceScope} from '../platform/scopes';
 
@@ -42,7 +42,7 @@ export const listImportProblems = (
       .select([rowAsText.as('id'), 'row', 'outcome', 'message'])
       .where(eb => eb.and({workspaceId: workspace.id, importId}))
       .where(equals('outcome', query.outcome))
-      .where(matches(query.q, rowAsText, 'message')),
+      .where(matchesSearchText(query.q, 'searchText')),
     query,
     {outcome: 'outcome', row: 'row'},
   );

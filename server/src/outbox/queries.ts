@@ -3,7 +3,7 @@ import {unsentMailStatuses} from '@hallkeep/contract';
 import type {QueryOf, routes} from '@hallkeep/contract';
 import {equalsEnum} from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
-import {matches} from '../platform/database/search';
+import {matchesSearchText} from '../platform/database/search';
 import type {WorkspaceScope} from '../platform/scopes';
 
 // Literals, so that a cached plan uses the partial index.
@@ -26,7 +26,8 @@ export const listUnsentMails = (
     selectMails(scope)
       .where(isUnsent)
       .where(equalsEnum('status', query.status))
-      .where(matches(query.q, 'recipient')),
+      // An address is lower-case ASCII, so it needs no folding.
+      .where(matchesSearchText(query.q, 'recipient')),
     query,
     {id: 'id'},
     'desc',

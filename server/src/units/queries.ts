@@ -2,13 +2,12 @@ import {sql} from 'kysely';
 import type {Expression} from 'kysely';
 import type {QueryOf, routes} from '@hallkeep/contract';
 import {personName} from '../people/queries';
-import {buildIdFilter} from '../platform/database/buildIdFilter';
 import {
   always,
   equals,
+  hasRowIn,
   isMember,
   ownedByCaller,
-  selectIds,
 } from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
 import {recordsIn} from '../platform/database/records';
@@ -65,16 +64,9 @@ export const units = recordsIn('units', 'unit', scope =>
     .where(inCallersUnit(scope, 'units.id')),
 );
 
-const isVacant = sql`not exists (select from ${itsResidencies})`;
+const isVacant = sql`not ${hasRowIn(itsResidencies)}`;
 
-const buildVacancyFilter = async (scope: WorkspaceScope, vacant?: boolean) =>
-  vacant === undefined
-    ? always
-    : buildIdFilter(scope, {
-        'units.id': selectIds(scope, 'units', equals(isVacant, vacant)),
-      });
-
-export const listUnits = async (
+export const listUnits = (
   scope: WorkspaceScope,
   query: QueryOf<typeof routes.listUnits>,
 ) =>
@@ -82,7 +74,7 @@ export const listUnits = async (
     units
       .select(scope)
       .where(equals('archived', query.archived ?? false))
-      .where(await buildVacancyFilter(scope, query.vacant))
+      .where(equals(isVacant, query.vacant))
       .where(matchesUnit(query.q)),
     query,
     {label: 'label', id: 'id'},

@@ -4,25 +4,34 @@ import {personMatches} from '../people/queries';
 import {buildIdFilter} from '../platform/database/buildIdFilter';
 import {always, equals, equalsEnum} from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
-import {matches, matchesSearchText} from '../platform/database/search';
+import {
+  matches,
+  matchesSearchText,
+  splitSearchWords,
+} from '../platform/database/search';
 import type {WorkspaceScope} from '../platform/scopes';
-import {isTeamMembership, memberships} from './queries';
+import {holderName, isTeamMembership, memberships} from './queries';
 
-/** Matches the account or the linked person. An account's name counts once its holder has accepted. */
 async function buildMembershipSearch(scope: WorkspaceScope, search?: string) {
   if (!search) {
     return always;
   }
   const workspaceId = scope.workspace.id;
-  return buildIdFilter(scope, {
+  // The text spans two tables, so their indexes can only narrow it down by one word.
+  const [longestWord] = splitSearchWords(search).sort(
+    (a, b) => b.length - a.length,
+  );
+  const isCandidate = await buildIdFilter(scope, {
     'users.id': sql`
       select user_id from memberships join users on users.id = user_id
-      where workspace_id = ${workspaceId} and ${matchesSearchText(search, 'users.searchText')}
-        and (accepted or ${matches(search, 'users.email')})
-      union all
+      where workspace_id = ${workspaceId} and ${matchesSearchText(longestWord, 'users.searchText')}
+      union
       select user_id from memberships join people using (workspace_id)
-      where workspace_id = ${workspaceId} and people.id = person_id and ${personMatches(search)}`,
+      where workspace_id = ${workspaceId} and people.id = person_id and ${personMatches(longestWord)}`,
   });
+  const isMatch = matches(search, 'users.email', holderName, 'people.name');
+  // As a subquery, it does not lower the planner's estimate of the candidates.
+  return sql<boolean>`(${isCandidate} and (select ${isMatch}))`;
 }
 
 export const listMemberships = async (

@@ -58,15 +58,16 @@ export function CustomerSection({
           )
         }
       />
+
+      <ListSection
+        title="Orders"
+        route={routes.listOrders}
+        input={{query: {...preview, personId: id}}}
+        Card={OrderRowCard}
+        empty="No orders yet."
+        onSeeAll={() => stack.navigate('OrderList', {personId: id})}
+      />
       <Deferred>
-        <ListSection
-          title="Orders"
-          route={routes.listOrders}
-          input={{query: {...preview, personId: id}}}
-          Card={OrderRowCard}
-          empty="No orders yet."
-          onSeeAll={() => stack.navigate('OrderList', {personId: id})}
-        />
         <ListSection
           title="Points history"
           route={routes.listPointsEntries}

@@ -10,20 +10,22 @@ export type Column = string | Expression<unknown>;
 
 export const always: Condition = sql`true`;
 
-export const refTo = (column: Column) =>
+export const toExpression = (column: Column) =>
   typeof column === 'string' ? sql.ref(column) : column;
 
 const compares = (column: Column, operator: string, value: unknown) =>
   value === undefined
     ? always
-    : sql<boolean>`(${refTo(column)}) ${sql.raw(operator)} ${value}`;
+    : sql<boolean>`(${toExpression(column)}) ${sql.raw(operator)} ${value}`;
 
 export function equals(column: Column, value: unknown): Condition {
   if (typeof value !== 'boolean') {
     return compares(column, '=', value);
   }
   // Without a parameter, a cached plan can use a partial index, and `exists` can become a join.
-  return value ? sql`(${refTo(column)})` : sql`(not (${refTo(column)}))`;
+  return value
+    ? sql`(${toExpression(column)})`
+    : sql`(not (${toExpression(column)}))`;
 }
 
 /**
@@ -35,7 +37,7 @@ export const equalsEnum = (column: Column, value?: string): Condition =>
 
 /** One parameter however long the list, unlike `in`. */
 export const amongIds = (column: Column, ids?: readonly string[]): Condition =>
-  ids ? sql`${refTo(column)} = any(${ids}::uuid[])` : always;
+  ids ? sql`${toExpression(column)} = any(${ids}::uuid[])` : always;
 
 export interface DayRange {
   from?: string;
@@ -79,4 +81,4 @@ export const ownedByCaller = (scope: WorkspaceScope, personColumn: Column) =>
 
 /** Selects `column` for the office and null for a member. */
 export const hideFromMembers = <T>(scope: WorkspaceScope, column: Column) =>
-  sql<T | null>`${isMember(scope) ? sql`null` : refTo(column)}`;
+  sql<T | null>`${isMember(scope) ? sql`null` : toExpression(column)}`;

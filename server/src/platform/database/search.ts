@@ -1,5 +1,5 @@
 import {sql} from 'kysely';
-import {always, refTo} from './filters';
+import {always, toExpression} from './filters';
 import type {Column, Condition} from './filters';
 import {customPlanHint} from './statementHints';
 
@@ -15,12 +15,12 @@ const TRIGRAM_LENGTH = 3;
 type WordMatcher = (searchText: Column, word: string) => Condition;
 
 export const containsSubstring: WordMatcher = (searchText, word) =>
-  sql`${customPlanHint} ${refTo(searchText)} like build_substring_pattern(${word})`;
+  sql`${customPlanHint} ${toExpression(searchText)} like build_substring_pattern(${word})`;
 
 // The substring test spares most rows of a scan the slower regular expression.
 const containsWordPrefix: WordMatcher = (searchText, word) =>
   sql`(${containsSubstring(searchText, word)}
-    and ${refTo(searchText)} ~ build_word_prefix_pattern(${word}))`;
+    and ${toExpression(searchText)} ~ build_word_prefix_pattern(${word}))`;
 
 /** One or two characters form a trigram only at the start of a word. */
 export const chooseWordMatcher = (words: string[]) =>
@@ -29,6 +29,9 @@ export const chooseWordMatcher = (words: string[]) =>
   )
     ? containsWordPrefix
     : containsSubstring;
+
+export const splitSearchWords = (search: string) =>
+  search.split(/\s+/, MAX_SEARCH_WORDS);
 
 /** Every word of `search` occurs in `searchText`. */
 export function matchesSearchText(
@@ -39,7 +42,7 @@ export function matchesSearchText(
   if (!search) {
     return always;
   }
-  const words = search.split(/\s+/, MAX_SEARCH_WORDS);
+  const words = splitSearchWords(search);
   const matchWord = wordMatcher ?? chooseWordMatcher(words);
   const conditions = words.map(word => matchWord(searchText, word));
   return sql`(${sql.join(conditions, sql` and `)})`;
@@ -47,4 +50,7 @@ export function matchesSearchText(
 
 /** `matchesSearchText` for a table that does not store its `search_text`. */
 export const matches = (search: string | undefined, ...columns: Column[]) =>
-  matchesSearchText(search, sql`searchable(${sql.join(columns.map(refTo))})`);
+  matchesSearchText(
+    search,
+    sql`searchable(${sql.join(columns.map(toExpression))})`,
+  );
