@@ -1,6 +1,6 @@
 import {formatNumber, routes} from '@hallkeep/contract';
+import type {ReplyOf} from '@hallkeep/contract';
 import {useStack} from '../../navigator/navigation';
-import {useRead} from '../../store/queries';
 import {Card, Facts, Text} from '../common';
 import {ListSection} from '../pages';
 import {MemberWithoutAccountCard} from './MemberWithoutAccountCard';
@@ -9,13 +9,14 @@ const PREVIEW_ROW_COUNT = 3;
 
 export function RollPreviewSection({
   pollId: id,
+  preview,
   paidUpOnly,
 }: {
   pollId: string;
+  preview?: ReplyOf<typeof routes.getRollPreview>;
   paidUpOnly?: boolean;
 }) {
   const stack = useStack();
-  const preview = useRead(routes.getRollPreview, {id}).data;
   return (
     <ListSection
       title="Who can vote"

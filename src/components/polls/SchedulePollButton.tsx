@@ -1,15 +1,19 @@
 import {countOf, routes} from '@hallkeep/contract';
-import type {Poll} from '@hallkeep/contract';
+import type {Poll, ReplyOf} from '@hallkeep/contract';
 import {useWorkspace} from '../../providers/workspaceContext';
-import {useRead, useWrite} from '../../store/queries';
+import {useWrite} from '../../store/queries';
 import {useNow} from '../../utils/time/useNow';
 import {ActionButton} from '../common';
 
-export function SchedulePollButton({poll}: {poll: Poll}) {
+interface Props {
+  poll: Poll;
+  preview?: ReplyOf<typeof routes.getRollPreview>;
+}
+
+export function SchedulePollButton({poll, preview}: Props) {
   const {id, version} = poll;
   const {instant} = useWorkspace();
   const schedule = useWrite(routes.schedulePoll);
-  const preview = useRead(routes.getRollPreview, {id}).data;
   const opensNow = new Date(poll.opensAt) <= useNow();
   const sentences = [
     `Voting opens ${opensNow ? 'now' : instant(poll.opensAt)} and closes ${instant(poll.closesAt)}.`,

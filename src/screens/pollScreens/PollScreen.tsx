@@ -32,6 +32,10 @@ export function PollScreen({route}: ScreenProps<Params>) {
   const reading = useRead(routes.getPoll, {id});
   const status = reading.data?.status ?? route.params.status;
   const hasRollPreview = status && !hasOpened({status}) && can('polls:read');
+  const rollPreview = useRead(
+    routes.getRollPreview,
+    hasRollPreview ? {id} : null,
+  ).data;
   const editableDraft =
     can('polls:full') && reading.data?.status === 'draft' && reading.data;
   return (
@@ -42,13 +46,18 @@ export function PollScreen({route}: ScreenProps<Params>) {
         hasRollPreview && (
           <RollPreviewSection
             pollId={id}
+            preview={rollPreview}
             paidUpOnly={reading.data?.paidUpOnly}
           />
         )
       }
       renderEnd={poll => can('polls:full') && <PollActionButton poll={poll} />}
       onEdit={editableDraft && (poll => stack.navigate('PollForm', {poll}))}
-      footer={editableDraft && <SchedulePollButton poll={editableDraft} />}>
+      footer={
+        editableDraft && (
+          <SchedulePollButton poll={editableDraft} preview={rollPreview} />
+        )
+      }>
       {poll => (
         <>
           <PollSummaryCard poll={poll} />
