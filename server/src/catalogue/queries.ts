@@ -12,7 +12,7 @@ import {
 import type {Condition} from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
 import {recordsIn} from '../platform/database/records';
-import {matches} from '../platform/database/search';
+import {matches, preferSearchIndex} from '../platform/database/search';
 import type {WorkspaceScope} from '../platform/scopes';
 
 export const catalogItems = recordsIn('catalogItems', 'item', scope =>
@@ -38,7 +38,7 @@ export const listCatalogItems = (
       .where(equalsEnum('type', query.type))
       .where(equals('lowStock', query.lowStock))
       .where(amongIds('id', query.ids?.split(',')))
-      .where(matches(query.q, 'name')),
+      .where(preferSearchIndex(matches(query.q, 'name'))),
     query,
     {name: 'name', id: 'id'},
   );

@@ -12,7 +12,10 @@ import {
 } from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
 import {recordsIn} from '../platform/database/records';
-import {matchesSearchText} from '../platform/database/search';
+import {
+  matchesSearchText,
+  preferSearchIndex,
+} from '../platform/database/search';
 import type {WorkspaceScope} from '../platform/scopes';
 
 const ofTheirUnits = (aggregate: string) => sql<string | null>`(
@@ -54,12 +57,8 @@ export const personName = ({workspace}: WorkspaceScope, personColumn: string) =>
     where p.workspace_id = ${workspace.id} and p.id = ${sql.ref(personColumn)})`;
 
 /** Finds by name, address, or phone number however it is spaced. */
-export function personMatches(search?: string) {
-  const isMatch = matchesSearchText(search, 'people.searchText');
-  // Matches cluster in name order, so a scan in that order pays only if most rows
-  // match. The repetition squares the planner's estimate of the matching share.
-  return sql<boolean>`(${isMatch} and ${isMatch})`;
-}
+export const personMatches = (search?: string) =>
+  preferSearchIndex(matchesSearchText(search, 'people.searchText'));
 
 export const isPendingApproval = ({workspace}: WorkspaceScope) =>
   sql<boolean>`people.id = any(array(

@@ -5,7 +5,7 @@ import {isInArrears} from '../billing/invoiceConditions';
 import {isActivePerson} from '../people/queries';
 import {amongIds} from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
-import {matches} from '../platform/database/search';
+import {matches, preferSearchIndex} from '../platform/database/search';
 import type {WorkspaceScope, Write} from '../platform/scopes';
 import {holderName, memberships} from '../workspaces/queries';
 import {belongsToPoll, polls} from './queries';
@@ -95,7 +95,7 @@ export async function listPollVoters(
       .selectFrom('pollVoters')
       .select(['voterId as id', 'name'])
       .where(belongsToPoll(scope, pollId))
-      .where(matches(query.q, 'name')),
+      .where(preferSearchIndex(matches(query.q, 'name'))),
     query,
     {name: 'name', id: 'voterId'},
   );

@@ -54,3 +54,11 @@ export const matches = (search: string | undefined, ...columns: Column[]) =>
     search,
     sql`searchable(${sql.join(columns.map(toExpression))})`,
   );
+
+/**
+ * For a list that is sorted by the text it searches. Its matches cluster, so a
+ * scan in list order pays only if most rows match. Stating the condition twice
+ * squares the planner's estimate of their share.
+ */
+export const preferSearchIndex = (isMatch: Condition): Condition =>
+  sql`(${isMatch} and ${isMatch})`;
