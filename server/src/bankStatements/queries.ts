@@ -5,11 +5,10 @@ import {selectMatchingDebtorIds} from '../billing/debtorSearch';
 import {isOpenInvoice, outstandingMinor} from '../billing/invoiceConditions';
 import {queryInvoices, selectDebtorName} from '../billing/invoiceQueries';
 import {isPaymentReversed} from '../billing/paymentQueries';
-import {buildIdFilter} from '../platform/database/buildIdFilter';
-import {always, amongIds, equals, onDays} from '../platform/database/filters';
+import {buildLinkedSearch} from '../platform/database/buildLinkedSearch';
+import {amongIds, equals, onDays} from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
 import {recordsIn} from '../platform/database/records';
-import {matchesSearchText} from '../platform/database/search';
 import {upsertRecords} from '../platform/database/upsertRecords';
 import type {WorkspaceScope, Write} from '../platform/scopes';
 import {MAX_CLEARING_DAYS} from './KeyedPaymentIndex';
@@ -44,16 +43,6 @@ export const bankLines = recordsIn('bankLines', 'credit', scope =>
     .select(selectDebtorName(scope, 'bankLines.debtorId').as('debtorName')),
 );
 
-async function buildLineSearch(scope: WorkspaceScope, search?: string) {
-  if (!search) {
-    return always;
-  }
-  const matchesDebtor = await buildIdFilter(scope, {
-    'bankLines.debtorId': selectMatchingDebtorIds(scope, search),
-  });
-  return sql<boolean>`(${matchesSearchText(search, 'bankLines.searchText')} or ${matchesDebtor})`;
-}
-
 export const listBankLines = async (
   scope: WorkspaceScope,
   importId: string,
@@ -64,7 +53,16 @@ export const listBankLines = async (
       .select(scope)
       .where('importId', '=', importId)
       .where(equals('status', query.status))
-      .where(await buildLineSearch(scope, query.q)),
+      .where(
+        await buildLinkedSearch(
+          scope,
+          query.q,
+          'bankLines.searchText',
+          search => ({
+            'bankLines.debtorId': selectMatchingDebtorIds(scope, search),
+          }),
+        ),
+      ),
     query,
     {row: 'row'},
   );

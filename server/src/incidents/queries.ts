@@ -4,9 +4,8 @@ import type {IncidentComment, QueryOf, routes} from '@hallkeep/contract';
 import {userName} from '../accounts/queries';
 import {selectImageUrl} from '../images/queries';
 import {personName} from '../people/queries';
-import {buildIdFilter} from '../platform/database/buildIdFilter';
+import {buildLinkedSearch} from '../platform/database/buildLinkedSearch';
 import {
-  always,
   equals,
   hideFromMembers,
   isMember,
@@ -15,7 +14,7 @@ import {
 } from '../platform/database/filters';
 import {readPage} from '../platform/database/paging';
 import {recordsIn} from '../platform/database/records';
-import {matches, matchesSearchText} from '../platform/database/search';
+import {matches} from '../platform/database/search';
 import type {WorkspaceScope} from '../platform/scopes';
 import {matchesUnit, unitLabel} from '../units/queries';
 
@@ -91,16 +90,6 @@ export const incidents = recordsIn('incidents', 'incident', scope =>
   selectIncidents(scope, MAX_COMMENTS),
 );
 
-async function buildIncidentSearch(scope: WorkspaceScope, search?: string) {
-  if (!search) {
-    return always;
-  }
-  const isInMatchingUnit = await buildIdFilter(scope, {
-    unitId: selectIds(scope, 'units', matchesUnit(search)),
-  });
-  return sql<boolean>`(${matchesSearchText(search, 'incidents.searchText')} or ${isInMatchingUnit})`;
-}
-
 export const listIncidents = async (
   scope: WorkspaceScope,
   query: QueryOf<typeof routes.listIncidents>,
@@ -112,7 +101,14 @@ export const listIncidents = async (
       .where(equals('assigneeId', query.assigneeId))
       .where(equals('personId', query.personId))
       .where(equals('unitId', query.unitId))
-      .where(await buildIncidentSearch(scope, query.q)),
+      .where(
+        await buildLinkedSearch(
+          scope,
+          query.q,
+          'incidents.searchText',
+          search => ({unitId: selectIds(scope, 'units', matchesUnit(search))}),
+        ),
+      ),
     query,
     {number: 'number'},
     'desc',
