@@ -58,7 +58,6 @@ export function CustomerSection({
           )
         }
       />
-
       <ListSection
         title="Orders"
         route={routes.listOrders}
